@@ -1,0 +1,61 @@
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
+
+logger = logging.getLogger(__name__)
+
+LOCK_TIMEOUT_SECONDS = 10
+AFTER_COMMIT_KEY = "after_commit"
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+class Database:
+    """A connection pool. Never open one session inside another: concurrent requests would exhaust the pool."""
+
+    def __init__(self, database_url: str, pool_size: int = 10) -> None:
+        self.engine = create_async_engine(
+            build_engine_url(database_url),
+            pool_size=pool_size,
+            pool_timeout=LOCK_TIMEOUT_SECONDS,
+            pool_pre_ping=True,
+            hide_parameters=True,
+            connect_args={
+                "options": f"-c lock_timeout={LOCK_TIMEOUT_SECONDS}s -c timezone=UTC -c jit=off",
+                "connect_timeout": 5,
+                # The generic plan of a prepared statement cannot use the trigram and partial indexes.
+                "prepare_threshold": None,
+            },
+        )
+        self._snapshot_engine = self.engine.execution_options(
+            isolation_level="REPEATABLE READ", postgresql_readonly=True
+        )
+
+    @asynccontextmanager
+    async def open_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Commit when the block ends, or roll back if it raises."""
+        async with AsyncSession(self.engine, expire_on_commit=False) as session:
+            yield session
+            await session.commit()
+        for callback in session.info.get(AFTER_COMMIT_KEY, []):
+            try:
+                await callback()
+            except Exception:
+                logger.exception("After-commit callback %r failed; the transaction stays committed", callback)
+
+    def open_snapshot(self) -> AsyncSession:
+        """Return a read-only session, for use in `async with`, whose queries all see the same committed state."""
+        return AsyncSession(self._snapshot_engine)
+
+    async def close(self) -> None:
+        await self.engine.dispose()
+
+
+def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:
+    """Await `callback` once `session` has committed and released its connection. A rollback discards it."""
+    session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)

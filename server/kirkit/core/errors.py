@@ -1,0 +1,80 @@
+from collections.abc import Mapping, Sequence
+from enum import StrEnum, auto
+from typing import Any
+
+from kirkit.core.schemas import Schema
+
+MAX_REPORTED_VALIDATION_ERRORS = 5
+
+
+class ErrorCode(StrEnum):
+    """The app maps each code to a message in the user's language."""
+
+    ACCOUNT_DISABLED = auto()
+    ALREADY_EXISTS = auto()
+    AMOUNT_EXCEEDS_BALANCE = auto()
+    DISCOUNT_EXCEEDS_LIMIT = auto()
+    EMAIL_TAKEN = auto()
+    INTERNAL_ERROR = auto()
+    INVALID_CREDENTIALS = auto()
+    INVALID_DATA = auto()
+    INVALID_STAGE_MOVE = auto()
+    ITEMS_NOT_MEASURED = auto()
+    NOT_ALLOWED = auto()
+    NOT_AUTHENTICATED = auto()
+    NOT_FOUND = auto()
+    ORDER_CANCELLED = auto()
+    READ_ONLY = auto()
+    REQUEST_TOO_LARGE = auto()
+    SERVICE_UNAVAILABLE = auto()
+    STAGE_CONFLICT = auto()
+    TOO_MANY_ITEMS = auto()
+    UNKNOWN_MUTATION_TYPE = auto()
+
+
+class ApiError(Schema):
+    code: ErrorCode
+    message: str
+
+
+class ApplicationError(Exception):
+    """An expected refusal: an HTTP error in an endpoint, a rejection in a mutation."""
+
+    def __init__(self, code: ErrorCode, message: str, status_code: int = 409) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.status_code = status_code
+
+
+class NotAuthenticatedError(ApplicationError):
+    def __init__(self, message: str) -> None:
+        super().__init__(ErrorCode.NOT_AUTHENTICATED, message, 401)
+
+
+class NotAllowedError(ApplicationError):
+    def __init__(self, reason: str) -> None:
+        super().__init__(ErrorCode.NOT_ALLOWED, f"Not allowed: {reason}", 403)
+
+
+class NotFoundError(ApplicationError):
+    def __init__(self, record_type: str, record_id: object) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, f"{record_type} {record_id} was not found", 404)
+
+
+class AlreadyExistsError(ApplicationError):
+    def __init__(self, record_type: str, record_id: object) -> None:
+        super().__init__(ErrorCode.ALREADY_EXISTS, f"{record_type} {record_id} already exists")
+
+
+class InvalidDataError(ApplicationError):
+    def __init__(self, message: str) -> None:
+        super().__init__(ErrorCode.INVALID_DATA, message, 422)
+
+
+def describe_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
+    """Name each invalid field and its rule. The input is left out, because it may be a password."""
+    return "; ".join(
+        f"{'.'.join(map(str, error['loc']))[:100] or 'payload'}: {error['msg'].removeprefix('Value error, ')}"
+        for error in errors[:MAX_REPORTED_VALIDATION_ERRORS]
+    )

@@ -1,0 +1,25 @@
+from pydantic import DirectoryPath, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """Each field is read from the environment variable of the same name in upper case."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr = Field(min_length=32)
+    # Printed in QR codes, so it has no default that could end up on a label.
+    public_url: str = Field(pattern=r"^https?://[^\s?#]+$")
+    web_directory: DirectoryPath | None = None
+    cors_origin_regex: str | None = None
+    database_pool_size: int = Field(default=10, ge=1)
+    access_token_lifetime_seconds: int = Field(default=15 * 60, ge=1)
+    refresh_token_lifetime_days: int = Field(default=90, ge=1)
+    bcrypt_cost: int = Field(default=12, ge=4, le=31)
+
+    def build_public_url(self, path: str) -> str:
+        return self.public_url.rstrip("/") + path

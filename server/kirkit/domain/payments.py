@@ -1,0 +1,7 @@
+from enum import StrEnum
+
+
+class PaymentMethod(StrEnum):
+    CASH = "cash"
+    CARD = "card"
+    TRANSFER = "transfer"

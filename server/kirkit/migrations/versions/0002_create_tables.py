@@ -1,0 +1,525 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "businesses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("logo_url", sa.Text(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("language", sa.Enum("en", "tr", name="language", native_enum=False, length=32), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("address_text", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("trial_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("plan_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("storage_quota_mb", sa.Integer(), nullable=False),
+        sa.Column("storage_used_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("sms_credits", sa.Integer(), nullable=False),
+        sa.Column(
+            "media_policy",
+            sa.Enum("autoDeleteOldest", "block", name="mediapolicy", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("discount_limit_percent", sa.Integer(), nullable=False),
+        sa.Column("last_order_number", sa.Integer(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("sync_epoch", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("ck_businesses_coordinates")),
+        sa.CheckConstraint("discount_limit_percent BETWEEN 0 AND 100", name=op.f("ck_businesses_discount_limit")),
+        sa.CheckConstraint("sms_credits >= 0", name=op.f("ck_businesses_sms_credits")),
+        sa.CheckConstraint("storage_used_bytes >= 0", name=op.f("ck_businesses_storage_used")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
+    )
+    op.create_table(
+        "price_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "module", sa.Enum("carpet", "upholstery", name="ordermodule", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column(
+            "pricing", sa.Enum("perM2", "perPiece", name="pricing", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("unit_price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("unit_price >= 0", name=op.f("ck_price_items_unit_price")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_price_items_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_items")),
+    )
+    op.create_index(
+        op.f("ix_price_items_business_id_version_id"), "price_items", ["business_id", "version", "id"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "callcenter", "field", "plant", "accounting", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_users_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_business_id_version_id"), "users", ["business_id", "version", "id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("confirmed_generation", sa.Integer(), nullable=False),
+        sa.Column("rotated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_auth_sessions_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_business_id"), "auth_sessions", ["business_id"], unique=False)
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "customers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("second_phone", sa.Text(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(collation="C"), nullable=False),
+        sa.Column("balance", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("merged_into_id", sa.Uuid(), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_edits", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_customers_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["created_by_user_id"], ["users.id"], name=op.f("fk_customers_created_by_user_id")),
+        sa.ForeignKeyConstraint(["merged_into_id"], ["customers.id"], name=op.f("fk_customers_merged_into_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
+    )
+    op.create_index(op.f("ix_customers_business_id_phone"), "customers", ["business_id", "phone"], unique=False)
+    op.create_index(
+        op.f("ix_customers_business_id_version_id"), "customers", ["business_id", "version", "id"], unique=False
+    )
+    op.create_index(op.f("ix_customers_created_by_user_id"), "customers", ["created_by_user_id"], unique=False)
+    op.create_index(op.f("ix_customers_merged_into_id"), "customers", ["merged_into_id"], unique=False)
+    op.create_index("ix_customers_name_order", "customers", ["business_id", "search_text", "id"], unique=False)
+    op.create_index(
+        "ix_customers_search",
+        "customers",
+        ["business_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "processed_mutations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_processed_mutations_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_processed_mutations_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_processed_mutations")),
+    )
+    op.create_index(op.f("ix_processed_mutations_business_id"), "processed_mutations", ["business_id"], unique=False)
+    op.create_table(
+        "rejected_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("cash", "card", "transfer", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("card_ref", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=False),
+        sa.Column("by_user_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_rejected_payments_amount")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_rejected_payments_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["by_user_id"], ["users.id"], name=op.f("fk_rejected_payments_by_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rejected_payments")),
+    )
+    op.create_index(
+        op.f("ix_rejected_payments_business_id_version_id"),
+        "rejected_payments",
+        ["business_id", "version", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "addresses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("neighbourhood", sa.Text(), nullable=False),
+        sa.Column("directions", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("is_approximate", sa.Boolean(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("field_edits", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False),
+        sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("ck_addresses_coordinates")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_addresses_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["customer_id"], ["customers.id"], name=op.f("fk_addresses_customer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_addresses")),
+    )
+    op.create_index(op.f("ix_addresses_business_id"), "addresses", ["business_id"], unique=False)
+    op.create_index(op.f("ix_addresses_customer_id"), "addresses", ["customer_id"], unique=False)
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("address_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "module", sa.Enum("carpet", "upholstery", name="ordermodule", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "pickup",
+                "washing",
+                "distribution",
+                "delivered",
+                "cancelled",
+                name="orderstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pickup_date", sa.Date(), nullable=False),
+        sa.Column("appointment_time", sa.Text(), nullable=True),
+        sa.Column("delivery_date", sa.Date(), nullable=True),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("paid", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("tracking_token", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("is_opening_balance", sa.Boolean(), nullable=False),
+        sa.Column("last_item_index", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_edits", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("address_id IS NOT NULL OR is_opening_balance", name=op.f("ck_orders_address")),
+        sa.CheckConstraint("paid >= 0", name=op.f("ck_orders_paid")),
+        sa.CheckConstraint("total >= 0", name=op.f("ck_orders_total")),
+        sa.ForeignKeyConstraint(["address_id"], ["addresses.id"], name=op.f("fk_orders_address_id")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_orders_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["customer_id"], ["customers.id"], name=op.f("fk_orders_customer_id")),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_orders_driver_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("business_id", "number", name=op.f("uq_orders_business_id_number")),
+        sa.UniqueConstraint("tracking_token", name=op.f("uq_orders_tracking_token")),
+    )
+    op.create_index(op.f("ix_orders_address_id"), "orders", ["address_id"], unique=False)
+    op.create_index(
+        op.f("ix_orders_business_id_stage_number"), "orders", ["business_id", "stage", "number"], unique=False
+    )
+    op.create_index(op.f("ix_orders_business_id_updated_at"), "orders", ["business_id", "updated_at"], unique=False)
+    op.create_index(op.f("ix_orders_business_id_version_id"), "orders", ["business_id", "version", "id"], unique=False)
+    op.create_index(op.f("ix_orders_customer_id"), "orders", ["customer_id"], unique=False)
+    op.create_index(op.f("ix_orders_driver_id_number"), "orders", ["driver_id", "number"], unique=False)
+    op.create_index(
+        "ix_orders_unsettled", "orders", ["business_id"], unique=False, postgresql_where=sa.text("total <> paid")
+    )
+    op.create_table(
+        "discounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("by_user_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_discounts_amount")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_discounts_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["by_user_id"], ["users.id"], name=op.f("fk_discounts_by_user_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_discounts_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_discounts")),
+    )
+    op.create_index(op.f("ix_discounts_business_id_at"), "discounts", ["business_id", "at"], unique=False)
+    op.create_index(op.f("ix_discounts_order_id"), "discounts", ["order_id"], unique=False)
+    op.create_table(
+        "order_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("label_code", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("price_item_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "pricing", sa.Enum("perM2", "perPiece", name="pricing", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("unit_price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("width_cm", sa.Integer(), nullable=True),
+        sa.Column("length_cm", sa.Integer(), nullable=True),
+        sa.Column("pieces", sa.Integer(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("line_total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "received",
+                "ready",
+                "loaded",
+                "delivered",
+                "notCollected",
+                name="itemstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rack", sa.Text(), nullable=False),
+        sa.Column("field_edits", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False),
+        sa.CheckConstraint("pricing <> 'perPiece' OR pieces IS NOT NULL", name=op.f("ck_order_items_piece_count")),
+        sa.CheckConstraint("(width_cm IS NULL) = (length_cm IS NULL)", name=op.f("ck_order_items_size_pair")),
+        sa.CheckConstraint("pieces BETWEEN 1 AND 99", name=op.f("ck_order_items_piece_range")),
+        sa.CheckConstraint("unit_price >= 0 AND line_total >= 0", name=op.f("ck_order_items_prices")),
+        sa.CheckConstraint(
+            "width_cm BETWEEN 10 AND 2000 AND length_cm BETWEEN 10 AND 2000", name=op.f("ck_order_items_size_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_order_items_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_items_order_id")),
+        sa.ForeignKeyConstraint(["price_item_id"], ["price_items.id"], name=op.f("fk_order_items_price_item_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_items")),
+        sa.UniqueConstraint("order_id", "index", name=op.f("uq_order_items_order_id_index")),
+    )
+    op.create_index(op.f("ix_order_items_business_id"), "order_items", ["business_id"], unique=False)
+    op.create_index(op.f("ix_order_items_price_item_id"), "order_items", ["price_item_id"], unique=False)
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("cash", "card", "transfer", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("card_ref", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("reversed_payment_id", sa.Uuid(), nullable=True),
+        sa.Column("by_user_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "amount <> 0 AND (amount < 0) = (reversed_payment_id IS NOT NULL)", name=op.f("ck_payments_amount")
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_payments_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["by_user_id"], ["users.id"], name=op.f("fk_payments_by_user_id")),
+        sa.ForeignKeyConstraint(["customer_id"], ["customers.id"], name=op.f("fk_payments_customer_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_payments_order_id")),
+        sa.ForeignKeyConstraint(["reversed_payment_id"], ["payments.id"], name=op.f("fk_payments_reversed_payment_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_business_id_at"), "payments", ["business_id", "at"], unique=False)
+    op.create_index(op.f("ix_payments_customer_id"), "payments", ["customer_id"], unique=False)
+    op.create_index(op.f("ix_payments_order_id"), "payments", ["order_id"], unique=False)
+    op.create_index(op.f("ix_payments_reversed_payment_id"), "payments", ["reversed_payment_id"], unique=False)
+    op.create_table(
+        "previous_assignments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_previous_assignments_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_previous_assignments_order_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_previous_assignments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_previous_assignments")),
+        sa.UniqueConstraint("order_id", "user_id", name=op.f("uq_previous_assignments_order_id_user_id")),
+    )
+    op.create_index(
+        op.f("ix_previous_assignments_business_id_version_id"),
+        "previous_assignments",
+        ["business_id", "version", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "stage_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "from_stage",
+            sa.Enum(
+                "pickup",
+                "washing",
+                "distribution",
+                "delivered",
+                "cancelled",
+                name="orderstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "to_stage",
+            sa.Enum(
+                "pickup",
+                "washing",
+                "distribution",
+                "delivered",
+                "cancelled",
+                name="orderstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("by_user_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_stage_events_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["by_user_id"], ["users.id"], name=op.f("fk_stage_events_by_user_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_stage_events_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stage_events")),
+    )
+    op.create_index(op.f("ix_stage_events_business_id_at"), "stage_events", ["business_id", "at"], unique=False)
+    op.create_index(op.f("ix_stage_events_order_id"), "stage_events", ["order_id"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Enum("photo", "video", name="mediakind", native_enum=False, length=32), nullable=False),
+        sa.Column("phase", sa.Enum("before", "after", name="mediaphase", native_enum=False, length=32), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("thumbnail_url", sa.Text(), nullable=False),
+        sa.Column("size_mb", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_media_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["item_id"], ["order_items.id"], name=op.f("fk_media_item_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_media_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_business_id_created_at"), "media", ["business_id", "created_at"], unique=False)
+    op.create_index(op.f("ix_media_item_id"), "media", ["item_id"], unique=False)
+    op.create_index(op.f("ix_media_order_id"), "media", ["order_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_media_order_id"), table_name="media")
+    op.drop_index(op.f("ix_media_item_id"), table_name="media")
+    op.drop_index(op.f("ix_media_business_id_created_at"), table_name="media")
+    op.drop_table("media")
+    op.drop_index(op.f("ix_stage_events_order_id"), table_name="stage_events")
+    op.drop_index(op.f("ix_stage_events_business_id_at"), table_name="stage_events")
+    op.drop_table("stage_events")
+    op.drop_index(op.f("ix_previous_assignments_business_id_version_id"), table_name="previous_assignments")
+    op.drop_table("previous_assignments")
+    op.drop_index(op.f("ix_payments_reversed_payment_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_order_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_customer_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_business_id_at"), table_name="payments")
+    op.drop_table("payments")
+    op.drop_index(op.f("ix_order_items_price_item_id"), table_name="order_items")
+    op.drop_index(op.f("ix_order_items_business_id"), table_name="order_items")
+    op.drop_table("order_items")
+    op.drop_index(op.f("ix_discounts_order_id"), table_name="discounts")
+    op.drop_index(op.f("ix_discounts_business_id_at"), table_name="discounts")
+    op.drop_table("discounts")
+    op.drop_index("ix_orders_unsettled", table_name="orders", postgresql_where=sa.text("total <> paid"))
+    op.drop_index(op.f("ix_orders_driver_id_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_customer_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_business_id_version_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_business_id_updated_at"), table_name="orders")
+    op.drop_index(op.f("ix_orders_business_id_stage_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_address_id"), table_name="orders")
+    op.drop_table("orders")
+    op.drop_index(op.f("ix_addresses_customer_id"), table_name="addresses")
+    op.drop_index(op.f("ix_addresses_business_id"), table_name="addresses")
+    op.drop_table("addresses")
+    op.drop_index(op.f("ix_rejected_payments_business_id_version_id"), table_name="rejected_payments")
+    op.drop_table("rejected_payments")
+    op.drop_index(op.f("ix_processed_mutations_business_id"), table_name="processed_mutations")
+    op.drop_table("processed_mutations")
+    op.drop_index(
+        "ix_customers_search",
+        table_name="customers",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index("ix_customers_name_order", table_name="customers")
+    op.drop_index(op.f("ix_customers_merged_into_id"), table_name="customers")
+    op.drop_index(op.f("ix_customers_created_by_user_id"), table_name="customers")
+    op.drop_index(op.f("ix_customers_business_id_version_id"), table_name="customers")
+    op.drop_index(op.f("ix_customers_business_id_phone"), table_name="customers")
+    op.drop_table("customers")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_business_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_users_business_id_version_id"), table_name="users")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_price_items_business_id_version_id"), table_name="price_items")
+    op.drop_table("price_items")
+    op.drop_table("businesses")
