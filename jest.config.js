@@ -42,6 +42,7 @@ const logicProject = {
 
 module.exports = {
   projects: [logicProject, createPhoneProject('ios'), createPhoneProject('android')],
+  maxWorkers: '100%',
   // A screen's first render loads React Native's modules lazily, inside the test.
   testTimeout: 60_000,
 };
