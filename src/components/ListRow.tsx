@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  leading?: ReactNode;
+  /** A figure at the end of the row, with `valueCaption` under it. */
+  value?: string;
+  valueColor?: ColorName;
+  valueCaption?: string;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+/** A row without horizontal padding, for use in `ListCard` or `BottomSheet`. */
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  value,
+  valueColor,
+  valueCaption,
+  trailing,
+  hasChevron = false,
+  onPress,
+  accessibilityLabel,
+  className = '',
+}: ListRowProps) {
+  const rowClassName = `min-h-14 flex-row items-center gap-3 py-3 ${className}`;
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text variant="strong" color={titleColor}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <View className="items-end">
+          <Text variant="strong" weight="bold" color={valueColor}>
+            {value}
+          </Text>
+          {!!valueCaption && (
+            <Text variant="caption" color="muted">
+              {valueCaption}
+            </Text>
+          )}
+        </View>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="icon" />}
+    </>
+  );
+
+  if (!onPress) return <View className={rowClassName}>{content}</View>;
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} className={rowClassName}>
+      {content}
+    </Touchable>
+  );
+}

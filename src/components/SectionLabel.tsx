@@ -1,0 +1,19 @@
+import { useFormat } from '../i18n/useFormat';
+import { Text } from './Text';
+
+export function SectionLabel({ label, className }: { label: string; className?: string }) {
+  const { convertToUpperCase } = useFormat();
+  return (
+    <Text
+      role="heading"
+      aria-label={label}
+      variant="caption"
+      weight="semibold"
+      color="muted"
+      style={{ letterSpacing: 0.6 }}
+      className={className}
+    >
+      {convertToUpperCase(label)}
+    </Text>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, layout } from '../../theme';
+import { ModalQueue, useModalQueue } from './ModalQueue';
+
+const OPEN_DURATION_MS = 220;
+const CLOSE_DURATION_MS = 160;
+// Forwarded to React Native's Modal, although the library's types lack the second one.
+const EDGE_TO_EDGE_PROPS = { statusBarTranslucent: true, navigationBarTranslucent: true };
+
+interface OverlayProps {
+  isVisible: boolean;
+  label: string;
+  placement: 'bottom' | 'center';
+  /** Called for a tap on the backdrop, Android's back button and the Escape key. */
+  onClose: () => void;
+  /** Called after the modal has left the screen, when system UI can safely be presented. */
+  onHidden?: () => void;
+  children: ReactNode;
+}
+
+/** The app's only use of react-native-modal. */
+export function Overlay({ isVisible, label, placement, onClose, onHidden, children }: OverlayProps) {
+  const { isPresented, releaseQueue } = useModalQueue(isVisible);
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const isCentered = placement === 'center';
+
+  function handleDismiss() {
+    releaseQueue();
+    if (!isVisible) onHidden?.();
+  }
+
+  // On iOS, onModalHide fires before the view controller has been dismissed.
+  const dismissProps = Platform.OS === 'ios' ? { onDismiss: handleDismiss } : { onModalHide: handleDismiss };
+
+  return (
+    <Modal
+      isVisible={isPresented}
+      aria-label={label}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      animationIn={isCentered ? 'fadeIn' : 'slideInUp'}
+      animationOut={isCentered ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={OPEN_DURATION_MS}
+      animationOutTiming={CLOSE_DURATION_MS}
+      backdropTransitionInTiming={OPEN_DURATION_MS}
+      backdropTransitionOutTiming={CLOSE_DURATION_MS}
+      backdropColor={colors.inverse}
+      backdropOpacity={0.5}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      useNativeDriver={Platform.OS !== 'web'}
+      {...EDGE_TO_EDGE_PROPS}
+      style={{ margin: 0 }}
+      {...dismissProps}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={isCentered ? 0 : -insets.bottom}
+        pointerEvents="box-none"
+        style={{ flex: 1 }}
+      >
+        <View
+          pointerEvents="box-none"
+          onAccessibilityEscape={onClose}
+          style={{ paddingTop: insets.top + layout.gutter }}
+          className={`flex-1 items-center ${isCentered ? 'justify-center px-5 pb-5' : 'justify-end'}`}
+        >
+          <ModalQueue>{children}</ModalQueue>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
