@@ -55,15 +55,20 @@ export function calculateOrderAmounts(
   return { total, paid, balance: subtractMoney(total, paid) };
 }
 
-function requireIntegerInRange(name: string, value: number | null | undefined, min: number, max: number): void {
+function requireIntegerInRange(
+  name: string,
+  value: number | null | undefined,
+  min: number,
+  max: number,
+): void {
   if (value == null || !Number.isInteger(value) || value < min || value > max) {
-    throw new AppError('validation_error', `${name}=${value} must be an integer from ${min} to ${max}`);
+    throw new AppError('invalid_data', `${name}=${value} must be an integer from ${min} to ${max}`);
   }
 }
 
 export function validatePricedItem(item: PricedItem): void {
   if (isNegativeMoney(item.unitPrice)) {
-    throw new AppError('validation_error', `unitPrice=${item.unitPrice} must be at least 0`);
+    throw new AppError('invalid_data', `unitPrice=${item.unitPrice} must be at least 0`);
   }
   if (item.pricing === 'perPiece') {
     requireIntegerInRange('pieces', item.pieces, MIN_PIECE_COUNT, MAX_PIECE_COUNT);

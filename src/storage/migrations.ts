@@ -1,0 +1,63 @@
+/**
+ * The device's schema. Entry N upgrades `PRAGMA user_version` from N to N + 1. A released entry never
+ * changes, and no entry may drop rows of `mutations`, the only copy of changes made offline.
+ */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE mutations (
+    sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    type TEXT NOT NULL,
+    payload TEXT NOT NULL,
+    occurred_at TEXT NOT NULL,
+    collection TEXT NOT NULL,
+    record_id TEXT NOT NULL,
+    status TEXT NOT NULL CHECK (status IN ('queued', 'acknowledged', 'rejected', 'failed')),
+    error_code TEXT,
+    failure_count INTEGER NOT NULL DEFAULT 0
+  );
+  CREATE INDEX mutations_by_record ON mutations (record_id);
+
+  -- visible_json is NULL while the record has no mutations, and server_json until the server has it.
+  CREATE TABLE records (
+    collection TEXT NOT NULL,
+    id TEXT NOT NULL,
+    server_json TEXT,
+    visible_json TEXT,
+    sync_state TEXT NOT NULL,
+    PRIMARY KEY (collection, id)
+  );
+
+  -- The server orders one device's edits by its queue, and different devices' edits by time.
+  CREATE TABLE device (id TEXT NOT NULL);
+  INSERT INTO device VALUES (lower(hex(randomblob(16))));
+
+  CREATE TABLE sync_values (name TEXT PRIMARY KEY, json TEXT NOT NULL);
+
+  CREATE TABLE order_index (
+    id TEXT PRIMARY KEY,
+    customer_id TEXT NOT NULL,
+    number INTEGER,
+    tracking_token TEXT NOT NULL,
+    item_codes TEXT NOT NULL,
+    module TEXT NOT NULL,
+    stage TEXT NOT NULL,
+    driver_id TEXT,
+    due_date TEXT,
+    is_ready INTEGER NOT NULL,
+    is_to_return INTEGER NOT NULL,
+    is_opening_balance INTEGER NOT NULL,
+    pending_balance_kurus INTEGER NOT NULL,
+    created_at_ms INTEGER NOT NULL
+  );
+  CREATE INDEX order_index_by_module ON order_index (module, created_at_ms);
+  CREATE INDEX order_index_by_stage ON order_index (stage, module, created_at_ms);
+  CREATE INDEX order_index_by_customer ON order_index (customer_id, created_at_ms);
+  CREATE INDEX order_index_by_number ON order_index (number);
+  CREATE INDEX order_index_by_token ON order_index (tracking_token);
+  CREATE INDEX order_index_to_return ON order_index (module) WHERE is_to_return;
+
+  CREATE TABLE customer_index (id TEXT PRIMARY KEY, search_text TEXT NOT NULL, is_listed INTEGER NOT NULL);
+  CREATE INDEX customer_index_by_name ON customer_index (is_listed, search_text);
+  `,
+];

@@ -1,0 +1,125 @@
+import type { ErrorCode } from '../domain/errors';
+import { getMutationTarget, type Mutation, type RecordKey } from '../domain/mutations/applyMutation';
+import { IN_JSON_ARRAY, replaceRows, type SqlCondition, type SqlConnection } from './sql';
+
+/**
+ * queued: waits to be sent.
+ * acknowledged: applied by the server, and kept until a pull has brought its result.
+ * rejected: refused by the server; no longer part of the visible state.
+ * failed: held back after repeated unexpected errors, until a person retries it.
+ */
+export type MutationStatus = 'queued' | 'acknowledged' | 'rejected' | 'failed';
+
+export interface QueueEntry extends RecordKey {
+  mutation: Mutation;
+  status: MutationStatus;
+  errorCode: ErrorCode | null;
+  failureCount: number;
+}
+
+export interface QueueCounts {
+  waitingCount: number;
+  attentionCount: number;
+}
+
+type QueueRow = Omit<QueueEntry, 'mutation'> & {
+  id: string;
+  type: string;
+  payload: string;
+  occurredAt: string;
+};
+
+const NO_LIMIT = -1;
+
+async function selectEntries(
+  connection: SqlConnection,
+  condition: SqlCondition,
+  limit = NO_LIMIT,
+): Promise<QueueEntry[]> {
+  const rows = await connection.getAllAsync<QueueRow>(
+    `SELECT id, type, payload, occurred_at AS occurredAt, collection, record_id AS recordId, status,
+       error_code AS errorCode, failure_count AS failureCount
+     FROM mutations WHERE ${condition.sql} ORDER BY sequence LIMIT ?`,
+    [...condition.parameters, limit],
+  );
+  return rows.map(({ id, type, payload, occurredAt, ...entry }) => ({
+    ...entry,
+    mutation: { id, type, occurredAt, payload: JSON.parse(payload) } as Mutation,
+  }));
+}
+
+export function listEntriesByStatus(
+  connection: SqlConnection,
+  statuses: MutationStatus[],
+  limit?: number,
+): Promise<QueueEntry[]> {
+  return selectEntries(
+    connection,
+    { sql: `status ${IN_JSON_ARRAY}`, parameters: [JSON.stringify(statuses)] },
+    limit,
+  );
+}
+
+export function listEntriesByRecord(connection: SqlConnection, recordIds: string[]): Promise<QueueEntry[]> {
+  return selectEntries(connection, {
+    sql: `record_id ${IN_JSON_ARRAY}`,
+    parameters: [JSON.stringify(recordIds)],
+  });
+}
+
+export function listAllEntries(connection: SqlConnection): Promise<QueueEntry[]> {
+  return selectEntries(connection, { sql: 'TRUE', parameters: [] });
+}
+
+export async function countEntries(connection: SqlConnection): Promise<QueueCounts> {
+  const [counts] = await connection.getAllAsync<QueueCounts>(
+    `SELECT count(*) FILTER (WHERE status = 'queued') AS waitingCount,
+       count(*) FILTER (WHERE status IN ('rejected', 'failed')) AS attentionCount
+     FROM mutations`,
+    [],
+  );
+  return counts ?? { waitingCount: 0, attentionCount: 0 };
+}
+
+export function insertMutation(connection: SqlConnection, mutation: Mutation): Promise<void> {
+  const { collection, recordId } = getMutationTarget(mutation);
+  return replaceRows(connection, 'mutations', [
+    {
+      id: mutation.id,
+      type: mutation.type,
+      payload: JSON.stringify(mutation.payload),
+      occurred_at: mutation.occurredAt,
+      collection,
+      record_id: recordId,
+      status: 'queued',
+    },
+  ]);
+}
+
+/** Also resets `failure_count`, so that a retried mutation gets all of its attempts again. */
+export async function setMutationStatus(
+  connection: SqlConnection,
+  mutationIds: string[],
+  status: MutationStatus,
+  errorCode: ErrorCode | null = null,
+): Promise<void> {
+  await connection.runAsync(
+    `UPDATE mutations SET status = ?, error_code = ?, failure_count = 0 WHERE id ${IN_JSON_ARRAY}`,
+    [status, errorCode, JSON.stringify(mutationIds)],
+  );
+}
+
+export async function incrementFailureCount(connection: SqlConnection, mutationId: string): Promise<void> {
+  await connection.runAsync('UPDATE mutations SET failure_count = failure_count + 1 WHERE id = ?', [
+    mutationId,
+  ]);
+}
+
+export async function deleteMutations(connection: SqlConnection, mutationIds: string[]): Promise<void> {
+  await connection.runAsync(`DELETE FROM mutations WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(mutationIds)]);
+}
+
+export async function getDeviceId(connection: SqlConnection): Promise<string | undefined> {
+  const [device] = await connection.getAllAsync<{ id: string }>('SELECT id FROM device', []);
+  return device?.id;
+}

@@ -1,0 +1,13 @@
+import type { ServerOptions } from '../api/httpClient';
+import type { DeviceEvents, SecureStorage } from '../platform/deviceInterfaces';
+import type { SqlConnection } from '../storage/sql';
+import type { LiveSocket } from '../sync/LiveConnection';
+
+/** Everything outside the app's own code. The entry point builds it, and tests hand in stand-ins. */
+export interface AppDependencies {
+  server: ServerOptions;
+  openSocket(url: string): LiveSocket;
+  openDatabase(fileName: string): Promise<SqlConnection>;
+  secureStorage: SecureStorage;
+  deviceEvents: DeviceEvents;
+}

@@ -1,0 +1,7 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { localApi, remoteApi } from './baseApi';
+import { sessionSlice } from './session/sessionSlice';
+import { syncSlice } from './sync/syncSlice';
+
+export const rootReducer = combineSlices(sessionSlice, syncSlice, localApi, remoteApi);

@@ -1,0 +1,130 @@
+import type { AuthTokens } from '../api/auth/auth.api';
+import { createAuthenticator } from '../api/auth/createAuthenticator';
+import { createHttpClient, type Authenticator, type HttpClient, type ServerOptions } from '../api/httpClient';
+import { getLiveUpdatesUrl } from '../api/sync/sync.api';
+import type { ErrorDetails } from '../domain/errors';
+import type { Mutation } from '../domain/mutations/applyMutation';
+import type { Business, User } from '../domain/records';
+import type { LocalDatabase } from '../storage/LocalDatabase';
+import { countEntries, type QueueCounts } from '../storage/mutationQueue';
+import { getRecord } from '../storage/recordQueries';
+import { enqueueMutations, storeServerRecords, type ServerRecords } from '../storage/recordWrites';
+import type { SqlConnection } from '../storage/sql';
+import { getSyncValue } from '../storage/syncValues';
+import { LiveConnection, type LiveSocket } from './LiveConnection';
+import { SyncEngine } from './SyncEngine';
+
+/** The part of the local database that every screen needs at once. */
+export interface LocalSummary extends QueueCounts {
+  user: User;
+  business: Business | null;
+  /** False until the first pull has brought every page. */
+  hasCaughtUp: boolean;
+}
+
+export interface UserSessionOptions {
+  server: ServerOptions;
+  tokens: AuthTokens;
+  database: LocalDatabase;
+  openSocket(url: string): LiveSocket;
+  getTime(): Date;
+  saveTokens(tokens: AuthTokens): Promise<void>;
+  onExpired(): void;
+  onLocalChange(summary: LocalSummary): void;
+  onSyncStarted(): void;
+  onSyncFinished(error: ErrorDetails | null): void;
+}
+
+/**
+ * The database, HTTP client and sync of one signed-in user. Nothing is shared between users, so a late
+ * retry can never send one user's queue with another's token.
+ */
+export class UserSession {
+  readonly database: LocalDatabase;
+  readonly httpClient: HttpClient;
+  user: User;
+  private readonly options: UserSessionOptions;
+  private readonly abortController = new AbortController();
+  private readonly syncEngine: SyncEngine;
+  private readonly liveConnection: LiveConnection;
+  private isPaused = true;
+
+  constructor(options: UserSessionOptions) {
+    const { server, database, getTime } = options;
+    const { signal } = this.abortController;
+    const authenticator: Authenticator = createAuthenticator({
+      ...options,
+      httpClient: createHttpClient(server, { signal }),
+    });
+    this.options = options;
+    this.database = database;
+    this.user = options.tokens.user;
+    this.httpClient = createHttpClient(server, { authenticator, signal });
+    this.syncEngine = new SyncEngine(
+      { database, httpClient: this.httpClient, getUser: () => this.user, getTime },
+      {
+        onStarted: options.onSyncStarted,
+        onProgress: () => this.publishLocalChange(),
+        onFinished: options.onSyncFinished,
+      },
+    );
+    this.liveConnection = new LiveConnection({
+      openSocket: () => options.openSocket(getLiveUpdatesUrl(server.url)),
+      getAccessToken: authenticator.getAccessToken,
+      synchronize: () => this.synchronize(),
+    });
+  }
+
+  /** Starts or restarts the connection to the server. */
+  resume(): void {
+    this.isPaused = false;
+    this.liveConnection.connect();
+    void this.synchronize();
+  }
+
+  pause(): void {
+    this.isPaused = true;
+    this.liveConnection.disconnect();
+  }
+
+  /** Does nothing while paused, and never rejects. */
+  async synchronize(): Promise<void> {
+    if (!this.isPaused) await this.syncEngine.synchronize();
+  }
+
+  /** Stores all of `mutations` or, when one is invalid, none. It does not wait for the network. */
+  async saveMutations(mutations: Mutation[]): Promise<void> {
+    await this.write((connection) => enqueueMutations(connection, this.user, mutations));
+    void this.synchronize();
+  }
+
+  /** Stores records that an ordinary endpoint returned. */
+  storeRecords(records: ServerRecords): Promise<void> {
+    return this.write((connection) => storeServerRecords(connection, this.user, records));
+  }
+
+  /** Runs `operation` in a transaction and then refreshes every local query. */
+  async write<Result>(operation: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
+    const result = await this.database.write(operation);
+    await this.publishLocalChange();
+    return result;
+  }
+
+  async publishLocalChange(): Promise<void> {
+    const summary = await this.database.read(async (connection) => ({
+      ...(await countEntries(connection)),
+      user: (await getRecord(connection, 'users', this.user.id)) ?? this.user,
+      business: await getSyncValue(connection, 'business'),
+      hasCaughtUp: (await getSyncValue(connection, 'hasCaughtUp')) ?? false,
+    }));
+    this.user = summary.user;
+    if (!this.abortController.signal.aborted) this.options.onLocalChange(summary);
+  }
+
+  /** Cancels every request and resolves once the sync no longer uses the database. */
+  async stop(): Promise<void> {
+    this.pause();
+    this.abortController.abort();
+    await this.syncEngine.stop();
+  }
+}
