@@ -1,0 +1,21 @@
+import '../global.css';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+
+import { App } from '../App';
+import { createDeviceDependencies } from '../src/store/createDeviceDependencies';
+import type { AppDependencies } from '../src/store/dependencies';
+
+/** The API runs beside Metro, so a phone reaches it at the host that served the bundle. */
+function getDevelopmentServerUrl(): string {
+  const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? window.location.hostname;
+  return `http://${metroHost}:${process.env.EXPO_PUBLIC_API_PORT}`;
+}
+
+const dependencies: AppDependencies = {
+  ...createDeviceDependencies(getDevelopmentServerUrl()),
+};
+
+registerRootComponent(() => createElement(App, { dependencies }));
