@@ -1,5 +1,6 @@
 import type { Business, Role } from '../../src/domain/records';
 import type { ServerRecords } from '../../src/storage/recordWrites';
+import { localApi, remoteApi } from '../../src/store/baseApi';
 import { createAppStore, startApp, type AppStore } from '../../src/store/createAppStore';
 import type { AppDependencies } from '../../src/store/dependencies';
 import { saveTokens } from '../../src/store/session/tokenStorage';
@@ -27,6 +28,13 @@ export interface TestStore {
 }
 
 const stopFunctions: (() => void)[] = [];
+const stores: AppStore[] = [];
+
+// Resetting clears the timers of cached queries, which would keep Jest running for a minute.
+afterAll(() => {
+  for (const store of stores)
+    for (const api of [localApi, remoteApi]) store.dispatch(api.util.resetApiState());
+});
 
 afterEach(() => stopFunctions.splice(0).forEach((stopApp) => stopApp()));
 
@@ -50,6 +58,7 @@ async function launchApp(
   const store = createAppStore(device.createDependencies(options.dependencies));
   const stopApp = store.dispatch(startApp());
   stopFunctions.push(stopApp);
+  stores.push(store);
   await waitForState(store, ({ session }) => session.status !== 'restoring');
   await waitForState(store, ({ sync }) => !sync.isSyncing);
   const restartApp = () => {
