@@ -1,9 +1,7 @@
 import { getCoordinates } from './geography';
 import type { Address } from './records';
 
-export const MAPS_APPS = ['google', 'yandex', 'apple'] as const;
-
-export type MapsApp = (typeof MAPS_APPS)[number];
+export type MapsApp = 'google' | 'yandex' | 'apple';
 
 export type Destination = Pick<Address, 'text' | 'neighbourhood' | 'lat' | 'lng' | 'isApproximate'>;
 

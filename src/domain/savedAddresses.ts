@@ -11,10 +11,9 @@ export interface SavedAddress extends Coordinates {
 
 export interface NeighbourhoodCentre extends Coordinates {
   name: string;
-  addressCount: number;
 }
 
-function splitWords(text: string): string[] {
+export function splitWords(text: string): string[] {
   return foldText(text)
     .split(/[\s.,:/-]+/)
     .filter(Boolean);
@@ -49,7 +48,7 @@ export function calculateNeighbourhoodCentres(
   return groupByNeighbourhood(addresses, (address) => address.neighbourhood).flatMap(
     ({ key, name, members }) => {
       const centre = calculateCentre(members);
-      return key && centre ? [{ ...centre, name, addressCount: members.length }] : [];
+      return key && centre ? [{ ...centre, name }] : [];
     },
   );
 }

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '../../components';
+import { MarkerDot } from '../../components/map/MarkerDot';
+import type { AddressLocation, Coordinates } from '../../domain/geography';
+import { calculateBounds } from '../../domain/mapViewport';
+import type { NeighbourhoodCentre } from '../../domain/savedAddresses';
+import type { MapMarker } from '../../platform/map/mapScene';
+import { SceneMap, useHasStreetMap } from './SceneMap';
+
+const TURKEY_CORNERS = [
+  { lat: 36, lng: 26 },
+  { lat: 42, lng: 45 },
+];
+const MAX_REFERENCE_COUNT = 40;
+
+interface PinMapProps {
+  value: Coordinates | null;
+  onChange: (location: AddressLocation) => void;
+  /** The map opens on these points. */
+  initialPoints: Coordinates[];
+  centres: NeighbourhoodCentre[];
+  plant: Coordinates | null;
+}
+
+export function PinMap({ value, onChange, initialPoints, centres, plant }: PinMapProps): ReactElement {
+  const { t } = useTranslation();
+  const hasStreetMap = useHasStreetMap();
+  // Fixed at mount, so that the view does not jump after each tap.
+  const [bounds] = useState(() => calculateBounds(initialPoints.length > 0 ? initialPoints : TURKEY_CORNERS));
+
+  const referenceCentres = hasStreetMap ? [] : centres.slice(0, MAX_REFERENCE_COUNT);
+  const markers: MapMarker[] = referenceCentres.map((centre) => ({
+    id: `centre ${centre.name}`,
+    coordinates: centre,
+    element: <MarkerDot variant="reference" size={12} />,
+  }));
+  if (plant)
+    markers.push({ id: 'plant', coordinates: plant, element: <MarkerDot variant="plant" size={26} /> });
+  if (value) markers.push({ id: 'pin', coordinates: value, element: <MarkerDot variant="pin" size={34} /> });
+
+  return (
+    <View className="gap-1.5">
+      <SceneMap
+        accessibilityLabel={t('locations.pinMap')}
+        bounds={bounds}
+        markers={markers}
+        lines={[]}
+        captions={referenceCentres}
+        zoomTarget={value}
+        onPick={onChange}
+        className="h-64 rounded-field"
+      />
+      <Text variant="small" color="muted">
+        {t(hasStreetMap ? 'locations.pinHint' : 'locations.pinHintWithoutStreets')}
+      </Text>
+    </View>
+  );
+}
