@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { deviceEvents } from '../platform/deviceEvents';
+import { getPosition } from '../platform/position';
 import { secureStorage } from '../platform/secureStorage';
 import type { AppDependencies } from './dependencies';
 
@@ -11,5 +12,7 @@ export function createDeviceDependencies(serverUrl: string): AppDependencies {
     openDatabase: (fileName) => openDatabaseAsync(fileName),
     secureStorage,
     deviceEvents,
+    getPosition,
+    mapboxAccessToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '',
   };
 }

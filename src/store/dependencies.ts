@@ -1,5 +1,6 @@
 import type { ServerOptions } from '../api/httpClient';
 import type { DeviceEvents, SecureStorage } from '../platform/deviceInterfaces';
+import type { GetPosition } from '../platform/positionResult';
 import type { SqlConnection } from '../storage/sql';
 import type { LiveSocket } from '../sync/LiveConnection';
 
@@ -10,4 +11,7 @@ export interface AppDependencies {
   openDatabase(fileName: string): Promise<SqlConnection>;
   secureStorage: SecureStorage;
   deviceEvents: DeviceEvents;
+  getPosition: GetPosition;
+  /** Empty to draw maps without Mapbox. */
+  mapboxAccessToken: string;
 }

@@ -49,6 +49,8 @@ export class FakeDevice {
       openDatabase: this.sqliteFiles.open,
       secureStorage: this.secureStorage,
       deviceEvents: this.deviceEvents,
+      getPosition: async () => ({ status: 'denied' }),
+      mapboxAccessToken: '',
       ...overrides,
     } as AppDependencies;
   }
