@@ -10,8 +10,8 @@ const LAYERS = [
   'api',
   'storage',
   'platform',
-  'domain',
   'i18n|theme',
+  'domain',
   'types',
 ];
 

@@ -33,3 +33,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad'),
   useOnListLoad: () => ({ isLoaded: true }),
 }));
+
+jest.mock('react-native-modal', () => require('./modalMock').ModalMock);
+// An icon otherwise loads its font after mounting, which falls outside act().
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
