@@ -39,6 +39,7 @@ export * from './SplitView';
 export * from './StageBadge';
 export * from './StageProgress';
 export * from './StatTile';
+export * from './StatusBarArea';
 export * from './Stepper';
 export * from './SwitchRow';
 export * from './Text';

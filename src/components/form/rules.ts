@@ -4,7 +4,7 @@ import { string, type StringSchema } from 'yup';
 import { compareMoney, isPositiveMoney, parseTypedAmount } from '../../domain/money';
 import { parsePhoneNumber } from '../../domain/phone';
 
-const MAX_NAME_LENGTH = 200;
+const MAX_NAME_LENGTH = 120;
 const MAX_AMOUNT = '9999999.99';
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;

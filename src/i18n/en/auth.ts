@@ -1,0 +1,23 @@
+export const auth = {
+  headline: 'Every carpet, from pickup to payment',
+  benefits: {
+    labels: 'A QR label for every carpet',
+    routes: 'The shortest route for every van',
+    money: 'Every lira counted, even offline',
+  },
+  startTrial: 'Start 14-day free trial',
+  trialNotice: 'Free for 14 days with every feature. No card needed.',
+  registerTitle: 'Register your business',
+  register: 'Create account',
+  signIn: 'Sign in',
+  signInHeadline: 'Good to see you',
+  signInHint: 'Staff use the e-mail address that was invited.',
+  sessionExpired: 'Your session has ended. Sign in again, and any waiting changes will be sent.',
+  businessName: 'Business name',
+  displayName: 'Your name',
+  email: 'E-mail',
+  password: 'Password',
+  passwordHint: 'At least 8 characters',
+  goToSignIn: 'I already have an account',
+  goToRegister: 'Register a new business',
+};

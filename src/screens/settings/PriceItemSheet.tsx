@@ -1,0 +1,138 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { TFunction } from 'i18next';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import {
+  BottomSheet,
+  buildAmountRule,
+  buildTextRule,
+  Button,
+  ErrorNotice,
+  FormMoneyField,
+  FormSegmentedControl,
+  FormTextField,
+  useConfirm,
+} from '../../components';
+import { useConfirmDiscard } from '../../containers/useDiscardGuard';
+import type { OrderModule, PriceItem, Pricing } from '../../domain/records';
+import { useFormat } from '../../i18n';
+import { playHapticFeedback } from '../../platform/haptics';
+import {
+  useCreatePriceItemMutation,
+  useUpdatePriceItemMutation,
+} from '../../store/business/businessEndpoints';
+
+const MAX_UNIT_PRICE = '99999.99';
+const PRICINGS: Pricing[] = ['perM2', 'perPiece'];
+
+/** A new entry has its ID before the first save, so that a retry cannot create a second one. */
+export interface PriceItemTarget {
+  id: string;
+  module: OrderModule;
+  priceItem: PriceItem | null;
+}
+
+interface PriceItemSheetProps {
+  target: PriceItemTarget;
+  isVisible: boolean;
+  onClose: () => void;
+  onHidden: () => void;
+}
+
+function buildSchema(t: TFunction) {
+  return object({
+    kind: buildTextRule(t),
+    pricing: string().oneOf(PRICINGS).required(),
+    unitPrice: buildAmountRule(t, { allowsZero: true, maxAmount: MAX_UNIT_PRICE }),
+  });
+}
+
+export function PriceItemSheet({
+  target: { id, module, priceItem },
+  isVisible,
+  onClose,
+  onHidden,
+}: PriceItemSheetProps) {
+  const { t } = useTranslation();
+  const { formatAmountInput } = useFormat();
+  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
+  const [createPriceItem, creation] = useCreatePriceItemMutation();
+  const [updatePriceItem, update] = useUpdatePriceItemMutation();
+  const form = useForm({
+    resolver: yupResolver(buildSchema(t)),
+    defaultValues: {
+      kind: priceItem?.kind ?? '',
+      pricing: priceItem?.pricing ?? (module === 'carpet' ? 'perM2' : 'perPiece'),
+      unitPrice: priceItem ? formatAmountInput(priceItem.unitPrice) : '',
+    },
+  });
+  const { isDirty } = form.formState;
+
+  function handleResult({ error }: { error?: unknown }) {
+    if (error) return;
+    playHapticFeedback('success');
+    onClose();
+  }
+
+  const handleSave = form.handleSubmit(async (values) =>
+    handleResult(
+      await (priceItem ? updatePriceItem({ id, ...values }) : createPriceItem({ id, module, ...values })),
+    ),
+  );
+
+  async function handleRetire(kind: string) {
+    const isConfirmed = await confirm({
+      title: t('priceList.retireTitle', { kind }),
+      message: t('priceList.retireMessage'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) handleResult(await updatePriceItem({ id, active: false }));
+  }
+
+  async function handleClose() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t(priceItem ? 'priceList.editTitle' : 'priceList.addTitle')}
+      onClose={handleClose}
+      onHidden={onHidden}
+      footer={
+        <>
+          <ErrorNotice error={creation.error ?? update.error} />
+          <Button label={t('common.save')} onPress={handleSave} />
+        </>
+      }
+    >
+      <FormTextField
+        form={form}
+        name="kind"
+        nextName="unitPrice"
+        label={t('priceList.kind')}
+        placeholder={t(`priceList.kindExamples.${module}`)}
+      />
+      <FormSegmentedControl
+        form={form}
+        name="pricing"
+        label={t('priceList.pricing')}
+        options={PRICINGS.map((value) => ({ value, label: t(`pricing.${value}`) }))}
+      />
+      <FormMoneyField form={form} name="unitPrice" label={t('priceList.unitPrice')} />
+      {priceItem && (
+        <Button
+          label={t('priceList.retire')}
+          icon="archive-outline"
+          variant="dangerText"
+          size="small"
+          onPress={() => handleRetire(priceItem.kind)}
+        />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Card, Pill, Text } from '../../components';
+import { countDaysLeft } from '../../domain/dates';
+import { useBusiness, useCurrentUser, useIsReadOnly } from '../../store/session/sessionHooks';
+
+function PlanPill() {
+  const { t } = useTranslation();
+  const { plan, trialEndsAt } = useBusiness();
+  if (useIsReadOnly()) return <Pill tone="danger" label={t('settings.readOnly')} />;
+  if (plan === 'active') return <Pill tone="success" label={t('settings.activePlan')} />;
+  return (
+    <Pill tone="info" label={t('common.trialDaysLeft', { count: countDaysLeft(trialEndsAt, new Date()) })} />
+  );
+}
+
+export function ProfileCard() {
+  const { t } = useTranslation();
+  const { displayName, email, role } = useCurrentUser();
+  return (
+    <Card className="flex-row items-center gap-4">
+      <Avatar name={displayName} size="large" />
+      <View className="flex-1">
+        <Text variant="heading">{displayName}</Text>
+        <Text variant="small" color="muted">
+          {email}
+        </Text>
+        <View className="mt-2 flex-row flex-wrap gap-1.5">
+          <Pill label={t(`roles.${role}`)} />
+          <PlanPill />
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ParseKeys } from 'i18next';
+
+import type { IconName } from '../../components';
+import type { Permission } from '../../domain/permissions';
+import type { StackParams } from '../../types/navigation';
+
+export const SETTINGS_GROUPS = ['business', 'data', 'device', 'account'] as const;
+
+export type SettingsGroup = (typeof SETTINGS_GROUPS)[number];
+
+type RouteWithoutParams = {
+  [Name in keyof StackParams]: undefined extends StackParams[Name] ? Name : never;
+}[keyof StackParams];
+
+interface SettingsEntry {
+  group: SettingsGroup;
+  icon: IconName;
+  labelKey: ParseKeys;
+  routeName: RouteWithoutParams;
+  permission?: Permission;
+}
+
+/** The rows of Settings that open a screen, in their order within each group. */
+export const SETTINGS_ENTRIES: SettingsEntry[] = [
+  {
+    group: 'business',
+    icon: 'storefront-outline',
+    labelKey: 'businessDetails.title',
+    routeName: 'BusinessDetails',
+    permission: 'manageBusiness',
+  },
+  { group: 'business', icon: 'pricetags-outline', labelKey: 'priceList.title', routeName: 'PriceList' },
+];

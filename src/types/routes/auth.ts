@@ -1,0 +1,9 @@
+export {};
+
+declare module '../navigation' {
+  interface StackParams {
+    Welcome: undefined;
+    Register: undefined;
+    SignIn: undefined;
+  }
+}
