@@ -33,7 +33,7 @@ export function PriceListScreen() {
   const dispatch = useAppDispatch();
   const canEdit = useCanWrite('manageBusiness');
   const { hasCaughtUp, lastError } = useSyncStatus();
-  const { data: priceItems, error, refetch } = useListPriceItemsQuery();
+  const { data: priceItems, error, refetch } = useListPriceItemsQuery(undefined);
   const [module, setModule] = useState<OrderModule>('carpet');
   const [target, setTarget] = useState<PriceItemTarget | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
