@@ -1,70 +1,29 @@
 """Operator commands: python -m kirkit.cli --help."""
 
+import argparse
 import json
 
-from fastapi import FastAPI
-from pydantic import create_model
-from pydantic.json_schema import models_json_schema
-
-from kirkit.core.errors import ApiError
-from kirkit.core.schemas import Schema
-from kirkit.domain.permissions import Permission
-from kirkit.features.auth import schemas as auth
-from kirkit.features.business import schemas as business
-from kirkit.features.customers import schemas as customers
-from kirkit.features.orders import records
-from kirkit.features.orders import schemas as orders
-from kirkit.features.payments import schemas as payments
-from kirkit.features.price_list import schemas as prices
-from kirkit.features.sync import schemas as sync
+from kirkit.application import build_openapi_document
+from kirkit.core.settings import DatabaseSettings
+from kirkit.migrations.runner import migrate_database
 
 
-class ChangePage(Schema):
-    business: business.Business
-    users: list[auth.User]
-    price_items: list[prices.PriceItem]
-    customers: list[customers.Customer]
-    orders: list[records.Order]
-    removed_order_ids: list[str]
-    removed_customer_ids: list[str]
-    is_reset: bool
-    cursor: str
-    has_more: bool
+def print_openapi(_: argparse.Namespace) -> None:
+    print(json.dumps(build_openapi_document(), indent=2))
 
 
-PAYLOADS = {
-    "customer.create": customers.CustomerCreate,
-    "customer.update": customers.CustomerUpdate,
-    "address.create": customers.AddressCreate,
-    "address.update": customers.AddressUpdate,
-    "order.create": orders.OrderCreate,
-    "order.update": orders.OrderUpdate,
-    "order.change_stage": orders.StageChange,
-    "item.create": orders.ItemCreate,
-    "item.update": orders.ItemUpdate,
-    "item.remove": orders.ItemRemove,
-    "payment.create": payments.PaymentCreate,
-    "discount.create": payments.DiscountCreate,
-}
-MODELS = [
-    create_model("MutationPayloads", **PAYLOADS),
-    ChangePage,
-    ApiError,
-    auth.RegisterRequest,
-    auth.SignInRequest,
-    auth.RefreshRequest,
-    auth.AuthTokens,
-    business.BusinessUpdate,
-    prices.PriceItemPage,
-    prices.PriceItemCreate,
-    prices.PriceItemUpdate,
-    customers.CustomerPage,
-    records.OrderPage,
-    sync.SyncRequest,
-    sync.SyncResponse,
-]  # type: ignore[call-overload]
-_, definitions = models_json_schema(
-    [(model, "validation") for model in MODELS], ref_template="#/components/schemas/{model}"
-)
-definitions["$defs"]["Permission"] = {"type": "string", "enum": list(Permission)}
-print(json.dumps({**FastAPI(title="Kirkit").openapi(), "components": {"schemas": definitions["$defs"]}}, indent=2))
+def run_migrations(_: argparse.Namespace) -> None:
+    migrate_database(DatabaseSettings().database_url)
+
+
+def build_parser() -> argparse.ArgumentParser:
+    parser = argparse.ArgumentParser(prog="python -m kirkit.cli")
+    commands = parser.add_subparsers(required=True, metavar="COMMAND")
+    commands.add_parser("migrate", help="bring DATABASE_URL to the latest schema").set_defaults(run=run_migrations)
+    commands.add_parser("openapi", help="print the OpenAPI document").set_defaults(run=print_openapi)
+    return parser
+
+
+if __name__ == "__main__":
+    arguments = build_parser().parse_args()
+    arguments.run(arguments)

@@ -1,12 +1,11 @@
 import base64
-from typing import Annotated, TypeVar
+from typing import TypeVar
 
-from pydantic import BaseModel, Field
+from pydantic import BaseModel
 
 from kirkit.core.errors import InvalidDataError
 
 CursorT = TypeVar("CursorT", bound=BaseModel)
-CursorInteger = Annotated[int, Field(ge=0, lt=2**63)]
 
 
 def encode_cursor(cursor: BaseModel) -> str:

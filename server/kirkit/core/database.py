@@ -2,13 +2,15 @@ import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
 
 logger = logging.getLogger(__name__)
 
 LOCK_TIMEOUT_SECONDS = 10
 AFTER_COMMIT_KEY = "after_commit"
+# A lost connection, a lock timeout or an exhausted pool: the same request may succeed later.
+DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.TimeoutError)
 
 
 def build_engine_url(database_url: str) -> URL:

@@ -1,3 +1,5 @@
+from pathlib import Path
+
 from pydantic import DirectoryPath, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -15,6 +17,7 @@ class Settings(DatabaseSettings):
     # Printed in QR codes, so it has no default that could end up on a label.
     public_url: str = Field(pattern=r"^https?://[^\s?#]+$")
     web_directory: DirectoryPath | None = None
+    media_directory: Path = Path("var/media")
     cors_origin_regex: str | None = None
     database_pool_size: int = Field(default=10, ge=1)
     access_token_lifetime_seconds: int = Field(default=15 * 60, ge=1)

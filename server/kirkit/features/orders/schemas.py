@@ -11,7 +11,8 @@ from kirkit.features.common.pagination import PageQuery
 SizeCm = Annotated[int, Field(ge=MIN_SIZE_CM, le=MAX_SIZE_CM)]
 PieceCount = Annotated[int, Field(ge=1, le=MAX_PIECES)]
 ClockTime = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
-TrackingToken = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{22}$")]
+TRACKING_TOKEN_PATTERN = r"^[A-Za-z0-9_-]{22}$"
+TrackingToken = Annotated[str, StringConstraints(pattern=TRACKING_TOKEN_PATTERN)]
 
 
 class OrderQuery(PageQuery):

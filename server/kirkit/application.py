@@ -1,0 +1,104 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from pathlib import Path
+from typing import Any
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.responses import RedirectResponse
+from pydantic import TypeAdapter
+
+from kirkit.adapters.registry import Adapters
+from kirkit.core.body_limit import BodyLimitMiddleware
+from kirkit.core.error_handlers import add_error_handlers
+from kirkit.core.errors import ApiError
+from kirkit.core.settings import Settings
+from kirkit.domain.permissions import Permission
+from kirkit.features.auth.router import router as auth_router
+from kirkit.features.business.router import router as business_router
+from kirkit.features.common.runtime import Runtime, build_runtime
+from kirkit.features.customers.router import router as customers_router
+from kirkit.features.health.router import router as health_router
+from kirkit.features.orders.router import router as orders_router
+from kirkit.features.price_list.router import router as price_list_router
+from kirkit.features.sync.registry import build_payloads_schema
+from kirkit.features.sync.router import router as sync_router
+from kirkit.features.tracking.router import router as tracking_router
+
+ROUTERS = [
+    auth_router,
+    business_router,
+    customers_router,
+    health_router,
+    orders_router,
+    price_list_router,
+    sync_router,
+    tracking_router,
+]
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    runtime: Runtime = app.state.runtime
+    listener_task = asyncio.create_task(runtime.change_listener.listen_forever())
+    try:
+        yield
+    finally:
+        listener_task.cancel()
+        await asyncio.wait([listener_task])
+        await runtime.database.close()
+
+
+def build_api() -> FastAPI:
+    app = FastAPI(
+        title="Kirkit",
+        version="1.0.0",
+        lifespan=run_lifespan,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ApiError}, "5XX": {"model": ApiError}},
+        docs=None,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def build_openapi_document() -> dict[str, Any]:
+    """Return the OpenAPI document, with the schemas that the app needs and no endpoint references."""
+    document = build_api().openapi()
+    schemas = document["components"]["schemas"]
+    payloads = build_payloads_schema().model_json_schema(ref_template="#/components/schemas/{model}")
+    schemas = payloads.pop("$defs") | schemas
+    schemas["MutationPayloads"] = payloads
+    schemas["Permission"] = TypeAdapter(Permission).json_schema()
+    document["components"]["schemas"] = dict(sorted(schemas.items()))
+    return document
+
+
+def serve_web_app(app: FastAPI, web_directory: Path) -> None:
+    app.frontend("/app", directory=web_directory, fallback="index.html")
+
+    @app.get("/", include_in_schema=False)
+    async def redirect_to_web_app() -> RedirectResponse:
+        return RedirectResponse("/app/")
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = build_api()
+    app.state.runtime = build_runtime(settings, adapters)
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=3)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=settings.cors_origin_regex,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Content-Disposition", "Retry-After"],
+    )
+    if settings.web_directory is not None:
+        serve_web_app(app, settings.web_directory)
+    return app

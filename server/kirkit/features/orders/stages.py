@@ -1,0 +1,55 @@
+from kirkit.core.errors import ApplicationError, ErrorCode
+from kirkit.domain.permissions import require_permission
+from kirkit.domain.pricing import ItemStatus, get_quantity
+from kirkit.domain.stages import OrderStage, get_move_permission
+from kirkit.features.common.queries import require_unused_ids
+from kirkit.features.common.writes import WriteContext, force_edit
+from kirkit.features.orders.aggregate import get_writable_order, update_order_totals
+from kirkit.features.orders.items import list_items
+from kirkit.features.orders.schemas import StageChange
+from kirkit.models.order import Order, StageEvent
+
+
+async def require_measured_items(context: WriteContext, order: Order) -> None:
+    label_codes = [item.label_code for item in await list_items(context, order) if get_quantity(item) is None]
+    if label_codes:
+        raise ApplicationError(ErrorCode.ITEMS_NOT_MEASURED, f"Items without a size: {', '.join(label_codes)}")
+
+
+async def set_collected_items_status(context: WriteContext, order: Order, status: ItemStatus) -> None:
+    for item in await list_items(context, order):
+        if item.status is not ItemStatus.NOT_COLLECTED:
+            force_edit(context, item, "status", status)
+
+
+async def change_stage(context: WriteContext, payload: StageChange) -> None:
+    from_stage, to_stage = payload.from_stage, payload.to_stage
+    permission = get_move_permission(from_stage, to_stage)
+    if permission is None:
+        raise ApplicationError(ErrorCode.INVALID_STAGE_MOVE, f"An order cannot move from {from_stage} to {to_stage}")
+    require_permission(context.actor, permission)
+    order = await get_writable_order(context, payload.order_id)
+    if order.stage is to_stage:
+        return
+    if order.stage is not from_stage:
+        code = ErrorCode.ORDER_CANCELLED if order.stage is OrderStage.CANCELLED else ErrorCode.STAGE_CONFLICT
+        raise ApplicationError(code, f"Order {order.number} is at stage {order.stage}, not {from_stage}")
+    await require_unused_ids(context.session, StageEvent, context.origin.mutation_id)
+    if to_stage is OrderStage.DELIVERED:
+        await require_measured_items(context, order)
+        await set_collected_items_status(context, order, ItemStatus.DELIVERED)
+    elif from_stage is OrderStage.DELIVERED:
+        await set_collected_items_status(context, order, ItemStatus.LOADED)
+    order.stage = to_stage
+    context.session.add(
+        StageEvent(
+            id=context.origin.mutation_id,
+            business_id=order.business_id,
+            order_id=order.id,
+            from_stage=from_stage,
+            to_stage=to_stage,
+            by_user_id=context.actor.user_id,
+            at=context.origin.occurred_at,
+        )
+    )
+    await update_order_totals(context, order)

@@ -1,0 +1,55 @@
+"""Where a feature registers its mutation types and the collections that devices pull."""
+
+from typing import Any
+from uuid import UUID
+
+from pydantic import BaseModel, create_model
+
+from kirkit.core.schemas import Schema
+from kirkit.features.auth.schemas import User
+from kirkit.features.auth.service import USERS
+from kirkit.features.business.schemas import Business
+from kirkit.features.common.writes import MutationHandlers
+from kirkit.features.customers.mutations import CUSTOMER_MUTATIONS
+from kirkit.features.customers.queries import CUSTOMERS
+from kirkit.features.customers.schemas import Customer
+from kirkit.features.orders.collections import ORDERS, REMOVED_ORDERS
+from kirkit.features.orders.mutations import ORDER_MUTATIONS
+from kirkit.features.orders.records import Order
+from kirkit.features.payments.mutations import PAYMENT_MUTATIONS
+from kirkit.features.price_list.schemas import PriceItem
+from kirkit.features.price_list.service import PRICE_ITEMS
+
+MUTATION_HANDLERS: MutationHandlers = {
+    **CUSTOMER_MUTATIONS,
+    **ORDER_MUTATIONS,
+    **PAYMENT_MUTATIONS,
+}
+
+# In the order of a pull: small collections first, so that the first page makes the app usable.
+SYNCED_COLLECTIONS = [
+    USERS,
+    PRICE_ITEMS,
+    REMOVED_ORDERS,
+    ORDERS,
+    CUSTOMERS,
+]
+
+
+class ChangePage(Schema):
+    business: Business
+    users: list[User]
+    price_items: list[PriceItem]
+    customers: list[Customer]
+    orders: list[Order]
+    removed_order_ids: list[UUID]
+    removed_customer_ids: list[UUID]
+    is_reset: bool
+    cursor: str
+    has_more: bool
+
+
+def build_payloads_schema() -> type[BaseModel]:
+    """Return a model from mutation type to payload schema, for the OpenAPI document."""
+    fields: dict[str, Any] = {name: handler.payload_schema for name, handler in MUTATION_HANDLERS.items()}
+    return create_model("MutationPayloads", **fields)

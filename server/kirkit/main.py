@@ -1,0 +1,8 @@
+"""The production entry: uvicorn kirkit.main:app."""
+
+from kirkit.adapters.registry import build_production_adapters
+from kirkit.application import create_app
+from kirkit.core.settings import Settings
+
+settings = Settings()
+app = create_app(settings, build_production_adapters(settings))
