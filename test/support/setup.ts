@@ -37,3 +37,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
 jest.mock('react-native-modal', () => require('./modalMock').ModalMock);
 // An icon otherwise loads its font after mounting, which falls outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('expo-crypto', () => require('node:crypto'));
