@@ -1,5 +1,6 @@
 import concurrently from 'concurrently';
 import { existsSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
 import { PYTHON_PATH, REPOSITORY_ROOT, SERVER_DIRECTORY } from './paths';
@@ -7,6 +8,11 @@ import { waitForServer } from './waitForServer';
 
 const apiPort = process.env.PORT ?? '8000';
 const metroPort = process.env.RCT_METRO_PORT ?? '8081';
+
+function getNetworkAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
+  return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? 'localhost';
+}
 
 function printAddresses(): void {
   console.log(`
@@ -23,8 +29,12 @@ async function runDevelopmentProcesses(): Promise<number> {
       {
         command: '.venv/bin/python -m dev',
         cwd: SERVER_DIRECTORY,
-        // Every interface, so that a phone on the same network reaches the server.
-        env: { HOST: process.env.HOST ?? '0.0.0.0', PORT: apiPort },
+        // A phone on the same network must reach both the server and the tracking links that it makes.
+        env: {
+          HOST: process.env.HOST ?? '0.0.0.0',
+          PORT: apiPort,
+          PUBLIC_URL: process.env.PUBLIC_URL ?? `http://${getNetworkAddress()}:${apiPort}`,
+        },
       },
       {
         command: `expo start --dev-client --offline --port ${metroPort}`,

@@ -1,0 +1,34 @@
+import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+const MAX_FRAME_COUNT = 8;
+const FRAME_INTERVAL_MS = 150;
+
+/** Returns the first screenshot that equals the one before it, or the last one of a screen that keeps moving. */
+async function takeStableScreenshot(page: Page): Promise<Buffer> {
+  let previousImage = await page.screenshot();
+  for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount++) {
+    await page.waitForTimeout(FRAME_INTERVAL_MS);
+    const image = await page.screenshot();
+    if (image.equals(previousImage)) break;
+    previousImage = image;
+  }
+  return previousImage;
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<axe.AxeResults>(`axe.run({ resultTypes: ['violations'] })`);
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ failureSummary, html }) => `${id}: ${failureSummary}\n${html}`));
+}
+
+/** Saves the screen to `imagePath`. A serious accessibility violation fails the test without ending it. */
+export async function captureScreen(page: Page, imagePath: string): Promise<void> {
+  await mkdir(path.dirname(imagePath), { recursive: true });
+  await writeFile(imagePath, await takeStableScreenshot(page));
+  expect.soft(await listSeriousViolations(page), `axe-core on ${path.basename(imagePath)}`).toEqual([]);
+}

@@ -1,0 +1,26 @@
+import path from 'node:path';
+
+import { BusinessApi, type Credentials } from '../support/BusinessApi';
+import { test as base } from '../support/fixtures';
+import { captureScreen } from './captureScreen';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+
+type SampleUser = 'admin' | 'callcenter' | 'driver' | 'driver2' | 'plant' | 'accounting';
+
+/** The logins of dev/README.md. */
+export function getSampleCredentials(user: SampleUser): Credentials {
+  return { email: `${user}@kirkit.test`, password: 'kirkit-demo' };
+}
+
+export const test = base.extend<{ captureScreen: (name: string) => Promise<void> }>({
+  // The sample business, which all screenshot tests of a run share.
+  api: async ({ request }, use) => use(await BusinessApi.signIn(request, getSampleCredentials('admin'))),
+
+  captureScreen: ({ page }, use, { file, project }) => {
+    const featureDirectory = path.join(OUTPUT_DIRECTORY, path.basename(file, '.screenshots.ts'));
+    return use((name) => captureScreen(page, path.join(featureDirectory, `${name}.${project.name}.png`)));
+  },
+});
+
+export { expect } from '../support/fixtures';

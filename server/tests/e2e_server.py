@@ -1,0 +1,31 @@
+"""The development server for Playwright, on a free port, with a database and files that last for one run."""
+
+import os
+import socket
+from tempfile import TemporaryDirectory
+
+from dev.__main__ import main as run_development_server
+from dev.databases import create_temporary_database
+
+
+def find_free_port() -> int:
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return int(listener.getsockname()[1])
+
+
+def main() -> None:
+    with create_temporary_database("kirkit_e2e") as database_url, TemporaryDirectory() as media_directory:
+        port = find_free_port()
+        os.environ.update(
+            BCRYPT_COST="4",
+            DATABASE_URL=database_url,
+            HOST="127.0.0.1",
+            MEDIA_DIRECTORY=media_directory,
+            PORT=str(port),
+            PUBLIC_URL=f"http://127.0.0.1:{port}",
+        )
+        run_development_server()
+
+
+if __name__ == "__main__":
+    main()
