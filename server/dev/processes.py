@@ -1,0 +1,36 @@
+"""Runs the production entry in a separate process, for the tests and the benchmarks."""
+
+import os
+import socket
+import subprocess
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+
+import httpx
+
+SERVER_DIRECTORY = Path(__file__).parents[1]
+STARTUP_TIMEOUT_SECONDS = 120
+
+
+@contextmanager
+def run_api_process(environment: dict[str, str]) -> Iterator[str]:
+    """Yield the base URL of a uvicorn process that has the settings of `environment`."""
+    # Binding here reserves the port, and makes the first request wait until the server accepts it.
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        # Accepted connections inherit it. uvicorn does not set it on a socket passed with --fd.
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+        base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        process = subprocess.Popen(
+            [sys.executable, "-m", "uvicorn", "kirkit.main:app", f"--fd={listener.fileno()}", "--log-level=warning"],
+            cwd=SERVER_DIRECTORY,
+            env=os.environ | {"PUBLIC_URL": base_url} | environment,
+            pass_fds=[listener.fileno()],
+        )
+    try:
+        httpx.get(f"{base_url}/health", timeout=STARTUP_TIMEOUT_SECONDS, trust_env=False).raise_for_status()
+        yield base_url
+    finally:
+        process.terminate()
+        process.wait()
