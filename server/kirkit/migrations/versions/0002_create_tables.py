@@ -189,6 +189,41 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "routes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("pickup", "delivery", "mixed", name="routetype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("trip_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("draft", "running", "done", name="routestate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("stops", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("start", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("end", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("distance_m", sa.Integer(), nullable=False),
+        sa.Column("duration_s", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_routes_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_routes_driver_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_routes")),
+    )
+    op.create_index(op.f("ix_routes_business_id_version_id"), "routes", ["business_id", "version", "id"], unique=False)
+    op.create_index(op.f("ix_routes_driver_id"), "routes", ["driver_id"], unique=False)
+    op.create_index(
+        "ix_routes_unfinished", "routes", ["business_id"], unique=False, postgresql_where=sa.text("state <> 'done'")
+    )
+    op.create_table(
         "addresses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -499,6 +534,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_addresses_customer_id"), table_name="addresses")
     op.drop_index(op.f("ix_addresses_business_id"), table_name="addresses")
     op.drop_table("addresses")
+    op.drop_index("ix_routes_unfinished", table_name="routes", postgresql_where=sa.text("state <> 'done'"))
+    op.drop_index(op.f("ix_routes_driver_id"), table_name="routes")
+    op.drop_index(op.f("ix_routes_business_id_version_id"), table_name="routes")
+    op.drop_table("routes")
     op.drop_index(op.f("ix_rejected_payments_business_id_version_id"), table_name="rejected_payments")
     op.drop_table("rejected_payments")
     op.drop_index(op.f("ix_processed_mutations_business_id"), table_name="processed_mutations")

@@ -1,0 +1,97 @@
+"""Keeps unfinished routes in step with the drivers and dates of their orders."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+
+from kirkit.core.clock import get_local_date, get_now
+from kirkit.domain.pricing import ItemStatus, OrderModule
+from kirkit.domain.routes import MAX_STOP_COUNT, RouteState, RouteType, StopKind, StopStatus
+from kirkit.domain.stages import OrderStage
+from kirkit.features.common.writes import WriteContext
+from kirkit.features.routes.schemas import RouteStop
+from kirkit.features.routes.service import get_stops, set_stops
+from kirkit.models.order import Order, OrderItem, StageEvent
+from kirkit.models.route import Route
+
+
+async def was_picked_up(context: WriteContext, order: Order) -> bool:
+    cancelled_from = await context.session.scalar(
+        select(StageEvent.from_stage).where(
+            StageEvent.order_id == order.id, StageEvent.to_stage == OrderStage.CANCELLED
+        )
+    )
+    return cancelled_from is not OrderStage.PICKUP
+
+
+async def get_visit_kind(context: WriteContext, order: Order) -> StopKind | None:
+    """A delivery is an order that is ready, in Distribution, or cancelled with carpets to return."""
+    if order.stage is OrderStage.PICKUP:
+        return StopKind.PICKUP
+    statuses = set(await context.session.scalars(select(OrderItem.status).where(OrderItem.order_id == order.id)))
+    statuses.discard(ItemStatus.NOT_COLLECTED)
+    match order.stage:
+        case OrderStage.WASHING:
+            is_delivery = bool(statuses) and ItemStatus.RECEIVED not in statuses
+        case OrderStage.CANCELLED:
+            has_carpets = order.module is OrderModule.CARPET and bool(statuses - {ItemStatus.DELIVERED})
+            is_delivery = has_carpets and await was_picked_up(context, order)
+        case _:
+            is_delivery = order.stage is OrderStage.DISTRIBUTION
+    return StopKind.DELIVERY if is_delivery else None
+
+
+def is_due_on_route(context: WriteContext, order: Order, kind: StopKind, route: Route) -> bool:
+    due_date: date | None = order.pickup_date if kind is StopKind.PICKUP else order.delivery_date
+    return due_date is None or due_date <= max(route.date, get_local_date(get_now(), context.business.time_zone))
+
+
+def find_pending_stop(route: Route, order: Order) -> RouteStop | None:
+    pending_stops = (stop for stop in get_stops(route) if stop.status is StopStatus.PENDING)
+    return next((stop for stop in pending_stops if stop.order_id == order.id), None)
+
+
+def list_other_stops(route: Route, order: Order) -> list[RouteStop]:
+    return [stop for stop in get_stops(route) if stop.order_id != order.id]
+
+
+def join_route(context: WriteContext, route: Route, order: Order, kind: StopKind) -> None:
+    """An order that finds the route full stays among those to plan."""
+    other_stops = list_other_stops(route, order)
+    if len(other_stops) >= MAX_STOP_COUNT:
+        return
+    is_seen = context.actor.user_id == route.driver_id
+    stop = RouteStop(order_id=order.id, kind=kind, status=StopStatus.PENDING, skip_reason="", is_seen=is_seen)
+    set_stops(context, route, [*other_stops, stop])
+    if route.type != RouteType(kind):
+        route.type = RouteType.MIXED
+
+
+async def update_order_routes(context: WriteContext, order_id: UUID, is_rescheduled: bool) -> None:
+    """Take the order off the routes that it no longer belongs on, and add it to its driver's running route."""
+    order = await context.session.get_one(Order, order_id)
+    routes = await context.session.scalars(
+        select(Route)
+        .where(Route.business_id == order.business_id, Route.state != RouteState.DONE)
+        .order_by(Route.started_at)
+    )
+    running_route, waiting_kinds = None, set()
+    for route in routes.all():
+        if route.driver_id == order.driver_id and route.state is RouteState.RUNNING:
+            running_route = running_route or route
+        stop = find_pending_stop(route, order)
+        # A pickup that was completed on the order's own screen is history, whoever delivers the order.
+        if stop is None or (stop.kind is StopKind.PICKUP and order.stage is not OrderStage.PICKUP):
+            continue
+        is_postponed = is_rescheduled and not is_due_on_route(context, order, stop.kind, route)
+        if route.driver_id != order.driver_id or is_postponed:
+            set_stops(context, route, list_other_stops(route, order))
+        else:
+            waiting_kinds.add(stop.kind)
+
+    if running_route is None:
+        return
+    kind = await get_visit_kind(context, order)
+    if kind and kind not in waiting_kinds and is_due_on_route(context, order, kind, running_route):
+        join_route(context, running_route, order, kind)
