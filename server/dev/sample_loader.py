@@ -3,12 +3,14 @@ from sqlalchemy import delete
 from dev.databases import connect_database
 from dev.sample_business import SAMPLE_BUSINESS_ID, create_sample_business
 from dev.sample_orders import load_sample_orders
+from dev.sample_routes import load_sample_routes
 from kirkit.features.common.runtime import Runtime
 from kirkit.models.business import Business
 
 # Each is awaited in turn with the SampleBusiness.
 SAMPLE_LOADERS = [
     load_sample_orders,
+    load_sample_routes,
 ]
 
 

@@ -35,11 +35,12 @@ export interface CollectionRecords {
   priceItems: PriceItem;
   customers: Customer;
   orders: Order;
+  routes: Schemas['Route'];
 }
 
 export type Collection = keyof CollectionRecords;
 
-export const COLLECTIONS: Collection[] = ['users', 'priceItems', 'customers', 'orders'];
+export const COLLECTIONS: Collection[] = ['users', 'priceItems', 'customers', 'orders', 'routes'];
 
 /** Whether a record has mutations that wait to be sent ("pending") or that need attention ("failed"). */
 export type SyncState = 'synced' | 'pending' | 'failed';

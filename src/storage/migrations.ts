@@ -59,5 +59,13 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE customer_index (id TEXT PRIMARY KEY, search_text TEXT NOT NULL, is_listed INTEGER NOT NULL);
   CREATE INDEX customer_index_by_name ON customer_index (is_listed, search_text);
+
+  CREATE TABLE route_index (
+    id TEXT PRIMARY KEY,
+    state TEXT NOT NULL,
+    date TEXT NOT NULL,
+    trip_number INTEGER NOT NULL,
+    was_started INTEGER NOT NULL
+  );
   `,
 ];

@@ -2,6 +2,7 @@ import { getShortCode } from '../domain/labels';
 import { convertMoneyToKurus } from '../domain/money';
 import { getAccountBalance, getDueDate, isOrderReady, isOrderToReturn } from '../domain/orderSummary';
 import type { Collection, CollectionRecords, Customer, Order } from '../domain/records';
+import type { Route } from '../domain/routes/route';
 import { buildCustomerSearchText } from '../domain/search';
 import type { SqlValue } from './sql';
 
@@ -42,7 +43,12 @@ function buildCustomerRow(customer: Customer): Record<string, SqlValue> {
   };
 }
 
+function buildRouteRow({ id, state, date, tripNumber, startedAt }: Route): Record<string, SqlValue> {
+  return { id, state, date, trip_number: tripNumber, was_started: Number(startedAt !== null) };
+}
+
 export const RECORD_INDEXES: { [C in Collection]?: RecordIndex<CollectionRecords[C]> } = {
   orders: { table: 'order_index', buildRow: buildOrderRow },
   customers: { table: 'customer_index', buildRow: buildCustomerRow },
+  routes: { table: 'route_index', buildRow: buildRouteRow },
 };

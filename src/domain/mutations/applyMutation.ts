@@ -5,12 +5,14 @@ import { ITEM_RULES } from './itemRules';
 import type { MutationPayloads, MutationRule } from './mutationRule';
 import { ORDER_RULES } from './orderRules';
 import { PAYMENT_RULES } from './paymentRules';
+import { ROUTE_RULES } from './routeRules';
 
 const MUTATION_RULES = {
   ...CUSTOMER_RULES,
   ...ORDER_RULES,
   ...ITEM_RULES,
   ...PAYMENT_RULES,
+  ...ROUTE_RULES,
 };
 
 export type MutationType = keyof typeof MUTATION_RULES;

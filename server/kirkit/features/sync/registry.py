@@ -19,17 +19,23 @@ from kirkit.features.orders.records import Order
 from kirkit.features.payments.mutations import PAYMENT_MUTATIONS
 from kirkit.features.price_list.schemas import PriceItem
 from kirkit.features.price_list.service import PRICE_ITEMS
+from kirkit.features.routes.collections import ROUTES
+from kirkit.features.routes.mutations import ROUTE_MUTATIONS
+from kirkit.features.routes.schemas import Route
 
 MUTATION_HANDLERS: MutationHandlers = {
     **CUSTOMER_MUTATIONS,
     **ORDER_MUTATIONS,
     **PAYMENT_MUTATIONS,
+    # After ORDER_MUTATIONS, two of whose handlers it extends.
+    **ROUTE_MUTATIONS,
 }
 
 # In the order of a pull: small collections first, so that the first page makes the app usable.
 SYNCED_COLLECTIONS = [
     USERS,
     PRICE_ITEMS,
+    ROUTES,
     REMOVED_ORDERS,
     ORDERS,
     CUSTOMERS,
@@ -42,6 +48,7 @@ class ChangePage(Schema):
     price_items: list[PriceItem]
     customers: list[Customer]
     orders: list[Order]
+    routes: list[Route]
     removed_order_ids: list[UUID]
     removed_customer_ids: list[UUID]
     is_reset: bool
