@@ -1,0 +1,147 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { isPositiveMoney } from '../domain/money';
+import {
+  calculateTotalAreaM2,
+  countItems,
+  getAmountDue,
+  getDueDate,
+  getRefundDue,
+  hasUnmeasuredItems,
+  isOrderReady,
+} from '../domain/orderSummary';
+import type { Address, Customer, Order, WithSyncState } from '../domain/records';
+import { useFormat } from '../i18n';
+import { formatOrderNumber, formatOrderTitle } from '../i18n/orderText';
+import type { ColorName } from '../theme';
+import { Avatar } from './Avatar';
+import { Card, Divider } from './Card';
+import { Icon } from './Icon';
+import { Pill } from './Pill';
+import { StageBadge } from './StageBadge';
+import { SyncStatePill } from './SyncStatePill';
+import { Text } from './Text';
+
+interface OrderCardProps {
+  order: WithSyncState<Order>;
+  customer: Customer | null;
+  address: Address | null;
+  isSelected?: boolean;
+  /** False titles the card with the order's number and date, for a list of one customer's orders. */
+  showsCustomer?: boolean;
+  onPress: () => void;
+}
+
+function useItemSummary(order: Order): string {
+  const { t } = useTranslation();
+  const { formatArea } = useFormat();
+  if (order.isOpeningBalance) return t('orders.openingBalance');
+  if (order.items.length === 0) return t('orders.noItems');
+  const itemCount = t(`orders.itemCount.${order.module}`, { count: countItems(order) });
+  const areaM2 = calculateTotalAreaM2(order);
+  return areaM2 > 0 ? `${itemCount} · ${formatArea(areaM2)}` : itemCount;
+}
+
+function usePaymentStatus(order: Order): { text: string; color: ColorName } | null {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const [refundDue, amountDue] = [getRefundDue(order), getAmountDue(order)];
+  if (isPositiveMoney(refundDue)) {
+    return { text: t('orders.refundAmountDue', { amount: formatMoney(refundDue) }), color: 'danger' };
+  }
+  if (isPositiveMoney(amountDue)) {
+    return { text: t('orders.amountDue', { amount: formatMoney(amountDue) }), color: 'warning' };
+  }
+  if (order.stage === 'cancelled') return null;
+  if (hasUnmeasuredItems(order)) return { text: t('orders.notMeasuredYet'), color: 'muted' };
+  return isPositiveMoney(order.paid) ? { text: t('orders.paid'), color: 'success' } : null;
+}
+
+/** The facts that only some orders have. Renders nothing when there is none. */
+function OrderFlags({ order }: Pick<OrderCardProps, 'order'>) {
+  const { t } = useTranslation();
+  const { formatRelativeDate, getToday } = useFormat();
+  const dueDate = getDueDate(order);
+  const isOverdue = dueDate !== null && dueDate < getToday();
+  const isBookedAhead =
+    order.stage === 'pickup' && (order.pickupDate > getToday() || !!order.appointmentTime);
+  const pickupTime = [formatRelativeDate(order.pickupDate), order.appointmentTime].filter(Boolean).join(', ');
+  const isReady = isOrderReady(order);
+  if (!isOverdue && !isBookedAhead && !isReady && order.syncState === 'synced') return null;
+
+  return (
+    <View className="mt-2.5 flex-row flex-wrap gap-1.5">
+      {isOverdue && (
+        <Pill
+          tone="danger"
+          icon="time-outline"
+          label={t('orders.overdueSince', { date: formatRelativeDate(dueDate) })}
+        />
+      )}
+      {!isOverdue && isBookedAhead && <Pill icon="calendar-outline" label={pickupTime} />}
+      {isReady && <Pill tone="success" icon="checkmark" label={t('orders.ready')} />}
+      <SyncStatePill syncState={order.syncState} />
+    </View>
+  );
+}
+
+export function OrderCard({
+  order,
+  customer,
+  address,
+  isSelected,
+  showsCustomer = true,
+  onPress,
+}: OrderCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormat();
+  const itemSummary = useItemSummary(order);
+  const paymentStatus = usePaymentStatus(order);
+  const customerName = customer?.name || t('orders.unknownCustomer');
+
+  return (
+    <Card isSelected={isSelected} onPress={onPress}>
+      <View className="flex-row items-center gap-3">
+        {showsCustomer && <Avatar name={customerName} />}
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {showsCustomer ? customerName : formatOrderTitle(t, order)}
+          </Text>
+          <Text variant="small" color="muted">
+            {[
+              showsCustomer ? formatOrderNumber(t, order) : formatDate(order.createdAt),
+              address?.neighbourhood,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </View>
+        <StageBadge stage={order.stage} />
+      </View>
+      <Divider className="my-3" />
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="layers-outline" size={14} color="muted" />
+          <Text variant="caption" weight="regular" color="secondary">
+            {itemSummary}
+          </Text>
+        </View>
+        <View className="min-h-[22px] max-w-full grow flex-row flex-wrap items-center justify-end gap-x-2">
+          {paymentStatus && (
+            <Text variant="caption" weight="semibold" color={paymentStatus.color}>
+              {paymentStatus.text}
+            </Text>
+          )}
+          {isPositiveMoney(order.total) && (
+            <Text variant="strong" weight="bold" color={order.stage === 'cancelled' ? 'muted' : 'main'}>
+              {formatMoney(order.total)}
+            </Text>
+          )}
+        </View>
+      </View>
+      <OrderFlags order={order} />
+    </Card>
+  );
+}

@@ -1,0 +1,142 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Card,
+  EmptyState,
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
+  Screen,
+  SearchField,
+} from '../../components';
+import { CustomerRow } from '../../components/CustomerRow';
+import { SyncStatePill } from '../../components/SyncStatePill';
+import {
+  buildCustomerCreate,
+  type CustomerFormValues,
+  getNewCustomerValues,
+} from '../../containers/customers/customerForm';
+import { CustomerFormSheet } from '../../containers/customers/CustomerFormSheet';
+import { ListPlaceholder } from '../../containers/ListPlaceholder';
+import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
+import type { Customer, WithSyncState } from '../../domain/records';
+import { useListCustomersQuery } from '../../store/customers/customerEndpoints';
+import { useCanWrite } from '../../store/session/sessionHooks';
+import { usePullToRefresh, useSaveMutations } from '../../store/sync/syncHooks';
+import { layout } from '../../theme';
+
+const PAGE_SIZE = 50;
+
+interface CustomerListPaneProps {
+  selectedCustomerId?: string;
+  onSelect: (customerId: string) => void;
+}
+
+function EmptyCustomers({ isSearching, onCreate }: { isSearching: boolean; onCreate?: () => void }) {
+  const { t } = useTranslation();
+  const action = onCreate && { label: t('customers.add'), onPress: onCreate };
+  if (isSearching) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        tone="neutral"
+        title={t('common.noResults')}
+        message={t('orders.noResultsMessage')}
+        action={action}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="people-outline"
+      title={t('customers.emptyTitle')}
+      message={t(onCreate ? 'customers.emptyMessage' : 'customers.emptyViewerMessage')}
+      action={action}
+    />
+  );
+}
+
+export function CustomerListPane({ selectedCustomerId, onSelect }: CustomerListPaneProps): ReactNode {
+  const { t } = useTranslation();
+  const saveMutations = useSaveMutations();
+  const pullToRefresh = usePullToRefresh();
+  const canCreate = useCanWrite('editCustomers');
+  const [filter, setFilter] = useState({ query: '', limit: PAGE_SIZE });
+  const [isCreating, setIsCreating] = useState(false);
+  const localQuery = useListCustomersQuery(filter);
+  const customers = localQuery.data ?? [];
+  const handleCreate = () => setIsCreating(true);
+
+  async function createCustomer(values: CustomerFormValues) {
+    const payload = buildCustomerCreate(values);
+    await saveMutations([{ type: 'customer.create', payload }]);
+    onSelect(payload.id);
+  }
+
+  function handleEndReached() {
+    if (customers.length >= filter.limit) setFilter({ ...filter, limit: filter.limit + PAGE_SIZE });
+  }
+
+  function renderCustomer({ item: customer }: { item: WithSyncState<Customer> }) {
+    return (
+      <View className="pb-2.5">
+        <Card isSelected={customer.id === selectedCustomerId} onPress={() => onSelect(customer.id)}>
+          <CustomerRow customer={customer} />
+          {customer.syncState !== 'synced' && (
+            <View className="mt-2.5 flex-row">
+              <SyncStatePill syncState={customer.syncState} />
+            </View>
+          )}
+        </Card>
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('tabs.customers')}
+      scrolls={false}
+      floatingButton={
+        canCreate && (
+          <FloatingButton label={t('customers.newCustomer')} icon="person-add" onPress={handleCreate} />
+        )
+      }
+    >
+      <View className="gap-3 px-5 py-3">
+        <ReadOnlyNotice />
+        <SearchField
+          placeholder={t('customers.searchPlaceholder')}
+          value={filter.query}
+          onChangeText={(query) => setFilter({ query, limit: PAGE_SIZE })}
+        />
+      </View>
+      <FlashList
+        data={customers}
+        keyExtractor={({ id }) => id}
+        renderItem={renderCustomer}
+        ListEmptyComponent={
+          <ListPlaceholder query={localQuery}>
+            <EmptyCustomers
+              isSearching={filter.query.trim() !== ''}
+              onCreate={canCreate ? handleCreate : undefined}
+            />
+          </ListPlaceholder>
+        }
+        onEndReached={handleEndReached}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: layout.gutter, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
+        {...pullToRefresh}
+      />
+      <CustomerFormSheet
+        isVisible={isCreating}
+        initialValues={getNewCustomerValues(t, customers.length === 0 ? filter.query : '')}
+        onSubmit={createCustomer}
+        onSelectExisting={({ id }) => onSelect(id)}
+        onClose={() => setIsCreating(false)}
+      />
+    </Screen>
+  );
+}

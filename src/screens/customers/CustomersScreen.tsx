@@ -1,0 +1,39 @@
+import { type NavigationProp, useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, SplitView, useIsWide } from '../../components';
+import type { AppStackParamList, TabParamList, TabRoute } from '../../types/navigation';
+import { CustomerDetailPane } from './CustomerDetailPane';
+import { CustomerListPane } from './CustomerListPane';
+
+export function CustomersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation<NavigationProp<TabParamList & AppStackParamList, 'Customers'>>();
+  const route = useRoute<TabRoute<'Customers'>>();
+  const isWide = useIsWide();
+  const selectedCustomerId = isWide ? route.params?.customerId : undefined;
+
+  function handleSelect(customerId: string) {
+    if (isWide) navigation.setParams({ customerId });
+    else navigation.navigate('CustomerDetail', { customerId });
+  }
+
+  return (
+    <SplitView
+      list={<CustomerListPane selectedCustomerId={selectedCustomerId} onSelect={handleSelect} />}
+      detail={
+        selectedCustomerId ? (
+          <CustomerDetailPane key={selectedCustomerId} customerId={selectedCustomerId} />
+        ) : (
+          <EmptyState
+            icon="people-outline"
+            tone="neutral"
+            title={t('customers.selectTitle')}
+            message={t('customers.selectMessage')}
+          />
+        )
+      }
+    />
+  );
+}

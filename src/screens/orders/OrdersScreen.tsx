@@ -1,0 +1,39 @@
+import { type NavigationProp, useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, SplitView, useIsWide } from '../../components';
+import type { AppStackParamList, TabParamList, TabRoute } from '../../types/navigation';
+import { OrderDetailPane } from './detail/OrderDetailPane';
+import { OrderListPane } from './list/OrderListPane';
+
+export function OrdersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation<NavigationProp<TabParamList & AppStackParamList, 'Orders'>>();
+  const route = useRoute<TabRoute<'Orders'>>();
+  const isWide = useIsWide();
+  const selectedOrderId = isWide ? route.params?.orderId : undefined;
+
+  function handleSelect(orderId: string) {
+    if (isWide) navigation.setParams({ orderId });
+    else navigation.navigate('OrderDetail', { orderId });
+  }
+
+  return (
+    <SplitView
+      list={<OrderListPane selectedOrderId={selectedOrderId} onSelect={handleSelect} />}
+      detail={
+        selectedOrderId ? (
+          <OrderDetailPane key={selectedOrderId} orderId={selectedOrderId} />
+        ) : (
+          <EmptyState
+            icon="receipt-outline"
+            tone="neutral"
+            title={t('orders.selectTitle')}
+            message={t('orders.selectMessage')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,141 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Button, Card, Notice, SkeletonList, Text } from '../../../components';
+import { type CustomerFormValues, getNewCustomerValues } from '../../../containers/customers/customerForm';
+import { CustomerFormSheet } from '../../../containers/customers/CustomerFormSheet';
+import { useSheetTarget } from '../../../containers/useSheetTarget';
+import { isPositiveMoney } from '../../../domain/money';
+import { formatPhoneNumber } from '../../../domain/phone';
+import type { Customer } from '../../../domain/records';
+import { useFormat } from '../../../i18n';
+import { useGetCustomerQuery } from '../../../store/customers/customerEndpoints';
+import { AddressButton, AddressField } from './AddressField';
+import { CustomerSearch } from './CustomerSearch';
+import { getCustomerValues, type OrderFieldProps, setOrderValues } from './orderForm';
+
+const NO_CUSTOMER = { customerId: '', addressId: '', newCustomer: null };
+
+interface ChosenCustomerProps {
+  customer: Pick<Customer, 'name' | 'phone'>;
+  description: string;
+  onChange?: () => void;
+}
+
+function ChosenCustomer({ customer, description, onChange }: ChosenCustomerProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar name={customer.name} />
+      <View className="flex-1">
+        <Text variant="strong">{customer.name}</Text>
+        <Text variant="caption" weight="regular" color="muted">
+          {formatPhoneNumber(customer.phone)} · {description}
+        </Text>
+      </View>
+      {onChange && (
+        <Button
+          label={t('common.change')}
+          accessibilityLabel={t('orderForm.changeCustomer')}
+          variant="text"
+          size="small"
+          onPress={onChange}
+          className="-mx-3"
+        />
+      )}
+    </View>
+  );
+}
+
+/** What the person on the phone should know before taking another order. */
+function CustomerReminder({ customer: { balance, notes } }: { customer: Customer }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const title = isPositiveMoney(balance)
+    ? t('orders.amountDue', { amount: formatMoney(balance) })
+    : undefined;
+  return title || notes ? (
+    <Notice tone={title ? 'warning' : 'neutral'} title={title} message={notes} />
+  ) : null;
+}
+
+export function CustomerField({
+  form,
+  values,
+  canChangeCustomer,
+}: OrderFieldProps & { canChangeCustomer: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control: form.control });
+  const { customerId, addressId, newCustomer } = values;
+  const { currentData: customer } = useGetCustomerQuery(customerId || skipToken);
+  const customerSheet = useSheetTarget<CustomerFormValues>();
+  const handleSelect = (match: Customer) => setOrderValues(form, getCustomerValues(match));
+  const handleChange = canChangeCustomer ? () => setOrderValues(form, NO_CUSTOMER) : undefined;
+
+  function renderCustomer() {
+    if (newCustomer) {
+      return (
+        <Card className="gap-3">
+          <ChosenCustomer
+            customer={newCustomer}
+            description={t('customers.newCustomer')}
+            onChange={handleChange}
+          />
+          <AddressButton
+            address={newCustomer}
+            icon="create-outline"
+            onPress={() => customerSheet.open(newCustomer)}
+          />
+        </Card>
+      );
+    }
+    if (customer) {
+      return (
+        <Card className="gap-3">
+          <ChosenCustomer
+            customer={customer}
+            description={t('orderForm.pastOrders', { count: customer.orderCount })}
+            onChange={handleChange}
+          />
+          <AddressField
+            customer={customer}
+            addressId={addressId}
+            error={errors.addressId?.message}
+            onChange={(id) => setOrderValues(form, { addressId: id })}
+          />
+          {canChangeCustomer && <CustomerReminder customer={customer} />}
+        </Card>
+      );
+    }
+    if (customerId && customer === undefined) return <SkeletonList rowCount={1} />;
+    return (
+      canChangeCustomer && (
+        <CustomerSearch
+          error={errors.customerId?.message}
+          onSelect={handleSelect}
+          onCreate={(query) => customerSheet.open(getNewCustomerValues(t, query))}
+        />
+      )
+    );
+  }
+
+  return (
+    <>
+      {renderCustomer()}
+      {customerSheet.target && (
+        <CustomerFormSheet
+          isVisible={customerSheet.isVisible}
+          initialValues={customerSheet.target}
+          requiresAddress
+          submitLabel={t('common.continue')}
+          onSubmit={(customerValues) => setOrderValues(form, { ...NO_CUSTOMER, newCustomer: customerValues })}
+          onSelectExisting={handleSelect}
+          onClose={customerSheet.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import type { components } from '../openapi';
+
+declare module '../navigation' {
+  interface TabParams {
+    /** `orderId` is the order beside the list on a wide screen. */
+    Orders: { orderId?: string } | undefined;
+  }
+
+  interface StackParams {
+    OrderDetail: { orderId: string };
+    NewOrder: { customerId?: string; module?: components['schemas']['OrderModule'] } | undefined;
+    EditOrder: { orderId: string };
+  }
+}
