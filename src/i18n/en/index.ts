@@ -1,8 +1,10 @@
 // Each export of a file below is a top-level key: `export const orders = { title }` is `t('orders.title')`.
 export * from './auth';
 export * from './common';
+export * from './customers';
 export * from './errors';
 export * from './locations';
+export * from './orders';
 export * from './routes';
 export * from './settings';
 export * from './sync';

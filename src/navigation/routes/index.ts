@@ -1,10 +1,14 @@
 import type { RouteDefinition } from '../routeDefinition';
 import { authRoutes } from './auth';
+import { customerRoutes } from './customers';
+import { orderRoutes } from './orders';
 import { settingsRoutes } from './settings';
 
 const ROUTES: RouteDefinition[] = [
   // One list for each feature.
   ...authRoutes,
+  ...orderRoutes,
+  ...customerRoutes,
   ...settingsRoutes,
 ];
 
