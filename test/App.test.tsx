@@ -1,0 +1,66 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions, Linking } from 'react-native';
+
+import { App } from '../App';
+import { saveTokens } from '../src/store/session/tokenStorage';
+import { FakeDevice } from './support/FakeDevice';
+import { FakeServer } from './support/FakeServer';
+import { fillFields, pressButton } from './support/formActions';
+import { buildUser } from './support/records';
+
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true, useFonts: () => [true, null] }));
+
+async function renderApp({ isSignedIn = true, role = 'admin', url = null, width = 390, server = new FakeServer({ user: buildUser({ role }) }) } = {}) {
+  Dimensions.set({ window: { width, height: 844, scale: 1, fontScale: 1 } });
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
+  const device = new FakeDevice(server);
+  if (isSignedIn) await saveTokens(device.secureStorage, server.issueTokens());
+  render(<App dependencies={device.createDependencies()} />);
+}
+
+test('a link that needs a session opens after signing in', async () => {
+  await renderApp({ isSignedIn: false, url: 'kirkit://app/settings/prices' });
+
+  await pressButton('Sign in');
+  fillFields({ 'E-mail': 'deniz@example.com', Password: 'correct horse' });
+  await pressButton('Sign in');
+
+  expect(await screen.findByRole('button', { name: 'Add item type' })).toBeOnTheScreen();
+});
+
+test('a link to a screen of another role opens the tabs', async () => {
+  await renderApp({ role: 'field', url: 'kirkit://app/settings/business' });
+
+  expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Business name')).toBeNull();
+});
+
+test('the side rail leads out of a stacked screen on a wide display', async () => {
+  await renderApp({ width: 1280, url: 'kirkit://app/settings/prices' });
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+
+  expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add item type' })).toBeNull();
+});
+
+test('signing out returns to the welcome screen', async () => {
+  await renderApp({ url: 'kirkit://app/settings' });
+
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+
+  expect(await screen.findByRole('button', { name: 'Start 14-day free trial' })).toBeOnTheScreen();
+});
+
+test('a start that failed can be retried', async () => {
+  const server = new FakeServer();
+  server.isReachable = false;
+  await renderApp({ server });
+  await screen.findByText('No connection. Check your internet and try again.');
+
+  server.isReachable = true;
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+});

@@ -1,0 +1,58 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { BusinessDetailsScreen } from '../../../src/screens/settings/BusinessDetailsScreen';
+import { HttpError } from '../../support/FakeServer';
+import { fillFields, pressButton } from '../../support/formActions';
+import { PREVIOUS_ROUTE_NAME, renderScreen } from '../../support/renderScreen';
+
+test('saving sends the parsed values and goes back', async () => {
+  const { server, getCurrentRouteName } = await renderScreen(BusinessDetailsScreen);
+
+  fillFields({ 'Business name': 'Lale Halı', Phone: '02163330000', 'Staff discount limit': '%15' });
+  await pressButton('Save');
+
+  await waitFor(() => expect(getCurrentRouteName()).toBe(PREVIOUS_ROUTE_NAME));
+  expect(server.business).toMatchObject({ name: 'Lale Halı', phone: '+902163330000', discountLimitPercent: 15 });
+});
+
+test('a discount limit above 100 is refused', async () => {
+  await renderScreen(BusinessDetailsScreen);
+
+  fillFields({ 'Staff discount limit': '101' });
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter a whole number from 0 to 100')).toBeOnTheScreen();
+});
+
+test('a refused save shows the cause and keeps the input', async () => {
+  const { server } = await renderScreen(BusinessDetailsScreen);
+  server.on('PATCH /business', () => {
+    throw new HttpError(403, 'not_allowed');
+  });
+
+  fillFields({ 'Business name': 'Lale Halı' });
+  await pressButton('Save');
+
+  expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Lale Halı');
+});
+
+test.each([
+  ['Discard', PREVIOUS_ROUTE_NAME],
+  ['Keep editing', 'TestedScreen'],
+])('going back with unsaved input and choosing %s ends on %s', async (buttonName, expected) => {
+  const { getCurrentRouteName } = await renderScreen(BusinessDetailsScreen);
+  fillFields({ 'Business name': 'Lale Halı' });
+
+  await pressButton('Back');
+  await pressButton(buttonName);
+
+  expect(getCurrentRouteName()).toBe(expected);
+});
+
+test('nothing can be saved after the trial', async () => {
+  await renderScreen(BusinessDetailsScreen, { business: { trialEndsAt: '2020-01-01T00:00:00Z' } });
+
+  expect(screen.getByText(/read-only until a plan is active/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
