@@ -19,13 +19,17 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 }
 
 /** Asks before a screen with unsaved input is left. Call `allowLeaving` after a save, before navigating. */
-export function useDiscardGuard(isDirty: boolean): { allowLeaving: () => void } {
+export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void): { allowLeaving: () => void } {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isLeavingAllowed.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return {
