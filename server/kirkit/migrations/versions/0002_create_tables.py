@@ -43,6 +43,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
     )
     op.create_table(
+        "logos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("png", sa.LargeBinary(), nullable=True),
+        sa.Column("bitmap", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_logos_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_logos")),
+        sa.UniqueConstraint("business_id", name=op.f("uq_logos_business_id")),
+    )
+    op.create_index(op.f("ix_logos_business_id_version_id"), "logos", ["business_id", "version", "id"], unique=False)
+    op.create_table(
         "price_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -65,6 +79,27 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_price_items_business_id_version_id"), "price_items", ["business_id", "version", "id"], unique=False
+    )
+    op.create_table(
+        "templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type", sa.Enum("label", "receipt", name="templatetype", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("paper_mm", sa.Integer(), nullable=False),
+        sa.Column("fields", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("footer_text", sa.Text(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("paper_mm IN (58, 80)", name=op.f("ck_templates_paper_mm")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_templates_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_templates")),
+        sa.UniqueConstraint("business_id", "type", name=op.f("uq_templates_business_id_type")),
+    )
+    op.create_index(
+        op.f("ix_templates_business_id_version_id"), "templates", ["business_id", "version", "id"], unique=False
     )
     op.create_table(
         "users",
@@ -559,6 +594,10 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_users_business_id_version_id"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_templates_business_id_version_id"), table_name="templates")
+    op.drop_table("templates")
     op.drop_index(op.f("ix_price_items_business_id_version_id"), table_name="price_items")
     op.drop_table("price_items")
+    op.drop_index(op.f("ix_logos_business_id_version_id"), table_name="logos")
+    op.drop_table("logos")
     op.drop_table("businesses")
