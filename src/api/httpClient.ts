@@ -1,4 +1,4 @@
-import axios, { isAxiosError, type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 
 import { convertHttpError } from './httpErrors';
@@ -16,8 +16,8 @@ export interface ServerOptions {
 
 export interface Authenticator {
   getAccessToken(): string;
-  /** Resolves once `rejectedAccessToken` has been replaced, and rejects if it cannot be. */
-  refreshTokens(rejectedAccessToken: string): Promise<void>;
+  /** Calls `send` with the access token. After a refusal it refreshes the token and calls it again. */
+  authenticate<Body>(send: (accessToken: string) => Promise<Body>): Promise<Body>;
 }
 
 export interface HttpRequest extends AxiosRequestConfig {
@@ -67,23 +67,15 @@ export function createHttpClient(
 
   async function send<Body>(request: HttpRequest, accessToken?: string): Promise<Body> {
     const headers = { ...request.headers, Authorization: accessToken && `Bearer ${accessToken}` };
-    return (await instance.request<Body>({ ...request, headers } as AxiosRequestConfig)).data;
-  }
-
-  async function sendWithRefresh<Body>(request: HttpRequest): Promise<Body> {
-    if (!authenticator) return send(request);
-    const accessToken = authenticator.getAccessToken();
     try {
-      return await send(request, accessToken);
+      return (await instance.request<Body>({ ...request, headers } as AxiosRequestConfig)).data;
     } catch (error) {
-      if (!isAxiosError(error) || error.response?.status !== 401) throw error;
-      await authenticator.refreshTokens(accessToken);
-      return send(request, authenticator.getAccessToken());
+      throw convertHttpError(error);
     }
   }
 
   return {
-    request: <Body>(request: HttpRequest) =>
-      sendWithRefresh<Body>(request).catch((error: unknown) => Promise.reject(convertHttpError(error))),
+    request: (request) =>
+      authenticator ? authenticator.authenticate((accessToken) => send(request, accessToken)) : send(request),
   };
 }

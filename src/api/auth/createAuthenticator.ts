@@ -1,14 +1,20 @@
-import { getErrorDetails } from '../../domain/errors';
+import { getErrorDetails, type ErrorCode } from '../../domain/errors';
 import type { Authenticator, HttpClient } from '../httpClient';
 import { postTokenRefresh, type AuthTokens } from './auth.api';
+
+const REFUSAL_CODES: ErrorCode[] = ['not_authenticated', 'account_disabled'];
 
 interface AuthenticatorOptions {
   /** A client without an authenticator. */
   httpClient: HttpClient;
   tokens: AuthTokens;
   saveTokens(tokens: AuthTokens): Promise<void>;
-  /** Called only when the server refuses the refresh token, never after a network error. */
+  /** Called when the server refuses the refresh or the token that it gave, never after a network error. */
   onExpired(): void;
+}
+
+function isRefusal(error: unknown): boolean {
+  return REFUSAL_CODES.includes(getErrorDetails(error).code);
 }
 
 /** Keeps one refresh in flight, however many requests are refused at once. */
@@ -22,20 +28,31 @@ export function createAuthenticator(options: AuthenticatorOptions): Authenticato
       // Saved before use: a restart must not go back to a token that the server has seen replaced.
       await options.saveTokens(newTokens);
       tokens = newTokens;
-    } catch (error) {
-      if (getErrorDetails(error).code === 'not_authenticated') options.onExpired();
-      throw error;
     } finally {
       pendingRefresh = null;
     }
   }
 
-  return {
-    getAccessToken: () => tokens.accessToken,
-    async refreshTokens(rejectedAccessToken) {
-      if (rejectedAccessToken !== tokens.accessToken) return;
-      pendingRefresh ??= rotateTokens();
-      await pendingRefresh;
-    },
-  };
+  async function sendAfterRefresh<Body>(send: (accessToken: string) => Promise<Body>): Promise<Body> {
+    try {
+      await (pendingRefresh ??= rotateTokens());
+      return await send(tokens.accessToken);
+    } catch (error) {
+      if (isRefusal(error)) options.onExpired();
+      throw error;
+    }
+  }
+
+  async function authenticate<Body>(send: (accessToken: string) => Promise<Body>): Promise<Body> {
+    const { accessToken } = tokens;
+    try {
+      return await send(accessToken);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      // Another request may have replaced the token while this one was in flight.
+      return accessToken === tokens.accessToken ? sendAfterRefresh(send) : authenticate(send);
+    }
+  }
+
+  return { getAccessToken: () => tokens.accessToken, authenticate };
 }
