@@ -45,7 +45,10 @@ export async function openLocalDatabase(
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<LocalDatabase> {
   // The 32 MB cache holds the search index of 50,000 customers.
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA cache_size = -32000');
+  // In a browser, a temporary file would use one of the six files that expo-sqlite can hold.
+  await connection.execAsync(
+    'PRAGMA journal_mode = WAL; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY',
+  );
   const database = new LocalDatabase(connection);
   await database.write(async () => {
     const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);

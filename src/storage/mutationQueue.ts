@@ -5,7 +5,7 @@ import { IN_JSON_ARRAY, replaceRows, type SqlCondition, type SqlConnection } fro
 /**
  * queued: waits to be sent.
  * acknowledged: applied by the server, and kept until a pull has brought its result.
- * rejected: refused by the server; no longer part of the visible state.
+ * rejected: refused by the server; part of the visible state only if the record's creation was refused.
  * failed: held back after repeated unexpected errors, until a person retries it.
  */
 export type MutationStatus = 'queued' | 'acknowledged' | 'rejected' | 'failed';
@@ -71,6 +71,10 @@ export function listAllEntries(connection: SqlConnection): Promise<QueueEntry[]>
   return selectEntries(connection, { sql: 'TRUE', parameters: [] });
 }
 
+export function getMutationIds(entries: QueueEntry[]): string[] {
+  return entries.map(({ mutation }) => mutation.id);
+}
+
 export async function countEntries(connection: SqlConnection): Promise<QueueCounts> {
   const [counts] = await connection.getAllAsync<QueueCounts>(
     `SELECT count(*) FILTER (WHERE status = 'queued') AS waitingCount,
@@ -96,16 +100,29 @@ export function insertMutation(connection: SqlConnection, mutation: Mutation): P
   ]);
 }
 
-/** Also resets `failure_count`, so that a retried mutation gets all of its attempts again. */
 export async function setMutationStatus(
   connection: SqlConnection,
   mutationIds: string[],
   status: MutationStatus,
   errorCode: ErrorCode | null = null,
 ): Promise<void> {
+  await connection.runAsync(`UPDATE mutations SET status = ?, error_code = ? WHERE id ${IN_JSON_ARRAY}`, [
+    status,
+    errorCode,
+    JSON.stringify(mutationIds),
+  ]);
+}
+
+/** Queues `mutation` at the position of the row `replacedId`, with all of its attempts. */
+export async function requeueMutation(
+  connection: SqlConnection,
+  replacedId: string,
+  mutation: Mutation,
+): Promise<void> {
   await connection.runAsync(
-    `UPDATE mutations SET status = ?, error_code = ?, failure_count = 0 WHERE id ${IN_JSON_ARRAY}`,
-    [status, errorCode, JSON.stringify(mutationIds)],
+    `UPDATE mutations SET id = ?, payload = ?, status = 'queued', error_code = NULL, failure_count = 0
+     WHERE id = ?`,
+    [mutation.id, JSON.stringify(mutation.payload), replacedId],
   );
 }
 

@@ -6,6 +6,7 @@ import {
   type RecordKey,
   type SyncedRecord,
 } from '../domain/mutations/applyMutation';
+import { isCreation } from '../domain/mutations/dependents';
 import {
   COLLECTIONS,
   type Collection,
@@ -26,6 +27,12 @@ export type ServerRecords = { [C in Collection]?: CollectionRecords[C][] };
 function getSyncState(entries: QueueEntry[]): SyncState {
   if (entries.some(({ status }) => status === 'rejected' || status === 'failed')) return 'failed';
   return entries.some(({ status }) => status === 'queued') ? 'pending' : 'synced';
+}
+
+/** A record whose creation was rejected stays visible with all its changes: it may be a carpet's only record. */
+function getVisibleEntries(entries: QueueEntry[]): QueueEntry[] {
+  const isUnaccepted = entries.some(({ mutation, status }) => isCreation(mutation) && status === 'rejected');
+  return isUnaccepted ? entries : entries.filter(({ status }) => status !== 'rejected');
 }
 
 async function loadServerCopies(
@@ -72,9 +79,10 @@ async function writeRecords(
 
   for (const [id, serverCopy] of serverCopies) {
     const entries = allEntries.filter((entry) => entry.collection === collection && entry.recordId === id);
-    const visibleRecord = entries
-      .filter(({ status }) => status !== 'rejected')
-      .reduce((record, { mutation }) => applyMutation(record, mutation, user), serverCopy);
+    const visibleRecord = getVisibleEntries(entries).reduce(
+      (record, { mutation }) => applyMutation(record, mutation, user),
+      serverCopy,
+    );
     if (!visibleRecord) {
       absentIds.push(id);
       continue;

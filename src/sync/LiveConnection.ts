@@ -2,14 +2,12 @@ const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 // The server sends a ping every 25 s.
 const IDLE_TIMEOUT_MS = 60_000;
-const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 export type LiveSocket = Pick<WebSocket, 'send' | 'close' | 'onopen' | 'onmessage' | 'onclose'>;
 
 interface LiveConnectionOptions {
   openSocket(): LiveSocket;
   getAccessToken(): string;
-  /** Also called when the server refuses the token: that request refreshes it or ends the session. */
   synchronize(): Promise<void>;
 }
 
@@ -30,9 +28,9 @@ export class LiveConnection {
     const socket = this.options.openSocket();
     socket.onopen = () => socket.send(JSON.stringify({ accessToken: this.options.getAccessToken() }));
     socket.onmessage = ({ data }) => this.handleMessage(JSON.parse(data as string) as { type: string });
-    socket.onclose = ({ code }) => this.handleClose(code);
+    socket.onclose = () => this.handleLoss();
     this.socket = socket;
-    this.scheduleReconnect(IDLE_TIMEOUT_MS);
+    this.restartIdleTimer();
   }
 
   disconnect(): void {
@@ -45,19 +43,24 @@ export class LiveConnection {
 
   private handleMessage({ type }: { type: string }): void {
     this.reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
-    this.scheduleReconnect(IDLE_TIMEOUT_MS);
+    this.restartIdleTimer();
     if (type === 'changed') void this.options.synchronize();
   }
 
-  private handleClose(code: number | undefined): void {
-    if (code === UNAUTHORIZED_CLOSE_CODE) void this.options.synchronize();
+  /**
+   * The sync refreshes a refused token and shows whether the server is reachable. Behind a proxy that
+   * blocks WebSockets, it amounts to polling.
+   */
+  private handleLoss(): void {
+    this.disconnect();
+    void this.options.synchronize();
     // The random factor spreads the reconnections of all devices after a server restart.
-    this.scheduleReconnect(this.reconnectDelayMs * (1 + Math.random() / 2));
+    this.timer = setTimeout(() => this.connect(), this.reconnectDelayMs * (1 + Math.random() / 2));
     this.reconnectDelayMs = Math.min(this.reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
   }
 
-  private scheduleReconnect(delayMs: number): void {
+  private restartIdleTimer(): void {
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.connect(), delayMs);
+    this.timer = setTimeout(() => this.handleLoss(), IDLE_TIMEOUT_MS);
   }
 }

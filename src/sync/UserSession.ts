@@ -3,7 +3,7 @@ import { createAuthenticator } from '../api/auth/createAuthenticator';
 import { createHttpClient, type Authenticator, type HttpClient, type ServerOptions } from '../api/httpClient';
 import { getLiveUpdatesUrl } from '../api/sync/sync.api';
 import type { ErrorDetails } from '../domain/errors';
-import type { Mutation } from '../domain/mutations/applyMutation';
+import { getMutationTarget, type Mutation } from '../domain/mutations/applyMutation';
 import type { Business, User } from '../domain/records';
 import type { LocalDatabase } from '../storage/LocalDatabase';
 import { countEntries, type QueueCounts } from '../storage/mutationQueue';
@@ -11,8 +11,14 @@ import { getRecord } from '../storage/recordQueries';
 import { enqueueMutations, storeServerRecords, type ServerRecords } from '../storage/recordWrites';
 import type { SqlConnection } from '../storage/sql';
 import { getSyncValue } from '../storage/syncValues';
+import {
+  holdDependentMutations,
+  resolveAttentionItem,
+  retryRejectedCreations,
+  type AttentionAction,
+} from './attention';
 import { LiveConnection, type LiveSocket } from './LiveConnection';
-import { SyncEngine } from './SyncEngine';
+import { SyncEngine, type SyncProgress } from './SyncEngine';
 
 /** The part of the local database that every screen needs at once. */
 export interface LocalSummary extends QueueCounts {
@@ -20,6 +26,8 @@ export interface LocalSummary extends QueueCounts {
   business: Business | null;
   /** False until the first pull has brought every page. */
   hasCaughtUp: boolean;
+  /** Set when the change came from the sync. */
+  progress?: SyncProgress;
 }
 
 export interface UserSessionOptions {
@@ -28,6 +36,7 @@ export interface UserSessionOptions {
   database: LocalDatabase;
   openSocket(url: string): LiveSocket;
   getTime(): Date;
+  createId(): string;
   saveTokens(tokens: AuthTokens): Promise<void>;
   onExpired(): void;
   onLocalChange(summary: LocalSummary): void;
@@ -64,7 +73,7 @@ export class UserSession {
       { database, httpClient: this.httpClient, getUser: () => this.user, getTime },
       {
         onStarted: options.onSyncStarted,
-        onProgress: () => this.publishLocalChange(),
+        onProgress: (progress) => this.publishLocalChange(progress),
         onFinished: options.onSyncFinished,
       },
     );
@@ -94,7 +103,19 @@ export class UserSession {
 
   /** Stores all of `mutations` or, when one is invalid, none. It does not wait for the network. */
   async saveMutations(mutations: Mutation[]): Promise<void> {
-    await this.write((connection) => enqueueMutations(connection, this.user, mutations));
+    const recordIds = mutations.map((mutation) => getMutationTarget(mutation).recordId);
+    await this.write(async (connection) => {
+      await enqueueMutations(connection, this.user, mutations);
+      await retryRejectedCreations(connection, this.user, recordIds, this.options.createId);
+      await holdDependentMutations(connection, this.user);
+    });
+    void this.synchronize();
+  }
+
+  async resolveAttentionItem(mutationId: string, action: AttentionAction): Promise<void> {
+    await this.write((connection) =>
+      resolveAttentionItem(connection, this.user, { mutationId, action }, this.options.createId),
+    );
     void this.synchronize();
   }
 
@@ -110,7 +131,7 @@ export class UserSession {
     return result;
   }
 
-  async publishLocalChange(): Promise<void> {
+  async publishLocalChange(progress?: SyncProgress): Promise<void> {
     const summary = await this.database.read(async (connection) => ({
       ...(await countEntries(connection)),
       user: (await getRecord(connection, 'users', this.user.id)) ?? this.user,
@@ -118,7 +139,7 @@ export class UserSession {
       hasCaughtUp: (await getSyncValue(connection, 'hasCaughtUp')) ?? false,
     }));
     this.user = summary.user;
-    if (!this.abortController.signal.aborted) this.options.onLocalChange(summary);
+    if (!this.abortController.signal.aborted) this.options.onLocalChange({ ...summary, progress });
   }
 
   /** Cancels every request and resolves once the sync no longer uses the database. */

@@ -1,6 +1,5 @@
 import { postMutations, type MutationResult } from '../api/sync/sync.api';
-import { AppError, getErrorDetails, type ErrorCode } from '../domain/errors';
-import type { User } from '../domain/records';
+import { getErrorDetails, type ErrorCode, type ErrorDetails } from '../domain/errors';
 import {
   getDeviceId,
   incrementFailureCount,
@@ -10,6 +9,7 @@ import {
 } from '../storage/mutationQueue';
 import { refreshRecords } from '../storage/recordWrites';
 import type { SqlConnection } from '../storage/sql';
+import { holdDependentMutations } from './attention';
 import type { SyncContext } from './syncContext';
 
 // Half of the server's limit, so that a batch finishes well inside the request timeout.
@@ -21,28 +21,13 @@ const MAX_FAILURE_COUNT = 5;
 /** Errors that the content of a request causes, as opposed to the network or the session. */
 const CONTENT_ERROR_CODES: ErrorCode[] = ['invalid_data', 'request_too_large'];
 
-function getIds(entries: QueueEntry[]): string[] {
-  return entries.map(({ mutation }) => mutation.id);
+export interface PushResult {
+  sentCount: number;
+  /** Set when the server did not answer for the whole batch. */
+  error: ErrorDetails | null;
 }
 
-/** Marks as failed the queued mutations that would be rejected without a failed one before them. */
-async function holdDependentMutations(connection: SqlConnection, user: User): Promise<void> {
-  if ((await listEntriesByStatus(connection, ['failed'], 1)).length === 0) return;
-  const heldRecordIds = new Set<string>();
-  const dependentEntries: QueueEntry[] = [];
-  for (const entry of await listEntriesByStatus(connection, ['queued', 'failed'])) {
-    const { payload } = entry.mutation;
-    const isDependent =
-      heldRecordIds.has(entry.recordId) || ('customerId' in payload && heldRecordIds.has(payload.customerId));
-    if (entry.status === 'failed' || isDependent) heldRecordIds.add(entry.recordId);
-    if (entry.status === 'queued' && isDependent) dependentEntries.push(entry);
-  }
-  await setMutationStatus(connection, getIds(dependentEntries), 'failed', 'unexpected_error');
-  await refreshRecords(connection, user, dependentEntries);
-}
-
-async function selectBatch(connection: SqlConnection, user: User): Promise<QueueEntry[]> {
-  await holdDependentMutations(connection, user);
+async function selectBatch(connection: SqlConnection): Promise<QueueEntry[]> {
   const batch: QueueEntry[] = [];
   let batchLength = 0;
   for (const entry of await listEntriesByStatus(connection, ['queued'], MAX_BATCH_COUNT)) {
@@ -83,27 +68,20 @@ async function sendBatch(
   }
 }
 
-/**
- * Sends the oldest queued mutations and stores their results. Returns how many were sent, and throws
- * when the server did not answer for all of them.
- */
-export async function pushBatch(context: SyncContext): Promise<number> {
+/** Sends the oldest queued mutations and stores their results. Returns null when none is queued. */
+export async function pushBatch(context: SyncContext): Promise<PushResult | null> {
   const { database, getUser } = context;
-  const batch = await database.write((connection) => selectBatch(connection, getUser()));
-  if (batch.length === 0) return 0;
+  const batch = await database.read(selectBatch);
+  if (batch.length === 0) return null;
 
   const results = await sendBatch(context, batch);
   const failedEntry = batch[results.length];
   await database.write(async (connection) => {
     await storeResults(connection, results);
     if (failedEntry) await storeFailure(connection, failedEntry);
+    await holdDependentMutations(connection, getUser());
     await refreshRecords(connection, getUser(), batch);
   });
-  if (failedEntry) {
-    throw new AppError(
-      'unexpected_error',
-      `POST /sync gave no result for mutation id=${failedEntry.mutation.id}`,
-    );
-  }
-  return batch.length;
+  const message = `POST /sync gave no result for mutation id=${failedEntry?.mutation.id}`;
+  return { sentCount: results.length, error: failedEntry ? { code: 'unexpected_error', message } : null };
 }

@@ -12,6 +12,9 @@ export interface SyncSliceState {
   lastError: ErrorDetails | null;
   waitingCount: number;
   attentionCount: number;
+  /** Mutations sent and records received since the last complete sync. */
+  sentCount: number;
+  receivedCount: number;
 }
 
 const initialState: SyncSliceState = {
@@ -21,6 +24,8 @@ const initialState: SyncSliceState = {
   lastError: null,
   waitingCount: 0,
   attentionCount: 0,
+  sentCount: 0,
+  receivedCount: 0,
 };
 
 /** Dispatched after this device has queued the mutations. */
@@ -39,6 +44,9 @@ export const syncSlice = createSlice({
     syncFinished(state, { payload }: PayloadAction<ErrorDetails | null>) {
       state.isSyncing = false;
       state.lastError = payload;
+      if (payload) return;
+      state.sentCount = 0;
+      state.receivedCount = 0;
     },
   },
   extraReducers: (builder) => {
@@ -46,6 +54,11 @@ export const syncSlice = createSlice({
       state.hasCaughtUp = payload.hasCaughtUp;
       state.waitingCount = payload.waitingCount;
       state.attentionCount = payload.attentionCount;
+      if (!payload.progress) return;
+      // The server has answered, so the device is online while the rest of the sync runs.
+      state.lastError = null;
+      state.sentCount += payload.progress.sentCount;
+      state.receivedCount += payload.progress.receivedCount;
     });
     builder.addCase(sessionEnded, ({ isConnected }) => ({ ...initialState, isConnected }));
   },

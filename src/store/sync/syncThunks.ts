@@ -1,5 +1,6 @@
 import type { MutationDraft } from '../../domain/mutations/applyMutation';
 import { createId } from '../../platform/random';
+import type { AttentionAction } from '../../sync/attention';
 import { requireSession } from '../services';
 import type { AppThunk } from '../storeTypes';
 import { mutationsSaved } from './syncSlice';
@@ -15,4 +16,9 @@ export function saveMutations(drafts: MutationDraft[]): AppThunk<Promise<void>> 
 
 export function synchronize(): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, services) => services.session?.synchronize();
+}
+
+export function resolveAttentionItem(mutationId: string, action: AttentionAction): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, services) =>
+    requireSession(services).resolveAttentionItem(mutationId, action);
 }
