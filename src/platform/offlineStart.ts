@@ -1,0 +1,2 @@
+/** An installed app has its code on the device already. */
+export function enableOfflineStart(): void {}

@@ -1,0 +1,145 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  Card,
+  EmptyState,
+  ErrorNotice,
+  ErrorState,
+  Notice,
+  Screen,
+  SectionLabel,
+  SkeletonList,
+} from '../../components';
+import type { QueueEntry } from '../../storage/mutationQueue';
+import { useAppDispatch } from '../../store/hooks';
+import { useGetQueueOverviewQuery, type QueueOverview } from '../../store/sync/queueEndpoints';
+import { useIsOnline, usePullToRefresh, useSyncStatus } from '../../store/sync/syncHooks';
+import { synchronize } from '../../store/sync/syncThunks';
+import { layout } from '../../theme';
+import { AttentionCard } from './AttentionCard';
+import { ChangeSummary } from './ChangeSummary';
+
+type Row =
+  | { kind: 'heading'; key: 'sync.needsAttention' | 'sync.waitingSection' }
+  | { kind: 'attention'; key: string; item: QueueOverview['attentionItems'][number] }
+  | { kind: 'waiting'; key: string; entry: QueueEntry };
+
+const LIST_PADDING = { paddingHorizontal: layout.gutter, paddingTop: 4, paddingBottom: layout.gutter };
+
+function buildRows({ attentionItems, waitingEntries }: QueueOverview): Row[] {
+  const rows: Row[] = [];
+  if (attentionItems.length > 0) rows.push({ kind: 'heading', key: 'sync.needsAttention' });
+  for (const item of attentionItems) rows.push({ kind: 'attention', key: item.entry.mutation.id, item });
+  if (waitingEntries.length > 0) rows.push({ kind: 'heading', key: 'sync.waitingSection' });
+  for (const entry of waitingEntries) rows.push({ kind: 'waiting', key: entry.mutation.id, entry });
+  return rows;
+}
+
+function SyncNotice() {
+  const { t } = useTranslation();
+  const { lastError } = useSyncStatus();
+  const isOnline = useIsOnline();
+  if (isOnline && !lastError) return null;
+  return (
+    <View className="pt-3">
+      {isOnline ? (
+        <ErrorNotice error={lastError} />
+      ) : (
+        <Notice tone="neutral" icon="cloud-offline-outline" message={t('sync.offlineNotice')} />
+      )}
+    </View>
+  );
+}
+
+function QueueList({ overview }: { overview: QueueOverview }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const refreshProps = usePullToRefresh();
+
+  /** Undefined for a record that the device no longer has, or that has no screen of its own. */
+  function getOpenHandler({ collection, recordId }: QueueEntry) {
+    if (!overview.subjects[recordId]) return undefined;
+    return collection === 'orders'
+      ? () => navigation.navigate('OrderDetail', { orderId: recordId })
+      : () => navigation.navigate('CustomerDetail', { customerId: recordId });
+  }
+
+  function renderRow(row: Row) {
+    if (row.kind === 'heading') return <SectionLabel label={t(row.key)} className="pt-1" />;
+    const entry = row.kind === 'attention' ? row.item.entry : row.entry;
+    const subject = overview.subjects[entry.recordId];
+    if (row.kind === 'attention') {
+      return <AttentionCard item={row.item} subject={subject} onOpen={getOpenHandler(entry)} />;
+    }
+    return (
+      <Card onPress={getOpenHandler(entry)}>
+        <ChangeSummary mutation={entry.mutation} subject={subject} tone="info" />
+      </Card>
+    );
+  }
+
+  return (
+    <FlashList
+      {...refreshProps}
+      data={buildRows(overview)}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      renderItem={({ item }) => <View className="pt-3">{renderRow(item)}</View>}
+      // A new rejection belongs at the top of the screen, not above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={LIST_PADDING}
+      ListHeaderComponent={SyncNotice}
+      ListEmptyComponent={
+        <EmptyState
+          icon="cloud-done-outline"
+          tone="success"
+          title={t('sync.emptyTitle')}
+          message={t('sync.emptyMessage')}
+        />
+      }
+    />
+  );
+}
+
+export function WaitingChangesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { isConnected, waitingCount } = useSyncStatus();
+  const { data: overview, error, refetch } = useGetQueueOverviewQuery(undefined);
+
+  function renderContent() {
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (overview) return <QueueList overview={overview} />;
+    return (
+      <View className="px-5 pt-4">
+        <SkeletonList />
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('sync.title')}
+      onBack={navigation.goBack}
+      scrolls={false}
+      footer={
+        isConnected &&
+        waitingCount > 0 && (
+          <Button
+            label={t('sync.sendNow')}
+            icon="cloud-upload-outline"
+            onPress={() => dispatch(synchronize())}
+          />
+        )
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+export {};
+
+declare module '../navigation' {
+  interface StackParams {
+    WaitingChanges: undefined;
+  }
+}
