@@ -6,10 +6,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 
 import { UiProvider } from './src/components';
+import { useActiveTab } from './src/containers/sync/useActiveTab';
 import { restoreLanguage } from './src/i18n/language';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { InactiveTabScreen } from './src/screens/sync/InactiveTabScreen';
 import { createAppStore, startApp } from './src/store/createAppStore';
 import type { AppDependencies } from './src/store/dependencies';
+import { useAppDispatch } from './src/store/hooks';
 import { useSession } from './src/store/session/sessionHooks';
 import { fontSources } from './src/theme/fonts';
 
@@ -20,7 +23,13 @@ function AppContent() {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const [isLanguageRestored, setIsLanguageRestored] = useState(false);
   const { status } = useSession();
-  const isReady = (areFontsLoaded || fontError !== null) && isLanguageRestored && status !== 'restoring';
+  const dispatch = useAppDispatch();
+  const tab = useActiveTab();
+  const isActive = tab.status === 'active';
+  const hasStarted = isActive ? status !== 'restoring' : tab.status !== 'checking';
+  const isReady = (areFontsLoaded || fontError !== null) && isLanguageRestored && hasStarted;
+
+  useEffect(() => (isActive ? dispatch(startApp()) : undefined), [dispatch, isActive]);
 
   useEffect(() => {
     void restoreLanguage().then(() => setIsLanguageRestored(true));
@@ -30,12 +39,12 @@ function AppContent() {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  return isReady ? <AppNavigator /> : null;
+  if (!isReady) return null;
+  return isActive ? <AppNavigator /> : <InactiveTabScreen {...tab} />;
 }
 
 export function App({ dependencies }: { dependencies: AppDependencies }) {
   const [store] = useState(() => createAppStore(dependencies));
-  useEffect(() => store.dispatch(startApp()), [store]);
 
   return (
     <GestureHandlerRootView>

@@ -1,8 +1,9 @@
-import type { NavigationState } from '@react-navigation/native';
+import { useNavigation, type NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { StatusBarArea, useIsWide } from '../components';
+import { SyncBanner } from '../containers/sync/SyncBanner';
 import { DEFAULT_TIME_ZONE, TimeZoneContext } from '../i18n';
 import { useSession } from '../store/session/sessionHooks';
 import { SideRail } from './SideRail';
@@ -15,13 +16,18 @@ function getActiveTabName(stackState: NavigationState): string | undefined {
 /** What stays in place around every screen. */
 export function AppFrame({ state, children }: { state: NavigationState; children: ReactNode }) {
   const { status, business } = useSession();
+  const navigation = useNavigation();
   const isWide = useIsWide();
   const isSignedIn = status === 'signedIn';
 
   return (
     <TimeZoneContext value={business?.timeZone ?? DEFAULT_TIME_ZONE}>
       <View className="flex-1 bg-page">
-        <StatusBarArea />
+        {isSignedIn ? (
+          <SyncBanner onPress={() => navigation.navigate('WaitingChanges')} />
+        ) : (
+          <StatusBarArea />
+        )}
         <View className="flex-1 flex-row">
           {isSignedIn && isWide && <SideRail activeTabName={getActiveTabName(state)} />}
           <View role="main" className="flex-1">

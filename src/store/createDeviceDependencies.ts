@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { deviceEvents } from '../platform/deviceEvents';
 import { getPosition } from '../platform/position';
@@ -10,6 +10,7 @@ export function createDeviceDependencies(serverUrl: string): AppDependencies {
     server: { url: serverUrl.replace(/\/$/, '') },
     openSocket: (url) => new WebSocket(url),
     openDatabase: (fileName) => openDatabaseAsync(fileName),
+    deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
     secureStorage,
     deviceEvents,
     getPosition,

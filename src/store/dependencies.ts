@@ -9,6 +9,7 @@ export interface AppDependencies {
   server: ServerOptions;
   openSocket(url: string): LiveSocket;
   openDatabase(fileName: string): Promise<SqlConnection>;
+  deleteDatabase(fileName: string): Promise<void>;
   secureStorage: SecureStorage;
   deviceEvents: DeviceEvents;
   getPosition: GetPosition;

@@ -61,6 +61,15 @@ test('signing out removes the cached records', async () => {
   expect(await connection.getAllAsync('SELECT id FROM records', [])).toEqual([]);
 });
 
+test('signing out with nothing waiting deletes the database file', async () => {
+  const { store, device } = await startTestStore();
+
+  await store.dispatch(signOut());
+
+  const connection = await device.sqliteFiles.open(`kirkit-${USER_ID}.db`);
+  expect(await connection.getAllAsync('SELECT name FROM sqlite_schema', [])).toEqual([]);
+});
+
 test('a waiting change is sent after its user signs in again', async () => {
   const { store, device, server } = await startWithOfflinePayment();
   await store.dispatch(signOut());

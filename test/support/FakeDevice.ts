@@ -47,6 +47,7 @@ export class FakeDevice {
       server: { url: 'https://kirkit.test', adapter: this.server.adapter, retryDelayFactorMs: 0 },
       openSocket: this.server.openSocket,
       openDatabase: this.sqliteFiles.open,
+      deleteDatabase: this.sqliteFiles.delete,
       secureStorage: this.secureStorage,
       deviceEvents: this.deviceEvents,
       getPosition: async () => ({ status: 'denied' }),

@@ -29,4 +29,6 @@ export class SqliteFiles {
       closeAsync: async () => undefined,
     };
   };
+
+  delete = async (fileName: string): Promise<void> => void this.databases.delete(fileName);
 }

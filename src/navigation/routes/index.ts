@@ -3,6 +3,7 @@ import { authRoutes } from './auth';
 import { customerRoutes } from './customers';
 import { orderRoutes } from './orders';
 import { settingsRoutes } from './settings';
+import { syncRoutes } from './sync';
 
 const ROUTES: RouteDefinition[] = [
   // One list for each feature.
@@ -10,6 +11,7 @@ const ROUTES: RouteDefinition[] = [
   ...orderRoutes,
   ...customerRoutes,
   ...settingsRoutes,
+  ...syncRoutes,
 ];
 
 export const TAB_ROUTES = ROUTES.filter((route) => route.kind === 'tab');

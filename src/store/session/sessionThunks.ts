@@ -10,6 +10,7 @@ import { fetchBusiness } from '../../api/business/business.api';
 import { getErrorDetails } from '../../domain/errors';
 import { createId } from '../../platform/random';
 import { openLocalDatabase } from '../../storage/LocalDatabase';
+import { countEntries } from '../../storage/mutationQueue';
 import { clearCachedRecords } from '../../storage/recordWrites';
 import { getSyncValue, setSyncValue } from '../../storage/syncValues';
 import { UserSession } from '../../sync/UserSession';
@@ -25,14 +26,19 @@ import {
 } from './sessionSlice';
 import { deleteTokens, loadTokens, saveTokens } from './tokenStorage';
 
+function getDatabaseName(userId: string): string {
+  return `kirkit-${userId}.db`;
+}
+
 function createUserSession(tokens: AuthTokens): AppThunk<Promise<UserSession>> {
   return async (dispatch, _getState, { dependencies }) =>
     new UserSession({
       tokens,
       server: dependencies.server,
-      database: await openLocalDatabase(await dependencies.openDatabase(`kirkit-${tokens.user.id}.db`)),
+      database: await openLocalDatabase(await dependencies.openDatabase(getDatabaseName(tokens.user.id))),
       openSocket: dependencies.openSocket,
       getTime: () => new Date(),
+      createId,
       saveTokens: (newTokens) => saveTokens(dependencies.secureStorage, newTokens),
       onExpired: () => void dispatch(endSession('expired')),
       onLocalChange: (summary) => {
@@ -99,7 +105,11 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
     await session.stop();
     await deleteTokens(dependencies.secureStorage);
     await session.database.write(clearCachedRecords);
+    const { waitingCount, attentionCount } = await session.database.read(countEntries);
     await session.database.close();
+    // In a browser expo-sqlite holds six files, which the users of a shared computer would otherwise fill.
+    if (waitingCount + attentionCount === 0)
+      await dependencies.deleteDatabase(getDatabaseName(session.user.id));
     dispatch(sessionEnded(reason));
     dispatch(localApi.util.resetApiState());
     dispatch(remoteApi.util.resetApiState());
