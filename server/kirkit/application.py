@@ -23,6 +23,7 @@ from kirkit.features.customers.router import router as customers_router
 from kirkit.features.health.router import router as health_router
 from kirkit.features.orders.router import router as orders_router
 from kirkit.features.price_list.router import router as price_list_router
+from kirkit.features.printing.router import router as printing_router
 from kirkit.features.routes.router import router as routes_router
 from kirkit.features.sync.registry import build_payloads_schema
 from kirkit.features.sync.router import router as sync_router
@@ -35,6 +36,7 @@ ROUTERS = [
     health_router,
     orders_router,
     price_list_router,
+    printing_router,
     routes_router,
     sync_router,
     tracking_router,

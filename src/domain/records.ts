@@ -33,6 +33,8 @@ export interface Order extends Omit<Schemas['Order'], 'number' | 'items'> {
 export interface CollectionRecords {
   users: User;
   priceItems: PriceItem;
+  templates: Schemas['Template'];
+  logos: Schemas['Logo'];
   customers: Customer;
   orders: Order;
   routes: Schemas['Route'];
@@ -40,7 +42,15 @@ export interface CollectionRecords {
 
 export type Collection = keyof CollectionRecords;
 
-export const COLLECTIONS: Collection[] = ['users', 'priceItems', 'customers', 'orders', 'routes'];
+export const COLLECTIONS: Collection[] = [
+  'users',
+  'priceItems',
+  'templates',
+  'logos',
+  'customers',
+  'orders',
+  'routes',
+];
 
 /** Whether a record has mutations that wait to be sent ("pending") or that need attention ("failed"). */
 export type SyncState = 'synced' | 'pending' | 'failed';

@@ -68,4 +68,8 @@ export const MIGRATIONS: readonly string[] = [
     was_started INTEGER NOT NULL
   );
   `,
+  `
+  -- failure is NULL while the job waits or prints. A job is deleted once it has printed.
+  CREATE TABLE print_jobs (id INTEGER PRIMARY KEY AUTOINCREMENT, request TEXT NOT NULL, failure TEXT);
+  `,
 ];

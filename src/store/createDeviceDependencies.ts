@@ -2,6 +2,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { deviceEvents } from '../platform/deviceEvents';
 import { getPosition } from '../platform/position';
+import { createBluetoothPrinter } from '../platform/printer/bluetoothPrinter';
 import { secureStorage } from '../platform/secureStorage';
 import type { AppDependencies } from './dependencies';
 
@@ -13,6 +14,7 @@ export function createDeviceDependencies(serverUrl: string): AppDependencies {
     deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
     secureStorage,
     deviceEvents,
+    printer: createBluetoothPrinter(),
     getPosition,
     mapboxAccessToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '',
   };

@@ -1,6 +1,7 @@
 import type { ServerOptions } from '../api/httpClient';
 import type { DeviceEvents, SecureStorage } from '../platform/deviceInterfaces';
 import type { GetPosition } from '../platform/positionResult';
+import type { Printer } from '../platform/printer/printer';
 import type { SqlConnection } from '../storage/sql';
 import type { LiveSocket } from '../sync/LiveConnection';
 
@@ -12,6 +13,7 @@ export interface AppDependencies {
   deleteDatabase(fileName: string): Promise<void>;
   secureStorage: SecureStorage;
   deviceEvents: DeviceEvents;
+  printer: Printer;
   getPosition: GetPosition;
   /** Empty to draw maps without Mapbox. */
   mapboxAccessToken: string;

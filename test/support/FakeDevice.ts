@@ -1,3 +1,4 @@
+import { FakePrinter } from '../../dev/fakePrinter';
 import type { DeviceEvents, SecureStorage } from '../../src/platform/deviceInterfaces';
 import type { AppDependencies } from '../../src/store/dependencies';
 import type { FakeServer } from './FakeServer';
@@ -6,6 +7,7 @@ import { SqliteFiles } from './sqlite';
 /** A phone's storage and network state. They outlive the app, so a test can restart it. */
 export class FakeDevice {
   readonly sqliteFiles = new SqliteFiles();
+  readonly printer = new FakePrinter();
   private readonly secureValues = new Map<string, string>();
   private readonly connectivityListeners = new Set<(isConnected: boolean) => void>();
   private readonly foregroundListeners = new Set<() => void>();
@@ -50,6 +52,7 @@ export class FakeDevice {
       deleteDatabase: this.sqliteFiles.delete,
       secureStorage: this.secureStorage,
       deviceEvents: this.deviceEvents,
+      printer: this.printer,
       getPosition: async () => ({ status: 'denied' }),
       mapboxAccessToken: '',
       ...overrides,

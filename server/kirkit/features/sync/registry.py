@@ -19,6 +19,8 @@ from kirkit.features.orders.records import Order
 from kirkit.features.payments.mutations import PAYMENT_MUTATIONS
 from kirkit.features.price_list.schemas import PriceItem
 from kirkit.features.price_list.service import PRICE_ITEMS
+from kirkit.features.printing.schemas import Logo, Template
+from kirkit.features.printing.service import LOGOS, TEMPLATES
 from kirkit.features.routes.collections import ROUTES
 from kirkit.features.routes.mutations import ROUTE_MUTATIONS
 from kirkit.features.routes.schemas import Route
@@ -35,6 +37,8 @@ MUTATION_HANDLERS: MutationHandlers = {
 SYNCED_COLLECTIONS = [
     USERS,
     PRICE_ITEMS,
+    TEMPLATES,
+    LOGOS,
     ROUTES,
     REMOVED_ORDERS,
     ORDERS,
@@ -46,6 +50,8 @@ class ChangePage(Schema):
     business: Business
     users: list[User]
     price_items: list[PriceItem]
+    templates: list[Template]
+    logos: list[Logo]
     customers: list[Customer]
     orders: list[Order]
     routes: list[Route]
