@@ -29,6 +29,7 @@ test('a new business name shows in Settings after saving', async ({ page, openAp
   await page.getByLabel('Business name').fill('Lale Halı Yıkama');
   await page.getByRole('button', { name: 'Save' }).click();
 
+  await expect(page.getByRole('status')).toContainText('Saved');
   await expect(page).toHaveURL(/\/app\/settings$/);
   await expect(page.getByText('Lale Halı Yıkama')).toBeVisible();
 });

@@ -37,7 +37,9 @@ function LargeMoneyField({ label, hint, error, onChangeText, ...inputProps }: Te
       <Text variant="small" color="muted">
         {hint ?? label}
       </Text>
-      <View className="min-h-14 max-w-full flex-row items-center">
+      <View
+        className={`min-h-14 max-w-full flex-row items-center border-b-2 pl-2 ${error ? 'border-danger' : 'border-primary'}`}
+      >
         <Text aria-hidden variant={variant} allowFontScaling={false}>
           ₺
         </Text>

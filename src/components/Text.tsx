@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import {
@@ -18,22 +19,18 @@ export interface TextProps extends NativeTextProps {
   className?: string;
 }
 
-function getTextStyle(variant: TextVariant, color: ColorName, weight?: FontWeight): TextStyle {
-  const { weight: defaultWeight, ...metrics } = textVariants[variant];
-  return {
-    ...metrics,
-    color: colors[color],
-    fontFamily: fontFamilies[weight ?? defaultWeight],
-    fontVariant: ['tabular-nums'],
-  };
+/** Inter's tabular figures also widen the hyphen, which would split a word such as "e-mail". */
+function hasHyphenatedWord(children: TextProps['children']): boolean {
+  return Children.toArray(children).some((child) => typeof child === 'string' && /\S-\S/.test(child));
 }
 
 export function Text({ variant = 'body', color = 'main', weight, style, ...textProps }: TextProps) {
-  return (
-    <NativeText
-      maxFontSizeMultiplier={1.6}
-      style={[getTextStyle(variant, color, weight), style]}
-      {...textProps}
-    />
-  );
+  const { weight: defaultWeight, ...metrics } = textVariants[variant];
+  const textStyle: TextStyle = {
+    ...metrics,
+    color: colors[color],
+    fontFamily: fontFamilies[weight ?? defaultWeight],
+    fontVariant: [hasHyphenatedWord(textProps.children) ? 'proportional-nums' : 'tabular-nums'],
+  };
+  return <NativeText maxFontSizeMultiplier={1.6} style={[textStyle, style]} {...textProps} />;
 }

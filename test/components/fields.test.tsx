@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -5,7 +6,18 @@ import { Avatar, DateField, PhoneField, SearchField, Stepper, TextField } from '
 import { Calendar } from '../../src/components/date/Calendar';
 import { renderComponent } from '../support/renderComponent';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+function pickDate(date) {
+  if (Platform.OS === 'android')
+    return act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+  act(() => screen.UNSAFE_getByType('DateTimePicker').props.onValueChange({}, date));
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+}
 
 test.each([
   ['05320000001', '0532 000 00 01'],
@@ -52,8 +64,7 @@ test('the date field reports the picked day', () => {
   renderComponent(<DateField label="Pickup" value="2027-01-10" onChange={onChange} />);
 
   fireEvent.press(screen.getByRole('button', { name: 'Pickup, Sun 10 Jan 2027' }));
-  act(() => screen.UNSAFE_getByType('DateTimePicker').props.onValueChange({}, new Date(2027, 0, 12, 23, 30)));
-  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  pickDate(new Date(2027, 0, 12, 23, 30));
 
   expect(onChange.mock.calls).toEqual([['2027-01-12']]);
 });

@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
@@ -12,58 +12,62 @@ import { type DatePickerProps, PICKER_FORMATS } from './types';
 
 const parseLimit = (date: string | undefined) => (date === undefined ? undefined : moment(date).toDate());
 
-/** The system's picker: a dialog on Android, and a sheet on iOS. */
-export function DatePicker({
-  isVisible,
-  title,
-  mode = 'date',
-  value,
-  minimumDate,
-  maximumDate,
-  onSelect,
-  onClose,
-}: DatePickerProps) {
-  const { t } = useTranslation();
-  const { language } = useFormat();
-  const [draftDate, setDraftDate] = useState<Date | null>(null);
-  const date = draftDate ?? (value ? moment(value, PICKER_FORMATS[mode]) : moment()).toDate();
-  const pickerProps = {
+function getPickerOptions({ mode = 'date', value, minimumDate, maximumDate }: DatePickerProps) {
+  return {
     mode,
-    value: date,
+    value: (value ? moment(value, PICKER_FORMATS[mode]) : moment()).toDate(),
     minimumDate: parseLimit(minimumDate),
     maximumDate: parseLimit(maximumDate),
   };
+}
 
-  function handleSelect(selectedDate: Date) {
-    onClose();
-    onSelect(moment(selectedDate).format(PICKER_FORMATS[mode]));
-  }
+function selectDate({ mode = 'date', onSelect, onClose }: DatePickerProps, date: Date): void {
+  onClose();
+  onSelect(moment(date).format(PICKER_FORMATS[mode]));
+}
 
-  if (Platform.OS === 'android') {
-    if (!isVisible) return null;
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        is24Hour
-        firstDayOfWeek={1}
-        onValueChange={(_, selectedDate) => handleSelect(selectedDate)}
-        onDismiss={onClose}
-      />
-    );
-  }
+/** Opened imperatively: the declarative form resets the user's selection when its parent renders. */
+function AndroidDatePicker(props: DatePickerProps) {
+  const { isVisible, mode = 'date' } = props;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...getPickerOptions(props),
+      is24Hour: true,
+      firstDayOfWeek: 1,
+      onValueChange: (_, date) => selectDate(props, date),
+      onDismiss: props.onClose,
+    }),
+  );
+
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [isVisible, mode]);
+
+  return null;
+}
+
+function IosDatePicker(props: DatePickerProps) {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const [draftDate, setDraftDate] = useState<Date | null>(null);
+  const options = getPickerOptions(props);
+  const date = draftDate ?? options.value;
 
   return (
     <BottomSheet
-      isVisible={isVisible}
-      title={title}
-      onClose={onClose}
+      isVisible={props.isVisible}
+      title={props.title}
+      onClose={props.onClose}
       onHidden={() => setDraftDate(null)}
-      footer={<Button label={t('common.done')} onPress={() => handleSelect(date)} />}
+      footer={<Button label={t('common.done')} onPress={() => selectDate(props, date)} />}
     >
       <View className="items-center">
         <DateTimePicker
-          {...pickerProps}
-          display={mode === 'date' ? 'inline' : 'spinner'}
+          {...options}
+          value={date}
+          display={options.mode === 'date' ? 'inline' : 'spinner'}
           // Both locales have Monday weeks and a 24-hour clock.
           locale={language === 'tr' ? 'tr-TR' : 'en-GB'}
           themeVariant="light"
@@ -74,3 +78,6 @@ export function DatePicker({
     </BottomSheet>
   );
 }
+
+/** The system's picker: a dialog on Android, and a sheet on iOS. */
+export const DatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;

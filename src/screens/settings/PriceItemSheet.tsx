@@ -1,6 +1,4 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { TFunction } from 'i18next';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
@@ -15,7 +13,7 @@ import {
   FormTextField,
   useConfirm,
 } from '../../components';
-import { useConfirmDiscard } from '../../containers/useDiscardGuard';
+import { useSheetForm } from '../../containers/useSheetForm';
 import type { OrderModule, PriceItem, Pricing } from '../../domain/records';
 import { useFormat } from '../../i18n';
 import { playHapticFeedback } from '../../platform/haptics';
@@ -58,30 +56,25 @@ export function PriceItemSheet({
   const { t } = useTranslation();
   const { formatAmountInput } = useFormat();
   const confirm = useConfirm();
-  const confirmDiscard = useConfirmDiscard();
-  const [createPriceItem, creation] = useCreatePriceItemMutation();
-  const [updatePriceItem, update] = useUpdatePriceItemMutation();
-  const form = useForm({
-    resolver: yupResolver(buildSchema(t)),
-    defaultValues: {
+  const [createPriceItem] = useCreatePriceItemMutation();
+  const [updatePriceItem] = useUpdatePriceItemMutation();
+  const [retirePriceItem, retirement] = useUpdatePriceItemMutation();
+  const { form, saveError, isSaving, handleSubmit, handleClose } = useSheetForm({
+    isVisible,
+    schema: buildSchema(t),
+    initialValues: {
       kind: priceItem?.kind ?? '',
       pricing: priceItem?.pricing ?? (module === 'carpet' ? 'perM2' : 'perPiece'),
       unitPrice: priceItem ? formatAmountInput(priceItem.unitPrice) : '',
     },
+    async onSubmit(values) {
+      await (
+        priceItem ? updatePriceItem({ id, ...values }) : createPriceItem({ id, module, ...values })
+      ).unwrap();
+      playHapticFeedback('success');
+    },
+    onClose,
   });
-  const { isDirty } = form.formState;
-
-  function handleResult({ error }: { error?: unknown }) {
-    if (error) return;
-    playHapticFeedback('success');
-    onClose();
-  }
-
-  const handleSave = form.handleSubmit(async (values) =>
-    handleResult(
-      await (priceItem ? updatePriceItem({ id, ...values }) : createPriceItem({ id, module, ...values })),
-    ),
-  );
 
   async function handleRetire(kind: string) {
     const isConfirmed = await confirm({
@@ -90,11 +83,9 @@ export function PriceItemSheet({
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) handleResult(await updatePriceItem({ id, active: false }));
-  }
-
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
+    if (!isConfirmed) return;
+    const { error } = await retirePriceItem({ id, active: false });
+    if (!error) onClose();
   }
 
   return (
@@ -105,8 +96,8 @@ export function PriceItemSheet({
       onHidden={onHidden}
       footer={
         <>
-          <ErrorNotice error={creation.error ?? update.error} />
-          <Button label={t('common.save')} onPress={handleSave} />
+          <ErrorNotice error={saveError ?? retirement.error} />
+          <Button label={t('common.save')} isLoading={isSaving} onPress={handleSubmit} />
         </>
       }
     >
