@@ -6,12 +6,6 @@ import { Avatar, DateField, PhoneField, SearchField, Stepper, TextField } from '
 import { Calendar } from '../../src/components/date/Calendar';
 import { renderComponent } from '../support/renderComponent';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
-
 function pickDate(date) {
   if (Platform.OS === 'android')
     return act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
