@@ -17,6 +17,8 @@ interface FilterChipProps {
   onPress: () => void;
   /** When given, the chip has the radio role; otherwise it is a button. */
   isSelected?: boolean;
+  /** `checkbox` is for a row in which several chips can be selected. */
+  role?: 'radio' | 'checkbox';
   count?: number;
   icon?: IconName;
   /** `tint` is for a chip that adds something. */
@@ -29,6 +31,7 @@ export function FilterChip({
   label,
   onPress,
   isSelected,
+  role = 'radio',
   count,
   icon,
   variant = 'default',
@@ -38,7 +41,7 @@ export function FilterChip({
   const text = count === undefined ? label : `${label} ${count}`;
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isSelected === undefined ? 'button' : role}
       aria-label={accessibilityLabel ?? text}
       aria-checked={isSelected}
       onPress={onPress}
