@@ -19,7 +19,6 @@ import type { ColorName } from '../theme';
 import { Avatar } from './Avatar';
 import { Card, Divider } from './Card';
 import { Icon } from './Icon';
-import { Pill } from './Pill';
 import { StageBadge } from './StageBadge';
 import { SyncStatePill } from './SyncStatePill';
 import { Text } from './Text';
@@ -34,6 +33,11 @@ interface OrderCardProps {
   onPress: () => void;
 }
 
+interface StatusText {
+  text: string;
+  color: ColorName;
+}
+
 function useItemSummary(order: Order): string {
   const { t } = useTranslation();
   const { formatArea } = useFormat();
@@ -44,7 +48,7 @@ function useItemSummary(order: Order): string {
   return areaM2 > 0 ? `${itemCount} · ${formatArea(areaM2)}` : itemCount;
 }
 
-function usePaymentStatus(order: Order): { text: string; color: ColorName } | null {
+function usePaymentStatus(order: Order): StatusText | null {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const [refundDue, amountDue] = [getRefundDue(order), getAmountDue(order)];
@@ -59,32 +63,21 @@ function usePaymentStatus(order: Order): { text: string; color: ColorName } | nu
   return isPositiveMoney(order.paid) ? { text: t('orders.paid'), color: 'success' } : null;
 }
 
-/** The facts that only some orders have. Renders nothing when there is none. */
-function OrderFlags({ order }: Pick<OrderCardProps, 'order'>) {
+/** What matters about the order's timing, if anything: overdue, ready, or booked for later. */
+function useScheduleStatus(order: Order): StatusText | null {
   const { t } = useTranslation();
   const { formatRelativeDate, getToday } = useFormat();
+  const { stage, pickupDate, appointmentTime } = order;
   const dueDate = getDueDate(order);
-  const isOverdue = dueDate !== null && dueDate < getToday();
-  const isBookedAhead =
-    order.stage === 'pickup' && (order.pickupDate > getToday() || !!order.appointmentTime);
-  const pickupTime = [formatRelativeDate(order.pickupDate), order.appointmentTime].filter(Boolean).join(', ');
-  const isReady = isOrderReady(order);
-  if (!isOverdue && !isBookedAhead && !isReady && order.syncState === 'synced') return null;
-
-  return (
-    <View className="mt-2.5 flex-row flex-wrap gap-1.5">
-      {isOverdue && (
-        <Pill
-          tone="danger"
-          icon="time-outline"
-          label={t('orders.overdueSince', { date: formatRelativeDate(dueDate) })}
-        />
-      )}
-      {!isOverdue && isBookedAhead && <Pill icon="calendar-outline" label={pickupTime} />}
-      {isReady && <Pill tone="success" icon="checkmark" label={t('orders.ready')} />}
-      <SyncStatePill syncState={order.syncState} />
-    </View>
-  );
+  if (dueDate !== null && dueDate < getToday()) {
+    return { text: t('orders.overdueSince', { date: formatRelativeDate(dueDate) }), color: 'danger' };
+  }
+  if (isOrderReady(order)) return { text: t('orders.ready'), color: 'success' };
+  if (stage !== 'pickup' || (pickupDate === getToday() && !appointmentTime)) return null;
+  return {
+    text: [formatRelativeDate(pickupDate), appointmentTime].filter(Boolean).join(', '),
+    color: 'secondary',
+  };
 }
 
 export function OrderCard({
@@ -99,6 +92,7 @@ export function OrderCard({
   const { formatDate, formatMoney } = useFormat();
   const itemSummary = useItemSummary(order);
   const paymentStatus = usePaymentStatus(order);
+  const scheduleStatus = useScheduleStatus(order);
   const customerName = customer?.name || t('orders.unknownCustomer');
 
   return (
@@ -118,7 +112,14 @@ export function OrderCard({
               .join(' · ')}
           </Text>
         </View>
-        <StageBadge stage={order.stage} />
+        <View className="max-w-[45%] items-end gap-0.5">
+          <StageBadge stage={order.stage} />
+          {scheduleStatus && (
+            <Text variant="caption" color={scheduleStatus.color} className="text-right">
+              {scheduleStatus.text}
+            </Text>
+          )}
+        </View>
       </View>
       <Divider className="my-3" />
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
@@ -128,7 +129,7 @@ export function OrderCard({
             {itemSummary}
           </Text>
         </View>
-        <View className="min-h-[22px] max-w-full grow flex-row flex-wrap items-center justify-end gap-x-2">
+        <View className="min-h-[22px] max-w-full grow flex-row flex-wrap content-center items-center justify-end gap-x-2">
           {paymentStatus && (
             <Text variant="caption" weight="semibold" color={paymentStatus.color}>
               {paymentStatus.text}
@@ -141,7 +142,7 @@ export function OrderCard({
           )}
         </View>
       </View>
-      <OrderFlags order={order} />
+      <SyncStatePill syncState={order.syncState} />
     </Card>
   );
 }

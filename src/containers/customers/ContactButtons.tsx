@@ -15,7 +15,7 @@ interface ContactButtonsProps {
   address: Address | null;
 }
 
-const BUTTON_PROPS = { size: 'small', className: 'grow' } as const;
+const BUTTON_PROPS = { size: 'small', className: 'grow !px-1.5' } as const;
 
 /** Call, WhatsApp and Map. Renders nothing for an erased customer, who has no number. */
 export function ContactButtons({

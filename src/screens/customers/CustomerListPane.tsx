@@ -84,11 +84,7 @@ export function CustomerListPane({ selectedCustomerId, onSelect }: CustomerListP
       <View className="pb-2.5">
         <Card isSelected={customer.id === selectedCustomerId} onPress={() => onSelect(customer.id)}>
           <CustomerRow customer={customer} />
-          {customer.syncState !== 'synced' && (
-            <View className="mt-2.5 flex-row">
-              <SyncStatePill syncState={customer.syncState} />
-            </View>
-          )}
+          <SyncStatePill syncState={customer.syncState} />
         </Card>
       </View>
     );

@@ -22,7 +22,6 @@ export function CustomerSection({ entry: { customer, address } }: { entry: Order
         subtitle={address ? formatAddress(address) : formatPhoneNumber(customer.phone)}
         leading={<Avatar name={name} />}
         hasChevron
-        accessibilityLabel={t('orderDetail.openCustomer', { name })}
         onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
       />
       {!!address?.directions && (

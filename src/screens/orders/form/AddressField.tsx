@@ -17,7 +17,6 @@ export function AddressButton({ address, icon, onPress }: AddressButtonProps): R
   const { t } = useTranslation();
   return (
     <Touchable
-      aria-label={`${t('addresses.text')}, ${formatAddress(address)}`}
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-3 rounded-field bg-inset px-3.5 py-2"
     >

@@ -32,12 +32,7 @@ export function PickupDateField({ form, values: { pickupDate } }: OrderFieldProp
             onPress={() => handleSelect(date)}
           />
         ))}
-        <FilterChip
-          icon="calendar-outline"
-          label={t('common.other')}
-          accessibilityLabel={t('orderForm.otherDate')}
-          onPress={() => setIsPickerOpen(true)}
-        />
+        <FilterChip icon="calendar-outline" label={t('common.other')} onPress={() => setIsPickerOpen(true)} />
       </ChipRow>
       <DatePicker
         isVisible={isPickerOpen}
