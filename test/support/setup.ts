@@ -39,3 +39,17 @@ jest.mock('react-native-modal', () => require('./modalMock').ModalMock);
 // An icon otherwise loads its font after mounting, which falls outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('expo-crypto', () => require('node:crypto'));
+// The Android picker requires its native module on import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+// react-native-toast-notifications renders React Native's deprecated SafeAreaView.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
+  return {
+    default: (key, message) => key === 'safe-area-view-deprecated' || warnOnce(key, message),
+    __esModule: true,
+  };
+});
