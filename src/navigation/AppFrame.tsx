@@ -14,7 +14,7 @@ function getActiveTabName(stackState: NavigationState): string | undefined {
 }
 
 /** What stays in place around every screen. */
-export function AppFrame({ state, children }: { state: NavigationState; children: ReactNode }) {
+export function AppFrame({ state, children }: { state: NavigationState; children: ReactNode }): ReactNode {
   const { status, business } = useSession();
   const navigation = useNavigation();
   const isWide = useIsWide();

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 
 import { StartupFailureScreen } from '../screens/auth/StartupFailureScreen';
 import { useSession } from '../store/session/sessionHooks';
@@ -19,7 +20,7 @@ const THEME = {
 };
 const DOCUMENT_TITLE = { formatter: () => 'Kirkit' };
 
-export function AppNavigator() {
+export function AppNavigator(): ReactNode {
   const { status, user, hasExpired } = useSession();
   if (status === 'restoring') return null;
   if (status === 'failed') return <StartupFailureScreen />;

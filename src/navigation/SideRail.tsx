@@ -1,4 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { useCurrentUser } from '../store/session/sessionHooks';
 import { listTabs } from './tabs';
 
 /** Replaces the tab bar on wide screens. `activeTabName` is undefined until the first tab change. */
-export function SideRail({ activeTabName }: { activeTabName: string | undefined }) {
+export function SideRail({ activeTabName }: { activeTabName: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { displayName, role } = useCurrentUser();

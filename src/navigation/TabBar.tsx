@@ -1,12 +1,12 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable, useIsWide } from '../components';
 import type { Tab } from './tabs';
 
-export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
+export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }): ReactNode {
   const { t } = useTranslation();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   if (useIsWide()) return null;

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { useCurrentUser } from '../store/session/sessionHooks';
@@ -11,7 +12,7 @@ const BottomTabs = createBottomTabNavigator<TabParamList>();
 // A browser's Back retraces every step. Android's returns to the first tab and then leaves the app.
 const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
-export function TabNavigator() {
+export function TabNavigator(): ReactNode {
   const tabs = listTabs(useCurrentUser().role);
   return (
     <BottomTabs.Navigator
