@@ -27,7 +27,7 @@ def convert_photo(source: IO[bytes], output: IO[bytes]) -> Image.Image:
         picture = _decode_photo(source)
     except Image.DecompressionBombError as error:
         raise MediaDimensionsTooLargeError(None, PIXEL_LIMIT_TEXT) from error
-    except (OSError, SyntaxError, ValueError) as error:  # Pillow's decoders raise all three for corrupt data.
+    except (OSError, SyntaxError, ValueError, IndexError) as error:  # Pillow raises each for corrupt data.
         raise MediaDamagedError(str(error)) from error
     _write_jpeg(picture, output)
     return picture
