@@ -8,7 +8,8 @@ import boto3
 from botocore.config import Config
 from botocore.response import StreamingBody
 
-from kirkit.adapters.media_storage import CHUNK_SIZE_BYTES, StoredFile
+from kirkit.adapters.media_storage import CHUNK_SIZE_BYTES, DirectoryMediaStorage, MediaStorage, StoredFile
+from kirkit.core.settings import Settings
 
 
 class S3MediaStorage:
@@ -58,6 +59,21 @@ class S3MediaStorage:
     def delete_prefix(self, prefix: str) -> None:
         for stored_file in self.list_files(prefix):
             self.delete_file(stored_file.key)
+
+
+def build_media_storage(settings: Settings) -> MediaStorage:
+    """Return the S3 adapter if it is configured, and otherwise the adapter for `MEDIA_DIRECTORY`."""
+    if settings.s3_endpoint_url and settings.s3_bucket and settings.s3_access_key_id and settings.s3_secret_access_key:
+        return S3MediaStorage(
+            endpoint_url=settings.s3_endpoint_url,
+            region=settings.s3_region,
+            bucket=settings.s3_bucket,
+            access_key_id=settings.s3_access_key_id,
+            secret_access_key=settings.s3_secret_access_key.get_secret_value(),
+        )
+    if settings.s3_endpoint_url or settings.s3_bucket or settings.s3_access_key_id or settings.s3_secret_access_key:
+        raise ValueError("S3_ENDPOINT_URL, S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY must be set together")
+    return DirectoryMediaStorage(settings.media_directory)
 
 
 def _read_chunks(body: StreamingBody) -> Iterator[bytes]:

@@ -20,7 +20,9 @@ SECRET_ACCESS_KEY = "test-secret-key"
 REGION = "us-east-1"
 BUCKET = "media"
 STARTUP_TIMEOUT_SECONDS = 90
-PORT_OPTIONS = [f"-{service}.port{suffix}" for service in ("master", "volume", "filer", "s3") for suffix in ("", ".grpc")]
+PORT_OPTIONS = [
+    f"-{service}.port{suffix}" for service in ("master", "volume", "filer", "s3") for suffix in ("", ".grpc")
+]
 
 
 def find_free_ports(count):

@@ -12,7 +12,7 @@ from PIL import ExifTags, Image
 
 LOCATION = "+40.9876+029.0262/"
 FRAMES_PER_SECOND = 5
-ENCODER_OPTIONS = {"libx265": {"x265-params": "log-level=none"}}
+ENCODER_OPTIONS = {"libx265": {"x265-params": "log-level=none:pools=none"}, "libvpx": {"deadline": "realtime"}}
 
 
 def draw_picture(size):
@@ -65,6 +65,7 @@ def build_video(container_format, video_codec, audio_codec, *, seconds, size=(16
             container.metadata.update({"location": LOCATION, "com.apple.quicktime.location.ISO6709": LOCATION})
             video = container.add_stream(video_codec, FRAMES_PER_SECOND, width=size[0], height=size[1])
             video.cctx.options = dict(ENCODER_OPTIONS.get(video_codec, {}))
+            video.cctx.thread_count = 1
             video.metadata["location"] = LOCATION
             if rotation:
                 video.set_display_rotation(rotation)

@@ -20,7 +20,9 @@ class MediaDamagedError(ApplicationError):
 
 class MediaTooLargeError(ApplicationError):
     def __init__(self, size_bytes: int, limit_bytes: int) -> None:
-        message = f"The file size of {format_megabytes(size_bytes)} exceeds the limit of {format_megabytes(limit_bytes)}"
+        message = (
+            f"The file size of {format_megabytes(size_bytes)} exceeds the limit of {format_megabytes(limit_bytes)}"
+        )
         super().__init__(ErrorCode.MEDIA_TOO_LARGE, message, 413)
 
 

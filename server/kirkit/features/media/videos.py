@@ -54,7 +54,9 @@ def convert_video(source: IO[bytes], demuxer_name: str, output: IO[bytes]) -> Co
             video = _get_video_stream(container)
             _check_header(container, video)
             output_format = OUTPUT_FORMAT_BY_VIDEO_CODEC[_get_codec_name(video)]
-            sounds = [audio for audio in container.streams.audio if _get_codec_name(audio) in output_format.audio_codecs]
+            sounds = [
+                audio for audio in container.streams.audio if _get_codec_name(audio) in output_format.audio_codecs
+            ]
             with av.open(output, "w", format=output_format.name) as target:
                 duration_seconds = _copy_streams(container, [video, *sounds[:1]], target)
         return ConvertedVideo(output_format.content_type, duration_seconds, _decode_first_frame(output))
@@ -98,7 +100,7 @@ def _copy_streams(container: InputContainer, streams: list[Stream], target: Outp
     start_seconds = (container.start_time or 0) / av.time_base
     duration_seconds = 0.0
     for packet in container.demux(*streams):
-        if packet.pts is None:  # The empty packet that ends each stream.
+        if packet.pts is None or packet.stream is None:  # The empty packet that ends each stream.
             continue
         if packet.is_corrupt:
             raise MediaDamagedError(f"a packet at {duration_seconds:.1f} s is incomplete")

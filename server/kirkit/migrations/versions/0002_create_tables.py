@@ -521,18 +521,27 @@ def upgrade() -> None:
         sa.Column("item_id", sa.Uuid(), nullable=True),
         sa.Column("kind", sa.Enum("photo", "video", name="mediakind", native_enum=False, length=32), nullable=False),
         sa.Column("phase", sa.Enum("before", "after", name="mediaphase", native_enum=False, length=32), nullable=False),
-        sa.Column("url", sa.Text(), nullable=False),
-        sa.Column("thumbnail_url", sa.Text(), nullable=False),
-        sa.Column("size_mb", sa.Double(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("duration_seconds", sa.Double(), nullable=True),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("link_secret", sa.Text(), nullable=False),
+        sa.Column("by_user_id", sa.Uuid(), nullable=False),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_media_business_id"), ondelete="CASCADE"
         ),
+        sa.ForeignKeyConstraint(["by_user_id"], ["users.id"], name=op.f("fk_media_by_user_id")),
         sa.ForeignKeyConstraint(["item_id"], ["order_items.id"], name=op.f("fk_media_item_id"), ondelete="SET NULL"),
         sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_media_order_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+        sa.UniqueConstraint("storage_key", name=op.f("uq_media_storage_key")),
     )
-    op.create_index(op.f("ix_media_business_id_created_at"), "media", ["business_id", "created_at"], unique=False)
+    op.create_index(
+        op.f("ix_media_business_id_created_at_id"), "media", ["business_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_media_by_user_id"), "media", ["by_user_id"], unique=False)
     op.create_index(op.f("ix_media_item_id"), "media", ["item_id"], unique=False)
     op.create_index(op.f("ix_media_order_id"), "media", ["order_id"], unique=False)
 
@@ -540,7 +549,8 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_media_order_id"), table_name="media")
     op.drop_index(op.f("ix_media_item_id"), table_name="media")
-    op.drop_index(op.f("ix_media_business_id_created_at"), table_name="media")
+    op.drop_index(op.f("ix_media_by_user_id"), table_name="media")
+    op.drop_index(op.f("ix_media_business_id_created_at_id"), table_name="media")
     op.drop_table("media")
     op.drop_index(op.f("ix_stage_events_order_id"), table_name="stage_events")
     op.drop_index(op.f("ix_stage_events_business_id_at"), table_name="stage_events")
