@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
@@ -14,7 +14,7 @@ export interface SheetAction {
   onPress: () => unknown;
 }
 
-export function ActionRow({ label, description, icon, isDestructive = false, onPress }: SheetAction) {
+export function ActionRow({ label, description, icon, isDestructive = false, onPress }: SheetAction): ReactNode {
   return (
     <ListRow
       title={label}
@@ -33,7 +33,7 @@ interface ActionSheetProps extends Pick<BottomSheetProps, 'isVisible' | 'title' 
 }
 
 /** Runs the chosen action after the sheet has closed, so the action may present any other UI. */
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
   const chosenAction = useRef<SheetAction | null>(null);
 
   function handleChoose(action: SheetAction) {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { convertToUpperCase } from '../i18n/format';
@@ -24,7 +25,7 @@ function selectTone(name: string): Tone {
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'info';
 }
 
-export function Avatar({ name, size = 'medium' }: { name: string; size?: keyof typeof SIZES }) {
+export function Avatar({ name, size = 'medium' }: { name: string; size?: keyof typeof SIZES }): ReactNode {
   const { foreground, background } = tones[selectTone(name)];
   return (
     <View

@@ -38,7 +38,7 @@ export function BottomSheet({
   children,
   footer,
   scrolls = true,
-}: BottomSheetProps) {
+}: BottomSheetProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();

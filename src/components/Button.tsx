@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { type ColorName, colors } from '../theme';
@@ -43,7 +44,7 @@ export function Button({
   isLoading = false,
   accessibilityLabel = label,
   className = '',
-}: ButtonProps) {
+}: ButtonProps): ReactNode {
   const { isPending, handlePress } = useAsyncPress(onPress);
   const isBusy = isPending || isLoading;
   const { className: variantClassName, color } = VARIANTS[variant];

@@ -24,7 +24,7 @@ export function Card({
   isSelected = false,
   padding = 'all',
   className = '',
-}: CardProps) {
+}: CardProps): ReactNode {
   const cardProps = {
     style: shadows.card,
     className: `rounded-card border bg-card ${isSelected ? 'border-primary' : 'border-card'} ${PADDING_CLASS_NAMES[padding]} ${className}`,
@@ -37,12 +37,12 @@ export function Card({
   );
 }
 
-export function Divider({ className = '' }: { className?: string }) {
+export function Divider({ className = '' }: { className?: string }): ReactNode {
   return <View className={`h-px bg-inset ${className}`} />;
 }
 
 /** A card with a divider between each two of its direct children. */
-export function ListCard({ children, className }: { children: ReactNode; className?: string }) {
+export function ListCard({ children, className }: { children: ReactNode; className?: string }): ReactNode {
   return (
     <Card padding="rows" className={className}>
       {Children.toArray(children)

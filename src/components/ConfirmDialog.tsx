@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -33,7 +34,7 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
   onHidden,
-}: ConfirmDialogProps) {
+}: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Overlay isVisible={isVisible} label={title} placement="center" onClose={onCancel} onHidden={onHidden}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,7 +26,7 @@ export function DateField({
   onClear,
   placeholder,
   ...frameProps
-}: DateFieldProps) {
+}: DateFieldProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const [isOpen, setIsOpen] = useState(false);

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { colors, type Tone, tones } from '../theme';
@@ -13,7 +14,7 @@ interface EmptyStateProps {
   action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'variant'>;
 }
 
-export function EmptyState({ icon, title, message, tone = 'info', action }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, tone = 'info', action }: EmptyStateProps): ReactNode {
   const { foreground, background } = tones[tone];
   return (
     <View className="grow items-center justify-center gap-2 px-5 py-8">

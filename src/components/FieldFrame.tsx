@@ -25,7 +25,7 @@ export function FieldFrame({
   error,
   className = '',
   children,
-}: FieldFrameProps & { children: ReactNode }) {
+}: FieldFrameProps & { children: ReactNode }): ReactNode {
   return (
     <View className={`gap-1.5 ${className}`}>
       {!hidesLabel && (

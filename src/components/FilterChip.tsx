@@ -36,7 +36,7 @@ export function FilterChip({
   icon,
   variant = 'default',
   accessibilityLabel,
-}: FilterChipProps) {
+}: FilterChipProps): ReactNode {
   const { className, color } = APPEARANCES[isSelected ? 'selected' : variant];
   const text = count === undefined ? label : `${label} ${count}`;
   return (
@@ -60,7 +60,7 @@ export function FilterChip({
 }
 
 /** Chips in a row that scrolls under the screen's gutters, or wraps. */
-export function ChipRow({ children, wraps = false }: { children: ReactNode; wraps?: boolean }) {
+export function ChipRow({ children, wraps = false }: { children: ReactNode; wraps?: boolean }): ReactNode {
   if (wraps) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
   return (
     <ScrollView

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { shadows } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -11,7 +13,7 @@ interface FloatingButtonProps {
   icon?: IconName;
 }
 
-export function FloatingButton({ label, onPress, icon = 'add' }: FloatingButtonProps) {
+export function FloatingButton({ label, onPress, icon = 'add' }: FloatingButtonProps): ReactNode {
   return (
     <Touchable
       actsOnce

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
 
 import { type ColorName, colors } from '../theme';
 
@@ -11,6 +12,6 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains an icon carries the accessible label. */
-export function Icon({ name, size = 20, color = 'main' }: IconProps) {
+export function Icon({ name, size = 20, color = 'main' }: IconProps): ReactNode {
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
 }

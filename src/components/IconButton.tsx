@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { type ColorName, colors } from '../theme';
@@ -29,7 +30,7 @@ export function IconButton({
   badgeCount = 0,
   isDisabled = false,
   className = '',
-}: IconButtonProps) {
+}: IconButtonProps): ReactNode {
   const { isPending, handlePress } = useAsyncPress(onPress);
   const variantClassName = variant === 'outline' ? 'border border-control bg-card' : '';
 

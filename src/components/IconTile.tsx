@@ -1,9 +1,10 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { colors, type Tone, tones } from '../theme';
 import { Icon, type IconName } from './Icon';
 
-export function IconTile({ icon, tone = 'neutral' }: { icon: IconName; tone?: Tone }) {
+export function IconTile({ icon, tone = 'neutral' }: { icon: IconName; tone?: Tone }): ReactNode {
   const { foreground, background } = tones[tone];
   return (
     <View

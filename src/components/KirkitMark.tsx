@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { colors } from '../theme';
 
-export function KirkitMark({ size = 36 }: { size?: number }) {
+export function KirkitMark({ size = 36 }: { size?: number }): ReactNode {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
       <Rect width={48} height={48} rx={12} fill={colors.primary} />

@@ -36,7 +36,7 @@ export function ListRow({
   onPress,
   accessibilityLabel,
   className = '',
-}: ListRowProps) {
+}: ListRowProps): ReactNode {
   const rowClassName = `min-h-14 flex-row items-center gap-3 py-3 ${className}`;
   const content = (
     <>

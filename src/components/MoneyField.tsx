@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { colors, fontFamilies, textVariants } from '../theme';
@@ -17,7 +18,7 @@ export interface MoneyFieldProps extends TextFieldProps {
  * Holds the amount as typed; read it with `parseTypedAmount`, and fill it with `formatAmountInput`.
  * It has no mask, because a number mask would turn "50" into "0,50".
  */
-export function MoneyField({ size = 'regular', ...fieldProps }: MoneyFieldProps) {
+export function MoneyField({ size = 'regular', ...fieldProps }: MoneyFieldProps): ReactNode {
   const amountProps = {
     inputMode: 'decimal',
     placeholder: '0',
@@ -29,7 +30,7 @@ export function MoneyField({ size = 'regular', ...fieldProps }: MoneyFieldProps)
   return <TextField leading={<Text color="muted">₺</Text>} {...amountProps} />;
 }
 
-function LargeMoneyField({ label, hint, error, onChangeText, ...inputProps }: TextFieldProps) {
+function LargeMoneyField({ label, hint, error, onChangeText, ...inputProps }: TextFieldProps): ReactNode {
   const variant = inputProps.value.length > MAX_DISPLAY_LENGTH ? 'hero' : 'display';
   const { fontSize, letterSpacing } = textVariants[variant];
   return (

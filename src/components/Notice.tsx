@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { colors, tones } from '../theme';
@@ -35,7 +36,7 @@ export function Notice({
   icon = DEFAULT_ICONS[tone],
   action,
   className = '',
-}: NoticeProps) {
+}: NoticeProps): ReactNode {
   const { foreground, background } = tones[tone];
   const { isPending, handlePress } = useAsyncPress(() => action?.onPress());
 

@@ -26,7 +26,7 @@ export function OptionRow({
   isSelected,
   onPress,
   role = 'radio',
-}: OptionRowProps) {
+}: OptionRowProps): ReactNode {
   return (
     <Touchable
       role={role}
@@ -64,7 +64,7 @@ interface OptionSheetProps<Value> extends Pick<
 }
 
 /** Chooses one option, and closes. */
-export function OptionSheet<Value>({ options, value, onSelect, ...sheetProps }: OptionSheetProps<Value>) {
+export function OptionSheet<Value>({ options, value, onSelect, ...sheetProps }: OptionSheetProps<Value>): ReactNode {
   function handleSelect(selectedValue: Value) {
     // The rows can still be tapped during the closing animation.
     if (!sheetProps.isVisible) return;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
@@ -12,7 +13,7 @@ interface PermissionDeniedProps {
 }
 
 /** A denied device permission. A page cannot open the browser's settings, so there it gives directions. */
-export function PermissionDenied({ icon, title, message }: PermissionDeniedProps) {
+export function PermissionDenied({ icon, title, message }: PermissionDeniedProps): ReactNode {
   const { t } = useTranslation();
   const stateProps = { icon, title, tone: 'warning' } as const;
   if (Platform.OS === 'web') {

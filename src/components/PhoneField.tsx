@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { formatWithMask } from 'react-native-mask-input';
 
 import { TextField, type TextFieldProps } from './TextField';
@@ -18,7 +19,7 @@ function maskPhoneNumber(text: string): string {
 }
 
 /** Holds the number as typed; read it with `parsePhoneNumber`. */
-export function PhoneField({ onChangeText, ...fieldProps }: TextFieldProps) {
+export function PhoneField({ onChangeText, ...fieldProps }: TextFieldProps): ReactNode {
   return (
     <TextField
       inputMode="tel"

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { colors, type Tone, tones } from '../theme';
@@ -11,7 +12,7 @@ interface PillProps {
   className?: string;
 }
 
-export function Pill({ label, tone = 'neutral', icon, className = '' }: PillProps) {
+export function Pill({ label, tone = 'neutral', icon, className = '' }: PillProps): ReactNode {
   const { foreground, background } = tones[tone];
   return (
     <View

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
@@ -19,7 +20,7 @@ function getQuotaClassName(ratio: number): string {
   return ratio >= WARNING_RATIO ? 'bg-warning' : 'bg-primary';
 }
 
-export function QuotaMeter({ label, detail, used, total, variant = 'quota' }: QuotaMeterProps) {
+export function QuotaMeter({ label, detail, used, total, variant = 'quota' }: QuotaMeterProps): ReactNode {
   const ratio = used > 0 ? Math.min(used / total, 1) : 0;
   const percent = Math.round(ratio * 100);
   return (

@@ -36,7 +36,7 @@ export function Screen({
   isFullWidth = false,
   background = 'page',
   ...headerProps
-}: ScreenProps) {
+}: ScreenProps): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
   const refresh = useAsyncPress(() => onRefresh?.());
   const insets = useSafeAreaInsets();

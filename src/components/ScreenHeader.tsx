@@ -14,7 +14,7 @@ export interface ScreenHeaderProps {
 }
 
 /** The navigator pads the top safe area, because the offline banner sits above the header. */
-export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="min-h-16 flex-row items-center gap-2.5 border-b border-card bg-card px-5 py-2">

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from './Icon';
@@ -7,7 +8,7 @@ import { TextField, type TextFieldProps } from './TextField';
 type SearchFieldProps = Omit<TextFieldProps, 'label'> & { placeholder: string };
 
 /** `placeholder` is also the accessible label. */
-export function SearchField(props: SearchFieldProps) {
+export function SearchField(props: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
     <TextField

@@ -1,7 +1,9 @@
+import type { ReactNode } from 'react';
+
 import { useFormat } from '../i18n/useFormat';
 import { Text } from './Text';
 
-export function SectionLabel({ label, className }: { label: string; className?: string }) {
+export function SectionLabel({ label, className }: { label: string; className?: string }): ReactNode {
   const { convertToUpperCase } = useFormat();
   return (
     <Text

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { shadows } from '../theme';
@@ -16,7 +17,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   accessibilityLabel,
-}: SegmentedControlProps<Value>) {
+}: SegmentedControlProps<Value>): ReactNode {
   return (
     <View
       role="tablist"

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { FieldFrame, type FieldFrameProps, getFieldClassName } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
@@ -14,7 +14,7 @@ interface FieldButtonProps extends FieldFrameProps {
 }
 
 /** Looks like a field, and opens a picker. */
-export function FieldButton({ valueText, placeholder, icon, onPress, ...frameProps }: FieldButtonProps) {
+export function FieldButton({ valueText, placeholder, icon, onPress, ...frameProps }: FieldButtonProps): ReactNode {
   const { label, error } = frameProps;
   return (
     <FieldFrame {...frameProps}>
@@ -39,7 +39,7 @@ export interface SelectFieldProps<Value> extends FieldFrameProps {
   placeholder?: string;
 }
 
-export function SelectField<Value>({ options, value, onChange, ...fieldProps }: SelectFieldProps<Value>) {
+export function SelectField<Value>({ options, value, onChange, ...fieldProps }: SelectFieldProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

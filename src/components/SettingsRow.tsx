@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { Tone } from '../theme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -22,7 +24,7 @@ export function SettingsRow({
   value,
   tone = 'neutral',
   onPress,
-}: SettingsRowProps) {
+}: SettingsRowProps): ReactNode {
   const isDestructive = tone === 'danger';
   return (
     <ListRow

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
@@ -13,7 +13,7 @@ interface SkeletonProps {
 }
 
 /** One pulsing block. */
-export function Skeleton({ width = '100%', height = 16, radius = 8 }: SkeletonProps) {
+export function Skeleton({ width = '100%', height = 16, radius = 8 }: SkeletonProps): ReactNode {
   const opacity = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -29,7 +29,7 @@ export function Skeleton({ width = '100%', height = 16, radius = 8 }: SkeletonPr
 }
 
 /** Cards in the shape of a `ListRow` with an avatar, announced as "Loading". */
-export function SkeletonList({ rowCount = 4 }: { rowCount?: number }) {
+export function SkeletonList({ rowCount = 4 }: { rowCount?: number }): ReactNode {
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">

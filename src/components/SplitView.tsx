@@ -11,7 +11,7 @@ interface SplitViewProps {
 }
 
 /** The list beside its detail on wide screens, and the list alone on narrow ones. */
-export function SplitView({ list, detail }: SplitViewProps) {
+export function SplitView({ list, detail }: SplitViewProps): ReactNode {
   const isWide = useIsWide();
   return (
     <View className="flex-1 flex-row bg-page">

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderStage } from '../domain/records';
@@ -12,7 +13,7 @@ export const STAGE_TONES: Record<OrderStage, Tone> = {
   cancelled: 'danger',
 };
 
-export function StageBadge({ stage }: { stage: OrderStage }) {
+export function StageBadge({ stage }: { stage: OrderStage }): ReactNode {
   const { t } = useTranslation();
   return <Pill label={t(`stages.${stage}`)} tone={STAGE_TONES[stage]} />;
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +14,7 @@ interface StageProgressProps {
 }
 
 /** The four steps of an order. A cancelled order has no current step, so every bar is grey. */
-export function StageProgress({ stage, captions = {} }: StageProgressProps) {
+export function StageProgress({ stage, captions = {} }: StageProgressProps): ReactNode {
   const { t } = useTranslation();
   const currentIndex = STEPS.indexOf(stage);
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +13,7 @@ export interface StepperProps {
   max: number;
 }
 
-export function Stepper({ label, value, onChange, min, max }: StepperProps) {
+export function Stepper({ label, value, onChange, min, max }: StepperProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2">

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { shadows } from '../theme';
@@ -22,7 +23,7 @@ export function SwitchRow({
   onChange,
   variant = 'plain',
   isDisabled = false,
-}: SwitchRowProps) {
+}: SwitchRowProps): ReactNode {
   return (
     <Touchable
       role="switch"

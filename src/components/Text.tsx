@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { type ReactNode, Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import {
@@ -24,7 +24,7 @@ function hasHyphenatedWord(children: TextProps['children']): boolean {
   return Children.toArray(children).some((child) => typeof child === 'string' && /\S-\S/.test(child));
 }
 
-export function Text({ variant = 'body', color = 'main', weight, style, ...textProps }: TextProps) {
+export function Text({ variant = 'body', color = 'main', weight, style, ...textProps }: TextProps): ReactNode {
   const { weight: defaultWeight, ...metrics } = textVariants[variant];
   const textStyle: TextStyle = {
     ...metrics,

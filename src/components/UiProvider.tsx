@@ -30,7 +30,7 @@ function renderToast({ message, type }: { message: ReactNode; type?: string }) {
 }
 
 /** What the shared components need above them, apart from `SafeAreaProvider`. */
-export function UiProvider({ children }: { children: ReactNode }) {
+export function UiProvider({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   // The toast container pads the safe area itself, but only on iOS.
   const offsetTop = HEADER_CLEARANCE + (Platform.OS === 'ios' ? 0 : insets.top);

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet, useToast } from '../components';
@@ -7,7 +8,7 @@ import { saveLanguage } from '../i18n/language';
 export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 /** Sets the language of the interface on this device. */
-export function LanguageSheet({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }) {
+export function LanguageSheet({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const toast = useToast();

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +24,7 @@ function listGridDates(dateInMonth: string): string[] {
   );
 }
 
-export function Calendar({ value, today, minimumDate, maximumDate, onSelect }: CalendarProps) {
+export function Calendar({ value, today, minimumDate, maximumDate, onSelect }: CalendarProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const [visibleDate, setVisibleDate] = useState(value ?? today);

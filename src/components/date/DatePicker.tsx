@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
@@ -27,7 +27,7 @@ function selectDate({ mode = 'date', onSelect, onClose }: DatePickerProps, date:
 }
 
 /** Opened imperatively: the declarative form resets the user's selection when its parent renders. */
-function AndroidDatePicker(props: DatePickerProps) {
+function AndroidDatePicker(props: DatePickerProps): ReactNode {
   const { isVisible, mode = 'date' } = props;
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -48,7 +48,7 @@ function AndroidDatePicker(props: DatePickerProps) {
   return null;
 }
 
-function IosDatePicker(props: DatePickerProps) {
+function IosDatePicker(props: DatePickerProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const [draftDate, setDraftDate] = useState<Date | null>(null);

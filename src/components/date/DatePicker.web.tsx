@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
@@ -27,7 +27,7 @@ export function DatePicker({
   maximumDate,
   onSelect,
   onClose,
-}: DatePickerProps) {
+}: DatePickerProps): ReactNode {
   const { getToday } = useFormat();
 
   function handleSelect(selectedValue: string) {
@@ -52,7 +52,7 @@ export function DatePicker({
   );
 }
 
-function TimeInput({ title, value, onSelect }: Pick<DatePickerProps, 'title' | 'value' | 'onSelect'>) {
+function TimeInput({ title, value, onSelect }: Pick<DatePickerProps, 'title' | 'value' | 'onSelect'>): ReactNode {
   const { t } = useTranslation();
   const [time, setTime] = useState(value ?? '');
   return (

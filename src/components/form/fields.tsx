@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType , ReactNode } from 'react';
 import { type FieldPath, type FieldValues, useController, type UseFormReturn } from 'react-hook-form';
 
 import { DateField, type DateFieldProps } from '../DateField';
@@ -66,7 +66,7 @@ export function FormDateField<Values extends FieldValues, Output>({
   name,
   isOptional = false,
   ...fieldProps
-}: Binding<Values, Output> & Unbound<DateFieldProps> & { isOptional?: boolean }) {
+}: Binding<Values, Output> & Unbound<DateFieldProps> & { isOptional?: boolean }): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <DateField
@@ -83,7 +83,7 @@ export function FormSelectField<Values extends FieldValues, Output, Value>({
   form,
   name,
   ...fieldProps
-}: Binding<Values, Output> & Unbound<SelectFieldProps<Value>>) {
+}: Binding<Values, Output> & Unbound<SelectFieldProps<Value>>): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <SelectField<Value>
@@ -100,7 +100,7 @@ export function FormSegmentedControl<Values extends FieldValues, Output, Value e
   name,
   options,
   ...frameProps
-}: Binding<Values, Output> & Unbound<FieldFrameProps> & Pick<SegmentedControlProps<Value>, 'options'>) {
+}: Binding<Values, Output> & Unbound<FieldFrameProps> & Pick<SegmentedControlProps<Value>, 'options'>): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <FieldFrame error={fieldState.error?.message} {...frameProps}>
@@ -118,7 +118,7 @@ export function FormSwitchRow<Values extends FieldValues, Output>({
   form,
   name,
   ...rowProps
-}: Binding<Values, Output> & Unbound<SwitchRowProps>) {
+}: Binding<Values, Output> & Unbound<SwitchRowProps>): ReactNode {
   const { field } = useController({ control: form.control, name });
   return <SwitchRow value={field.value} onChange={field.onChange} {...rowProps} />;
 }
@@ -127,7 +127,7 @@ export function FormStepper<Values extends FieldValues, Output>({
   form,
   name,
   ...stepperProps
-}: Binding<Values, Output> & Unbound<StepperProps>) {
+}: Binding<Values, Output> & Unbound<StepperProps>): ReactNode {
   const { field } = useController({ control: form.control, name });
   return <Stepper value={field.value} onChange={field.onChange} {...stepperProps} />;
 }

@@ -33,7 +33,7 @@ interface OutletState {
 const ConfirmContext = createContext<Confirm | null>(null);
 const OutletContext = createContext<OutletState | null>(null);
 
-export function ConfirmProvider({ children }: { children: ReactNode }) {
+export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
   const [outletIds, setOutletIds] = useState<string[]>([]);
   const outletState = useMemo(() => ({ request, setRequest, outletIds, setOutletIds }), [request, outletIds]);
@@ -61,7 +61,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 }
 
 /** The newest active outlet shows the dialog, so it is presented from the topmost open sheet. */
-export function ConfirmOutlet({ isActive }: { isActive: boolean }) {
+export function ConfirmOutlet({ isActive }: { isActive: boolean }): ReactNode {
   const state = useContext(OutletContext);
   if (!state) throw new Error('ConfirmOutlet must be rendered inside UiProvider');
   const { request, setRequest, outletIds, setOutletIds } = state;

@@ -27,7 +27,7 @@ const ModalQueueContext = createContext<ModalQueueState | null>(null);
  * root and each modal's content therefore have a queue, in which the newest request is presented
  * once the previous modal has been dismissed.
  */
-export function ModalQueue({ children }: { children: ReactNode }) {
+export function ModalQueue({ children }: { children: ReactNode }): ReactNode {
   const [requestedIds, setRequestedIds] = useState<string[]>([]);
   const [presentedId, setPresentedId] = useState<string | null>(null);
   const state = useMemo(

@@ -24,7 +24,7 @@ interface OverlayProps {
 }
 
 /** The app's only use of react-native-modal. */
-export function Overlay({ isVisible, label, placement, onClose, onHidden, children }: OverlayProps) {
+export function Overlay({ isVisible, label, placement, onClose, onHidden, children }: OverlayProps): ReactNode {
   const { isPresented, releaseQueue } = useModalQueue(isVisible);
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();

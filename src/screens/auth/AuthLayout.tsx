@@ -5,7 +5,7 @@ import { useIsWide } from '../../components';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 /** On wide screens, puts a signed-out screen in a column beside the illustration. */
-export function AuthLayout({ children }: { children: ReactNode }) {
+export function AuthLayout({ children }: { children: ReactNode }): ReactNode {
   const isWide = useIsWide();
   return (
     <View className="flex-1 flex-row bg-card">

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,7 @@ import type { AppNavigation } from '../../types/navigation';
 import { buildRegisterSchema, EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './authForms';
 import { AuthLayout } from './AuthLayout';
 
-export function RegisterScreen() {
+export function RegisterScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const navigation = useNavigation<AppNavigation>();

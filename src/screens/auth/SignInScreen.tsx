@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +13,7 @@ import type { AppNavigation } from '../../types/navigation';
 import { buildSignInSchema, EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './authForms';
 import { AuthLayout } from './AuthLayout';
 
-export function SignInScreen() {
+export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const dispatch = useAppDispatch();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ErrorState, StatusBarArea } from '../../components';
@@ -5,7 +6,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { useSession } from '../../store/session/sessionHooks';
 import { restoreSession } from '../../store/session/sessionThunks';
 
-export function StartupFailureScreen() {
+export function StartupFailureScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { error } = useSession();
   return (

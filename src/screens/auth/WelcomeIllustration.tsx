@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 
 import { colors } from '../../theme';
@@ -23,7 +24,7 @@ function buildDiamond(x: number, y: number, halfWidth: number, halfHeight = half
   return `M${x} ${y - halfHeight}L${x + halfWidth} ${y}L${x} ${y + halfHeight}L${x - halfWidth} ${y}Z`;
 }
 
-function Kilim({ color, accentColor }: { color: string; accentColor: string }) {
+function Kilim({ color, accentColor }: { color: string; accentColor: string }): ReactNode {
   return (
     <G>
       {FRINGE_POSITIONS.map((x) => (
@@ -59,7 +60,7 @@ function Kilim({ color, accentColor }: { color: string; accentColor: string }) {
   );
 }
 
-function QrLabel() {
+function QrLabel(): ReactNode {
   return (
     <G>
       <Rect x={-12} y={-20} width={68} height={96} rx={10} fill={colors.white} stroke={colors.primaryMuted} />
@@ -86,7 +87,7 @@ function QrLabel() {
 }
 
 /** Two washed kilims and a label. It scales to fill its parent. */
-export function WelcomeIllustration() {
+export function WelcomeIllustration(): ReactNode {
   return (
     <Svg aria-hidden width="100%" height="100%" viewBox="0 0 340 290">
       <Circle cx={170} cy={145} r={136} fill={colors.primaryBorder} />

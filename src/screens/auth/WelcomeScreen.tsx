@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +16,7 @@ const BENEFITS = [
   { icon: 'wallet-outline', key: 'money' },
 ] as const;
 
-export function WelcomeScreen() {
+export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const navigation = useNavigation();

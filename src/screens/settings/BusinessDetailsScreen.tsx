@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,7 +30,7 @@ import {
   listTimeZoneOptions,
 } from './businessForm';
 
-export function BusinessDetailsScreen() {
+export function BusinessDetailsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();

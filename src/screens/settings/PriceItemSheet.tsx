@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
@@ -52,7 +53,7 @@ export function PriceItemSheet({
   isVisible,
   onClose,
   onHidden,
-}: PriceItemSheetProps) {
+}: PriceItemSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmountInput } = useFormat();
   const confirm = useConfirm();

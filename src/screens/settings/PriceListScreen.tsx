@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -26,7 +26,7 @@ import { PriceItemSheet, type PriceItemTarget } from './PriceItemSheet';
 
 const MODULES: OrderModule[] = ['carpet', 'upholstery'];
 
-export function PriceListScreen() {
+export function PriceListScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const navigation = useNavigation();

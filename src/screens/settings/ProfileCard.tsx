@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -5,7 +6,7 @@ import { Avatar, Card, Pill, Text } from '../../components';
 import { countDaysLeft } from '../../domain/dates';
 import { useBusiness, useCurrentUser, useIsReadOnly } from '../../store/session/sessionHooks';
 
-function PlanPill() {
+function PlanPill(): ReactNode {
   const { t } = useTranslation();
   const { plan, trialEndsAt } = useBusiness();
   if (useIsReadOnly()) return <Pill tone="danger" label={t('settings.readOnly')} />;
@@ -15,7 +16,7 @@ function PlanPill() {
   );
 }
 
-export function ProfileCard() {
+export function ProfileCard(): ReactNode {
   const { t } = useTranslation();
   const { displayName, email, role } = useCurrentUser();
   return (

@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,7 +15,7 @@ import { useSyncStatus } from '../../store/sync/syncHooks';
 import { ProfileCard } from './ProfileCard';
 import { SETTINGS_ENTRIES, SETTINGS_GROUPS, type SettingsGroup } from './settingsEntries';
 
-function SignOutRow() {
+function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -39,7 +39,7 @@ function SignOutRow() {
   );
 }
 
-export function SettingsScreen() {
+export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const navigation = useNavigation();
