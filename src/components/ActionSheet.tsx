@@ -14,7 +14,13 @@ export interface SheetAction {
   onPress: () => unknown;
 }
 
-export function ActionRow({ label, description, icon, isDestructive = false, onPress }: SheetAction): ReactNode {
+export function ActionRow({
+  label,
+  description,
+  icon,
+  isDestructive = false,
+  onPress,
+}: SheetAction): ReactNode {
   return (
     <ListRow
       title={label}

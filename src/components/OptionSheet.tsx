@@ -64,7 +64,12 @@ interface OptionSheetProps<Value> extends Pick<
 }
 
 /** Chooses one option, and closes. */
-export function OptionSheet<Value>({ options, value, onSelect, ...sheetProps }: OptionSheetProps<Value>): ReactNode {
+export function OptionSheet<Value>({
+  options,
+  value,
+  onSelect,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactNode {
   function handleSelect(selectedValue: Value) {
     // The rows can still be tapped during the closing animation.
     if (!sheetProps.isVisible) return;

@@ -14,7 +14,13 @@ interface FieldButtonProps extends FieldFrameProps {
 }
 
 /** Looks like a field, and opens a picker. */
-export function FieldButton({ valueText, placeholder, icon, onPress, ...frameProps }: FieldButtonProps): ReactNode {
+export function FieldButton({
+  valueText,
+  placeholder,
+  icon,
+  onPress,
+  ...frameProps
+}: FieldButtonProps): ReactNode {
   const { label, error } = frameProps;
   return (
     <FieldFrame {...frameProps}>
@@ -39,7 +45,12 @@ export interface SelectFieldProps<Value> extends FieldFrameProps {
   placeholder?: string;
 }
 
-export function SelectField<Value>({ options, value, onChange, ...fieldProps }: SelectFieldProps<Value>): ReactNode {
+export function SelectField<Value>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: SelectFieldProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

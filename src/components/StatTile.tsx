@@ -14,7 +14,13 @@ interface StatTileProps {
 }
 
 /** Takes an equal share of its row. */
-export function StatTile({ value, label, valueColor = 'main', isSelected = false, onPress }: StatTileProps): ReactNode {
+export function StatTile({
+  value,
+  label,
+  valueColor = 'main',
+  isSelected = false,
+  onPress,
+}: StatTileProps): ReactNode {
   const className = `flex-1 rounded-field border px-3 py-2.5 ${isSelected ? 'border-primary bg-primary' : 'border-control bg-card'}`;
   const content = (
     <>

@@ -24,7 +24,13 @@ function hasHyphenatedWord(children: TextProps['children']): boolean {
   return Children.toArray(children).some((child) => typeof child === 'string' && /\S-\S/.test(child));
 }
 
-export function Text({ variant = 'body', color = 'main', weight, style, ...textProps }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color = 'main',
+  weight,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
   const { weight: defaultWeight, ...metrics } = textVariants[variant];
   const textStyle: TextStyle = {
     ...metrics,

@@ -12,7 +12,12 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
 }
 
 /** The base of every control: a button role, and feedback on press and hover. */
-export function Touchable({ onPress, actsOnce = false, className = '', ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  onPress,
+  actsOnce = false,
+  className = '',
+  ...pressableProps
+}: TouchableProps): ReactNode {
   const controlId = useId();
 
   function handlePress() {

@@ -8,7 +8,13 @@ import { saveLanguage } from '../i18n/language';
 export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 /** Sets the language of the interface on this device. */
-export function LanguageSheet({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }): ReactNode {
+export function LanguageSheet({
+  isVisible,
+  onClose,
+}: {
+  isVisible: boolean;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const toast = useToast();

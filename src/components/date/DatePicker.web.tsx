@@ -52,7 +52,11 @@ export function DatePicker({
   );
 }
 
-function TimeInput({ title, value, onSelect }: Pick<DatePickerProps, 'title' | 'value' | 'onSelect'>): ReactNode {
+function TimeInput({
+  title,
+  value,
+  onSelect,
+}: Pick<DatePickerProps, 'title' | 'value' | 'onSelect'>): ReactNode {
   const { t } = useTranslation();
   const [time, setTime] = useState(value ?? '');
   return (

@@ -1,4 +1,4 @@
-import type { ComponentType , ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { type FieldPath, type FieldValues, useController, type UseFormReturn } from 'react-hook-form';
 
 import { DateField, type DateFieldProps } from '../DateField';
@@ -100,7 +100,9 @@ export function FormSegmentedControl<Values extends FieldValues, Output, Value e
   name,
   options,
   ...frameProps
-}: Binding<Values, Output> & Unbound<FieldFrameProps> & Pick<SegmentedControlProps<Value>, 'options'>): ReactNode {
+}: Binding<Values, Output> &
+  Unbound<FieldFrameProps> &
+  Pick<SegmentedControlProps<Value>, 'options'>): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <FieldFrame error={fieldState.error?.message} {...frameProps}>

@@ -24,7 +24,14 @@ interface OverlayProps {
 }
 
 /** The app's only use of react-native-modal. */
-export function Overlay({ isVisible, label, placement, onClose, onHidden, children }: OverlayProps): ReactNode {
+export function Overlay({
+  isVisible,
+  label,
+  placement,
+  onClose,
+  onHidden,
+  children,
+}: OverlayProps): ReactNode {
   const { isPresented, releaseQueue } = useModalQueue(isVisible);
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
