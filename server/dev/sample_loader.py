@@ -2,6 +2,7 @@ from sqlalchemy import delete
 
 from dev.databases import connect_database
 from dev.sample_business import SAMPLE_BUSINESS_ID, create_sample_business
+from dev.sample_media import load_sample_media
 from dev.sample_orders import load_sample_orders
 from dev.sample_routes import load_sample_routes
 from kirkit.features.common.runtime import Runtime
@@ -11,6 +12,7 @@ from kirkit.models.business import Business
 SAMPLE_LOADERS = [
     load_sample_orders,
     load_sample_routes,
+    load_sample_media,
 ]
 
 

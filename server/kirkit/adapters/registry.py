@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
-from kirkit.adapters.media_storage import DirectoryMediaStorage, MediaStorage
+from kirkit.adapters.media_storage import MediaStorage
+from kirkit.adapters.s3_media_storage import build_media_storage
 from kirkit.core.settings import Settings
 
 
@@ -13,5 +14,5 @@ class Adapters:
 
 def build_production_adapters(settings: Settings) -> Adapters:
     return Adapters(
-        media_storage=DirectoryMediaStorage(settings.media_directory),
+        media_storage=build_media_storage(settings),
     )

@@ -20,6 +20,10 @@ class ErrorCode(StrEnum):
     INVALID_DATA = auto()
     INVALID_STAGE_MOVE = auto()
     ITEMS_NOT_MEASURED = auto()
+    MEDIA_DAMAGED = auto()
+    MEDIA_DIMENSIONS_TOO_LARGE = auto()
+    MEDIA_TOO_LARGE = auto()
+    MEDIA_UNSUPPORTED = auto()
     NOT_ALLOWED = auto()
     NOT_AUTHENTICATED = auto()
     NOT_FOUND = auto()
@@ -28,8 +32,10 @@ class ErrorCode(StrEnum):
     REQUEST_TOO_LARGE = auto()
     SERVICE_UNAVAILABLE = auto()
     STAGE_CONFLICT = auto()
+    STORAGE_FULL = auto()
     TOO_MANY_ITEMS = auto()
     UNKNOWN_MUTATION_TYPE = auto()
+    VIDEO_TOO_LONG = auto()
 
 
 class ApiError(Schema):

@@ -18,6 +18,11 @@ class Settings(DatabaseSettings):
     public_url: str = Field(pattern=r"^https?://[^\s?#]+$")
     web_directory: DirectoryPath | None = None
     media_directory: Path = Path("var/media")
+    s3_endpoint_url: str | None = None
+    s3_region: str = "us-east-1"
+    s3_bucket: str | None = None
+    s3_access_key_id: str | None = None
+    s3_secret_access_key: SecretStr | None = None
     cors_origin_regex: str | None = None
     database_pool_size: int = Field(default=10, ge=1)
     access_token_lifetime_seconds: int = Field(default=15 * 60, ge=1)

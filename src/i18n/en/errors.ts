@@ -9,6 +9,11 @@ export const errors = {
   invalid_data: 'Some details were not accepted. Check them and try again.',
   invalid_stage_move: 'The order cannot move to that stage.',
   items_not_measured: 'Measure every item before delivering the order.',
+  media_damaged: 'This file is damaged or incomplete. Take it again.',
+  media_dimensions_too_large:
+    'This picture is too large. The limit is 50 megapixels for a photo and 4K for a video.',
+  media_too_large: 'This file is too large. The limit is 25 MB for a photo and 200 MB for a video.',
+  media_unsupported: 'This file cannot be read. Use a JPEG or PNG photo, or an MP4, MOV or WebM video.',
   network_unreachable: 'No connection. Check your internet and try again.',
   not_allowed: 'Not allowed',
   not_authenticated: 'Your session has ended. Sign in again.',
@@ -18,8 +23,10 @@ export const errors = {
   request_too_large: 'This is too large to send.',
   service_unavailable: 'The server is busy. Try again in a moment.',
   stage_conflict: 'Someone else has already moved this order to another stage.',
+  storage_full: 'Storage is full. Delete some photos or get a storage package.',
   timeout: 'The server took too long to answer. Try again.',
   too_many_items: 'An order can have at most 200 items.',
   unexpected_error: 'Something went wrong. Try again.',
   unknown_mutation_type: 'The server does not support this change yet. It needs an update.',
+  video_too_long: 'A video can be at most 30 seconds long.',
 };

@@ -14,9 +14,9 @@ from kirkit.features.common.queries import build_row_select, fetch_rows, group_r
 from kirkit.features.common.scopes import build_order_scope
 from kirkit.features.customers.queries import build_search_condition, load_customers
 from kirkit.features.orders import records
+from kirkit.features.orders.media import load_media_rows
 from kirkit.features.orders.schemas import OrderQuery
 from kirkit.models.customer import Customer
-from kirkit.models.media import Media
 from kirkit.models.order import Order, OrderItem, StageEvent
 from kirkit.models.payment import Discount, Payment
 
@@ -29,7 +29,6 @@ SELECT_CHILDREN = {
     "stage_events": build_row_select(records.StageEvent, StageEvent.order_id).order_by(StageEvent.sequence_number),
     "payments": build_row_select(records.Payment, Payment.order_id).order_by(Payment.at, Payment.id),
     "discounts": build_row_select(records.Discount, Discount.order_id).order_by(Discount.at, Discount.id),
-    "media": build_row_select(records.Media, Media.order_id).order_by(Media.created_at, Media.id),
 }
 
 
@@ -46,7 +45,8 @@ async def load_orders(session: AsyncSession, order_ids: Sequence[UUID]) -> list[
         children = group_rows(await fetch_rows(session, statement, order_ids), "order_id")
         for row in rows:
             row[field_name] = children[row["id"]]
-    return [records.Order(**row, balance=row["total"] - row["paid"]) for row in rows]
+    media = group_rows(await load_media_rows(session, order_ids), "order_id")
+    return [records.Order(**row, media=media[row["id"]], balance=row["total"] - row["paid"]) for row in rows]
 
 
 async def read_order(session: AsyncSession, actor: Actor, order_id: UUID) -> records.Order:

@@ -68,9 +68,13 @@ class Media(Schema):
     item_id: UUID | None
     kind: MediaKind
     phase: MediaPhase
-    url: str
+    content_type: str
+    url: str = Field(description="A path on this server that needs no token and expires after one to two hours.")
     thumbnail_url: str
     size_mb: float
+    duration_seconds: float | None
+    by_user_id: UUID
+    captured_at: datetime
     created_at: datetime
 
 
