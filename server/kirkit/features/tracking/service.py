@@ -14,8 +14,8 @@ from kirkit.models.business import Business
 from kirkit.models.customer import Customer
 from kirkit.models.order import Order, StageEvent
 
-# The first word of letters that is not an abbreviation such as "Dr.". Staff also type numbers into the name field.
-FIRST_NAME_PATTERN = re.compile(r"(?<![\w'’-])[^\W\d_]+(?:['’-][^\W\d_]+)*(?![\w.])")
+# Staff also type titles, initials and phone numbers into the name field.
+FIRST_NAME_PATTERN = re.compile(r"[^\W\d_]+(['’-][^\W\d_]+)*")
 
 SELECT_TRACKED_ORDER = (
     select(
@@ -43,8 +43,9 @@ class TrackedOrder:
 
 
 def get_first_name(name: str) -> str:
-    match = FIRST_NAME_PATTERN.search(name)
-    return match[0] if match else ""
+    """Return the first word of letters, but never the last of several words, which is the surname."""
+    words = name.split()
+    return next((word for word in words[:-1] or words if FIRST_NAME_PATTERN.fullmatch(word)), "")
 
 
 async def find_tracked_order(session: AsyncSession, tracking_token: str) -> TrackedOrder | None:
