@@ -80,7 +80,9 @@ class InvalidDataError(ApplicationError):
 
 def describe_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
     """Name each invalid field and its rule. The input is left out, because it may be a password."""
-    return "; ".join(
+    description = "; ".join(
         f"{'.'.join(map(str, error['loc']))[:100] or 'payload'}: {error['msg'].removeprefix('Value error, ')}"
         for error in errors[:MAX_REPORTED_VALIDATION_ERRORS]
     )
+    # An unknown field's name and a UUID error quote the input, and PostgreSQL cannot store NUL in a rejection.
+    return description.replace("\x00", "\\x00")

@@ -29,6 +29,10 @@ class TokenClaims:
     generation: int
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(settings: Settings, token_type: TokenType, claims: TokenClaims, lifetime: timedelta) -> str:
     payload = {
         "aud": token_type,
@@ -36,12 +40,12 @@ def encode_token(settings: Settings, token_type: TokenType, claims: TokenClaims,
         "gen": claims.generation,
         "exp": get_now() + lifetime,
     }
-    return jwt.encode(payload, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(settings), ALGORITHM)
 
 
 def decode_token(settings: Settings, token_type: TokenType, token: str) -> TokenClaims:
     try:
-        payload = jwt.decode(token, settings.secret_key.get_secret_value(), [ALGORITHM], audience=token_type)
+        payload = jwt.decode(token, load_signing_key(settings), [ALGORITHM], audience=token_type)
     except jwt.InvalidTokenError as error:
         raise NotAuthenticatedError(f"The {token_type} token is invalid or expired") from error
     return TokenClaims(UUID(payload["sid"]), payload["gen"])
