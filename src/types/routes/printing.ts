@@ -1,0 +1,10 @@
+export {};
+
+declare module '../navigation' {
+  interface StackParams {
+    Printing: undefined;
+    PairPrinter: undefined;
+    LabelTemplate: undefined;
+    ReceiptTemplate: undefined;
+  }
+}
