@@ -6,6 +6,7 @@ import subprocess
 import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
+from dataclasses import dataclass
 from pathlib import Path
 
 import httpx
@@ -14,9 +15,21 @@ SERVER_DIRECTORY = Path(__file__).parents[1]
 STARTUP_TIMEOUT_SECONDS = 120
 
 
+@dataclass(frozen=True)
+class ApiProcess:
+    base_url: str
+    process: subprocess.Popen[bytes]
+
+
 @contextmanager
 def run_api_process(environment: dict[str, str]) -> Iterator[str]:
     """Yield the base URL of a uvicorn process that has the settings of `environment`."""
+    with start_api_process(environment) as api_process:
+        yield api_process.base_url
+
+
+@contextmanager
+def start_api_process(environment: dict[str, str]) -> Iterator[ApiProcess]:
     # Binding here reserves the port, and makes the first request wait until the server accepts it.
     with socket.create_server(("127.0.0.1", 0)) as listener:
         # Accepted connections inherit it. uvicorn does not set it on a socket passed with --fd.
@@ -30,7 +43,7 @@ def run_api_process(environment: dict[str, str]) -> Iterator[str]:
         )
     try:
         httpx.get(f"{base_url}/health", timeout=STARTUP_TIMEOUT_SECONDS, trust_env=False).raise_for_status()
-        yield base_url
+        yield ApiProcess(base_url, process)
     finally:
         process.terminate()
         process.wait()
