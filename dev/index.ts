@@ -3,10 +3,12 @@ import '../global.css';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 
 import { App } from '../App';
 import { createDeviceDependencies } from '../src/store/createDeviceDependencies';
 import type { AppDependencies } from '../src/store/dependencies';
+import { FakePrinter } from './fakePrinter';
 
 /** The API runs beside Metro, so a phone reaches it at the host that served the bundle. */
 function getDevelopmentServerUrl(): string {
@@ -17,5 +19,11 @@ function getDevelopmentServerUrl(): string {
 const dependencies: AppDependencies = {
   ...createDeviceDependencies(getDevelopmentServerUrl()),
 };
+
+// A phone keeps its real Bluetooth adapter. In a browser, the console steers `fakePrinter`.
+if (Platform.OS === 'web') {
+  dependencies.printer = new FakePrinter();
+  Object.assign(globalThis, { fakePrinter: dependencies.printer });
+}
 
 registerRootComponent(() => createElement(App, { dependencies }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { StatusBarArea, useIsWide } from '../components';
 import { SyncBanner } from '../containers/sync/SyncBanner';
+import { PrintingHost } from '../containers/printing/PrintingHost';
 import { DEFAULT_TIME_ZONE, TimeZoneContext } from '../i18n';
 import { useSession } from '../store/session/sessionHooks';
 import { SideRail } from './SideRail';
@@ -31,6 +32,7 @@ export function AppFrame({ state, children }: { state: NavigationState; children
         <View className="flex-1 flex-row">
           {isSignedIn && isWide && <SideRail activeTabName={getActiveTabName(state)} />}
           <View role="main" className="flex-1">
+            {isSignedIn && <PrintingHost />}
             {children}
           </View>
         </View>

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { deviceEvents } from '../platform/deviceEvents';
@@ -13,6 +14,7 @@ export function createDeviceDependencies(serverUrl: string): AppDependencies {
     openDatabase: (fileName) => openDatabaseAsync(fileName),
     deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
     secureStorage,
+    settingsStorage: AsyncStorage,
     deviceEvents,
     printer: createBluetoothPrinter(),
     getPosition,

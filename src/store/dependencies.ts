@@ -12,6 +12,8 @@ export interface AppDependencies {
   openDatabase(fileName: string): Promise<SqlConnection>;
   deleteDatabase(fileName: string): Promise<void>;
   secureStorage: SecureStorage;
+  /** Holds the device's settings, which are not secret and stay after signing out. */
+  settingsStorage: Pick<SecureStorage, 'getItem' | 'setItem'>;
   deviceEvents: DeviceEvents;
   printer: Printer;
   getPosition: GetPosition;

@@ -1,7 +1,8 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
 import { localApi, remoteApi } from './baseApi';
+import { printingSlice } from './printing/printingSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { syncSlice } from './sync/syncSlice';
 
-export const rootReducer = combineSlices(sessionSlice, syncSlice, localApi, remoteApi);
+export const rootReducer = combineSlices(sessionSlice, syncSlice, printingSlice, localApi, remoteApi);

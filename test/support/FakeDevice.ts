@@ -51,6 +51,7 @@ export class FakeDevice {
       openDatabase: this.sqliteFiles.open,
       deleteDatabase: this.sqliteFiles.delete,
       secureStorage: this.secureStorage,
+      settingsStorage: this.secureStorage,
       deviceEvents: this.deviceEvents,
       printer: this.printer,
       getPosition: async () => ({ status: 'denied' }),

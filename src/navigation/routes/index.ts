@@ -2,6 +2,7 @@ import type { RouteDefinition } from '../routeDefinition';
 import { authRoutes } from './auth';
 import { customerRoutes } from './customers';
 import { orderRoutes } from './orders';
+import { printingRoutes } from './printing';
 import { settingsRoutes } from './settings';
 import { syncRoutes } from './sync';
 
@@ -10,6 +11,7 @@ const ROUTES: RouteDefinition[] = [
   ...authRoutes,
   ...orderRoutes,
   ...customerRoutes,
+  ...printingRoutes,
   ...settingsRoutes,
   ...syncRoutes,
 ];

@@ -30,4 +30,5 @@ export const SETTINGS_ENTRIES: SettingsEntry[] = [
     permission: 'manageBusiness',
   },
   { group: 'business', icon: 'pricetags-outline', labelKey: 'priceList.title', routeName: 'PriceList' },
+  { group: 'device', icon: 'print-outline', labelKey: 'printing.title', routeName: 'Printing' },
 ];

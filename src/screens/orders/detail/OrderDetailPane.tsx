@@ -6,6 +6,7 @@ import { NoteCard } from '../../../components/NoteCard';
 import { PendingScreen } from '../../../components/PendingScreen';
 import { useOrderEntry } from '../../../containers/orders/useOrderEntry';
 import { PaymentSheet } from '../../../containers/payment/PaymentSheet';
+import { OrderPrintButton } from '../../../containers/printing/OrderPrintButton';
 import { ReadOnlyNotice } from '../../../containers/ReadOnlyNotice';
 import { SyncStateNotice } from '../../../containers/SyncStateNotice';
 import { formatOrderTitle } from '../../../i18n/orderText';
@@ -37,7 +38,12 @@ function OrderDetail({ entry, onBack }: { entry: OrderEntry; onBack?: () => void
     <Screen
       title={formatOrderTitle(t, order)}
       onBack={onBack}
-      actions={<OrderHeaderActions entry={entry} />}
+      actions={
+        <>
+          <OrderPrintButton order={order} />
+          <OrderHeaderActions entry={entry} />
+        </>
+      }
       footer={footer}
       onRefresh={() => dispatch(synchronize())}
     >
