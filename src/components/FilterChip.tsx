@@ -5,6 +5,7 @@ import { layout } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsWide } from './useIsWide';
 
 const APPEARANCES = {
   selected: { className: 'border-inverse bg-inverse', color: 'white' },
@@ -59,9 +60,10 @@ export function FilterChip({
   );
 }
 
-/** Chips in a row that scrolls under the screen's gutters, or wraps. */
+/** Chips in a row that scrolls under the screen's gutters, or wraps. A mouse cannot scroll it, so wide screens wrap. */
 export function ChipRow({ children, wraps = false }: { children: ReactNode; wraps?: boolean }): ReactNode {
-  if (wraps) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
+  const isWide = useIsWide();
+  if (wraps || isWide) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
   return (
     <ScrollView
       horizontal

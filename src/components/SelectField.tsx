@@ -25,7 +25,7 @@ export function FieldButton({
   return (
     <FieldFrame {...frameProps}>
       <Touchable
-        aria-label={valueText ? `${label}, ${valueText}` : label}
+        aria-label={[label, valueText ?? placeholder].filter(Boolean).join(', ')}
         onPress={onPress}
         className={getFieldClassName(error)}
       >

@@ -38,7 +38,8 @@ export function StageProgress({ stage, captions = {} }: StageProgressProps): Rea
             variant="caption"
             weight={index === currentIndex ? 'semibold' : 'regular'}
             color={index <= currentIndex ? 'main' : 'muted'}
-            numberOfLines={1}
+            // A single word shrinks to fit; a browser cannot shrink text, so two words wrap.
+            numberOfLines={t(`stages.${step}`).split(' ').length}
             adjustsFontSizeToFit
           >
             {t(`stages.${step}`)}
