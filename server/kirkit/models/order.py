@@ -20,6 +20,7 @@ class Order(FieldEditsMixin, SyncedModel):
         Index(None, "business_id", "stage", "number"),
         Index(None, "business_id", "updated_at"),
         Index(None, "driver_id", "number"),
+        Index(None, "driver_id", "customer_id"),
         Index("ix_orders_unsettled", "business_id", postgresql_where=text("total <> paid")),
         CheckConstraint("total >= 0", name="total"),
         CheckConstraint("paid >= 0", name="paid"),

@@ -29,11 +29,11 @@ def build_customer_scope(actor: Actor) -> ColumnElement[bool]:
     in_business = Customer.business_id == actor.business_id
     if has_permission(actor, Permission.SEE_ALL_ORDERS):
         return in_business
-    visible_ids = union_all(
-        select(Order.customer_id).where(build_order_scope(actor)).correlate(None),
-        select(Customer.id).where(Customer.created_by_user_id == actor.user_id).correlate(None),
-    )
-    return in_business & Customer.id.in_(visible_ids)
+    # With the filter outside the union, PostgreSQL can probe per customer instead of reading all the user's orders.
+    links = union_all(
+        select(Order.customer_id, Order.driver_id.label("user_id")), select(Customer.id, Customer.created_by_user_id)
+    ).subquery()
+    return in_business & Customer.id.in_(select(links.c.customer_id).where(links.c.user_id == actor.user_id))
 
 
 def build_customer_write_scope(actor: Actor) -> ColumnElement[bool]:

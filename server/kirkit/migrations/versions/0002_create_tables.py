@@ -340,6 +340,7 @@ def upgrade() -> None:
     op.create_index(op.f("ix_orders_business_id_updated_at"), "orders", ["business_id", "updated_at"], unique=False)
     op.create_index(op.f("ix_orders_business_id_version_id"), "orders", ["business_id", "version", "id"], unique=False)
     op.create_index(op.f("ix_orders_customer_id"), "orders", ["customer_id"], unique=False)
+    op.create_index(op.f("ix_orders_driver_id_customer_id"), "orders", ["driver_id", "customer_id"], unique=False)
     op.create_index(op.f("ix_orders_driver_id_number"), "orders", ["driver_id", "number"], unique=False)
     op.create_index(
         "ix_orders_unsettled", "orders", ["business_id"], unique=False, postgresql_where=sa.text("total <> paid")
@@ -570,6 +571,7 @@ def downgrade() -> None:
     op.drop_table("discounts")
     op.drop_index("ix_orders_unsettled", table_name="orders", postgresql_where=sa.text("total <> paid"))
     op.drop_index(op.f("ix_orders_driver_id_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_driver_id_customer_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_customer_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_business_id_version_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_business_id_updated_at"), table_name="orders")
