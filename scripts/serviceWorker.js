@@ -1,6 +1,6 @@
 /* global CACHE_NAME, FILE_PATHS -- writeServiceWorker.ts declares these above this code. */
 
-const NAVIGATION_TIMEOUT_MS = 3000;
+// The app always starts from the cache. The browser fetches a new release in the background, for the next start.
 
 async function cacheFiles() {
   const cache = await caches.open(CACHE_NAME);
@@ -9,30 +9,24 @@ async function cacheFiles() {
   await self.skipWaiting();
 }
 
+/** Keeps the previous release, because a page that still runs it may load more of its files. */
 async function deleteOldCaches() {
-  const oldNames = (await caches.keys()).filter(
+  const otherNames = (await caches.keys()).filter(
     (name) => name.startsWith('kirkit-app-') && name !== CACHE_NAME,
   );
-  await Promise.all(oldNames.map((name) => caches.delete(name)));
-  await self.clients.claim();
+  await Promise.all(otherNames.slice(0, -1).map((name) => caches.delete(name)));
 }
 
-/** Prefers the server's page, so that a reload brings a new release. */
-async function loadPage(request) {
-  const signal = AbortSignal.timeout(NAVIGATION_TIMEOUT_MS);
-  const response = await fetch(request.url, { signal, cache: 'no-cache' }).catch(() => null);
-  return response?.ok ? response : caches.match('index.html', { cacheName: CACHE_NAME });
-}
-
-async function loadFile(request) {
-  return (await caches.match(request, { cacheName: CACHE_NAME, ignoreVary: true })) ?? fetch(request);
+async function loadResponse(request) {
+  const cachedResponse = await (request.mode === 'navigate'
+    ? caches.match('index.html', { cacheName: CACHE_NAME, ignoreVary: true })
+    : caches.match(request, { ignoreVary: true }));
+  return cachedResponse ?? fetch(request);
 }
 
 self.addEventListener('install', (event) => event.waitUntil(cacheFiles()));
 self.addEventListener('activate', (event) => event.waitUntil(deleteOldCaches()));
 self.addEventListener('fetch', (event) => {
-  const { request } = event;
   // API calls are outside the scope, and are never cached.
-  if (!request.url.startsWith(self.registration.scope)) return;
-  event.respondWith(request.mode === 'navigate' ? loadPage(request) : loadFile(request));
+  if (event.request.url.startsWith(self.registration.scope)) event.respondWith(loadResponse(event.request));
 });
