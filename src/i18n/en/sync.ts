@@ -31,6 +31,7 @@ export const sync = {
   invalidPaymentAdvice: 'The server could not keep this payment. Tell accounting the amount yourself.',
   open: 'Open',
   discard: 'Discard',
+  discardConfirm: 'Yes, discard',
   acknowledge: 'Understood',
   discardTitle: 'Discard this change?',
   discardMessage: '“{{description}}” will not be sent.',

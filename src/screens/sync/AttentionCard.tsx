@@ -74,7 +74,7 @@ export function AttentionCard({
     const question = isCreation(mutation)
       ? { title: t('sync.discardCreationTitle'), message: t('sync.discardCreationMessage') }
       : { title: t('sync.discardTitle'), message: t('sync.discardMessage', { description }) };
-    if (await confirm({ ...question, confirmLabel: t('sync.discard'), isDestructive: true })) {
+    if (await confirm({ ...question, confirmLabel: t('sync.discardConfirm'), isDestructive: true })) {
       await handleResolve('discard');
     }
   }
