@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 
 import { App } from '../App';
@@ -15,7 +15,7 @@ async function renderApp({ isSignedIn = true, role = 'admin', url = null, width 
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
   const device = new FakeDevice(server);
   if (isSignedIn) await saveTokens(device.secureStorage, server.issueTokens());
-  render(<App dependencies={device.createDependencies()} />);
+  await renderAsync(<App dependencies={device.createDependencies()} />);
 }
 
 test('a link that needs a session opens after signing in', async () => {
