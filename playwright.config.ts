@@ -21,8 +21,8 @@ export default defineConfig({
     command: process.env.SKIP_EXPORT ? SERVER_COMMAND : `npm run build:web && ${SERVER_COMMAND}`,
     cwd: __dirname,
     env: { WEB_DIRECTORY: path.join(__dirname, 'dist/web'), EXPO_OFFLINE: '1' },
-    // Playwright stores the named group in the environment before the workers load this file.
-    wait: { stderr: /Uvicorn running on (?<E2E_SERVER_URL>http:\S+)/ },
+    // Playwright stores the named groups in the environment before the workers load this file.
+    wait: { stderr: /Database: (?<E2E_DATABASE_NAME>\w+).*Uvicorn running on (?<E2E_SERVER_URL>http:\S+)/s },
     timeout: 600_000,
     // Lets the server drop its database.
     gracefulShutdown: { signal: 'SIGINT', timeout: 30_000 },
@@ -32,6 +32,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/Istanbul',
     actionTimeout: 30_000,
+    // Every test has a new browser profile, which would cache the whole app again.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),

@@ -2,7 +2,10 @@
 
 import os
 import socket
+import sys
 from tempfile import TemporaryDirectory
+
+from sqlalchemy import make_url
 
 from dev.__main__ import main as run_development_server
 from dev.databases import create_temporary_database
@@ -24,6 +27,8 @@ def main() -> None:
             PORT=str(port),
             PUBLIC_URL=f"http://127.0.0.1:{port}",
         )
+        # For the test that starts a second API process on this database.
+        print(f"Database: {make_url(database_url).database}", file=sys.stderr)
         run_development_server()
 
 

@@ -14,8 +14,9 @@ export function buildCustomerSearchCondition(query: string): SqlCondition {
   return joinConditions(
     'AND',
     parseSearchTerms(query).map((term) => ({
-      sql: 'instr(customer_index.search_text, ?)',
-      parameters: [term],
+      // GLOB scans faster than instr or LIKE. A wildcard in brackets matches itself.
+      sql: 'customer_index.search_text GLOB ?',
+      parameters: [`*${term.replace(/[*?[]/g, '[$&]')}*`],
     })),
   );
 }

@@ -21,6 +21,12 @@ test.each(['+90 532 000 00 01', '0090 532 000 00 01', '+90 (0) 532 000', '0001',
   },
 );
 
+test.each(['*', '?', '[a-z]'])('the wildcard "%s" matches only itself', async (query) => {
+  const customers = [buildCustomer(), buildCustomer({ id: 'other', name: `Kaya ${query}` })];
+
+  expect(await searchNames(customers, query)).toEqual([`Kaya ${query}`]);
+});
+
 test('the second phone number is searchable', async () => {
   expect(await searchNames([buildCustomer({ secondPhone: '+902163300009' })], '0216 330')).toEqual([
     'Ayşe Yılmaz',
