@@ -7,11 +7,15 @@ import { SyncBanner } from '../containers/sync/SyncBanner';
 import { PrintingHost } from '../containers/printing/PrintingHost';
 import { DEFAULT_TIME_ZONE, TimeZoneContext } from '../i18n';
 import { useSession } from '../store/session/sessionHooks';
+import { STACK_ROUTES, TAB_ROUTES } from './routes';
 import { SideRail } from './SideRail';
 
+/** The tab under whose path the top screen lies, such as Settings for "settings/prices", or else the open tab. */
 function getActiveTabName(stackState: NavigationState): string | undefined {
+  const topRoute = STACK_ROUTES.find(({ name }) => name === stackState.routes.at(-1)?.name);
+  const parentTab = TAB_ROUTES.find(({ path }) => topRoute?.path.startsWith(`${path}/`));
   const tabState = stackState.routes.find((route) => route.name === 'Tabs')?.state;
-  return tabState?.routes[tabState.index ?? 0]?.name;
+  return parentTab?.name ?? tabState?.routes[tabState.index ?? 0]?.name;
 }
 
 /** What stays in place around every screen. */
