@@ -57,6 +57,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_logos_business_id_version_id"), "logos", ["business_id", "version", "id"], unique=False)
     op.create_table(
+        "pending_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_pending_emails_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_emails")),
+    )
+    op.create_index(op.f("ix_pending_emails_business_id"), "pending_emails", ["business_id"], unique=False)
+    op.create_table(
         "price_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -365,6 +380,39 @@ def upgrade() -> None:
     op.create_index(op.f("ix_discounts_business_id_at"), "discounts", ["business_id", "at"], unique=False)
     op.create_index(op.f("ix_discounts_order_id"), "discounts", ["order_id"], unique=False)
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "orderCreated", "driverAssigned", "stageChanged", name="notificationkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("body", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_notifications_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_notifications_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_at"), "notifications", ["at"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_business_id_version_id"), "notifications", ["business_id", "version", "id"], unique=False
+    )
+    op.create_index(op.f("ix_notifications_order_id"), "notifications", ["order_id"], unique=False)
+    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
+    op.create_table(
         "order_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -566,6 +614,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_order_items_price_item_id"), table_name="order_items")
     op.drop_index(op.f("ix_order_items_business_id"), table_name="order_items")
     op.drop_table("order_items")
+    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_order_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_business_id_version_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_at"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_discounts_order_id"), table_name="discounts")
     op.drop_index(op.f("ix_discounts_business_id_at"), table_name="discounts")
     op.drop_table("discounts")
@@ -610,6 +663,8 @@ def downgrade() -> None:
     op.drop_table("templates")
     op.drop_index(op.f("ix_price_items_business_id_version_id"), table_name="price_items")
     op.drop_table("price_items")
+    op.drop_index(op.f("ix_pending_emails_business_id"), table_name="pending_emails")
+    op.drop_table("pending_emails")
     op.drop_index(op.f("ix_logos_business_id_version_id"), table_name="logos")
     op.drop_table("logos")
     op.drop_table("businesses")
