@@ -12,6 +12,7 @@ from sqlalchemy import make_url
 
 from dev.adapters import build_development_adapters
 from dev.databases import create_missing_database, get_database_url
+from dev.jobs import run_job_schedule
 from dev.sample_loader import load_sample_once
 from kirkit.application import create_app
 from kirkit.core.settings import Settings
@@ -47,7 +48,9 @@ def prepare_database(database_url: str) -> None:
 async def run_server(settings: Settings, host: str, port: int) -> None:
     app = create_app(settings, build_development_adapters(settings))
     await load_sample_once(app.state.runtime)
+    schedule_task = asyncio.create_task(run_job_schedule(app.state.runtime))
     await uvicorn.Server(uvicorn.Config(app, host=host, port=port, access_log=False)).serve()
+    schedule_task.cancel()
 
 
 def main() -> None:

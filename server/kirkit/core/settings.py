@@ -1,4 +1,5 @@
 from pathlib import Path
+from typing import Literal
 
 from pydantic import DirectoryPath, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -23,6 +24,17 @@ class Settings(DatabaseSettings):
     s3_bucket: str | None = None
     s3_access_key_id: str | None = None
     s3_secret_access_key: SecretStr | None = None
+    redis_url: SecretStr | None = None
+    smtp_host: str | None = None
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_from: str | None = None
+    kannel_url: str | None = Field(default=None, pattern=r"^https?://[^\s?#]+$")
+    kannel_username: str | None = None
+    kannel_password: SecretStr | None = None
+    kannel_sender: str | None = None
     cors_origin_regex: str | None = None
     database_pool_size: int = Field(default=10, ge=1)
     access_token_lifetime_seconds: int = Field(default=15 * 60, ge=1)
