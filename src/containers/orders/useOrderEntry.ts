@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import type { OrderEntry } from '../../storage/orderQueries';
+import { useAppSelector } from '../../store/hooks';
 import { useDownloadOrderQuery, useGetOrderQuery } from '../../store/orders/orderEndpoints';
 
 interface OrderEntryResult {
@@ -13,7 +14,9 @@ interface OrderEntryResult {
 /** Reads an order from SQLite, and downloads it when it is outside the working set. */
 export function useOrderEntry(orderId: string): OrderEntryResult {
   const local = useGetOrderQuery(orderId);
-  const isMissing = local.currentData === null;
+  // The first pull drops every stored copy, so a download made before it would leave the screen again.
+  const isFirstPullRunning = useAppSelector(({ sync }) => !sync.hasCaughtUp && !sync.lastError);
+  const isMissing = local.currentData === null && !isFirstPullRunning;
   const download = useDownloadOrderQuery(isMissing ? orderId : skipToken);
   const source = isMissing ? download : local;
   return {
