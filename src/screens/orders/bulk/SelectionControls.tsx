@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionFooter, Button } from '../../../components';
+import type { OrderSelection } from './useOrderSelection';
+
+/** Starts selecting, and then selects or clears every listed order. */
+export function SelectButton({ selection }: { selection: OrderSelection }): ReactNode {
+  const { t } = useTranslation();
+  if (selection.actions.length === 0) return null;
+  const buttonProps = { variant: 'text', size: 'small', className: '-my-2 -mr-3' } as const;
+  if (selection.isActive && !selection.isEverythingSelected) {
+    return (
+      <Button key="all" label={t('selection.selectAll')} onPress={selection.selectAll} {...buttonProps} />
+    );
+  }
+  return (
+    <Button
+      label={t(selection.isActive ? 'selection.clear' : 'selection.start')}
+      onPress={() => selection.select([])}
+      {...buttonProps}
+    />
+  );
+}
+
+export function SelectionFooter({
+  selection: { actions, orders, end },
+}: {
+  selection: OrderSelection;
+}): ReactNode {
+  return (
+    <ActionFooter>
+      {actions.map(({ name, Action }) => (
+        <Action key={name} orders={orders} onDone={end} />
+      ))}
+    </ActionFooter>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ComponentType } from 'react';
+
+import type { Permission } from '../../../domain/permissions';
+import { AssignDriverAction } from './AssignDriverAction';
+import type { BulkActionProps } from './bulkAction';
+
+export interface BulkAction {
+  name: string;
+  permission: Permission;
+  /** A footer button, with the sheet that it opens. */
+  Action: ComponentType<BulkActionProps>;
+}
+
+/** What can be done to several orders at once, in the order of the footer's buttons. */
+export const BULK_ACTIONS: BulkAction[] = [
+  { name: 'assignDriver', permission: 'assignDriver', Action: AssignDriverAction },
+];
