@@ -7,6 +7,9 @@ import { Touchable } from './Touchable';
 interface CardProps {
   children: ReactNode;
   onPress?: () => void;
+  onLongPress?: () => void;
+  /** Makes the card a checkbox. */
+  isChecked?: boolean;
   accessibilityLabel?: string;
   /** Marks the card whose detail is open beside the list. */
   isSelected?: boolean;
@@ -20,6 +23,8 @@ const PADDING_CLASS_NAMES = { all: 'p-4', rows: 'px-4', none: '' };
 export function Card({
   children,
   onPress,
+  onLongPress,
+  isChecked,
   accessibilityLabel,
   isSelected = false,
   padding = 'all',
@@ -27,11 +32,18 @@ export function Card({
 }: CardProps): ReactNode {
   const cardProps = {
     style: shadows.card,
-    className: `rounded-card border bg-card ${isSelected ? 'border-primary' : 'border-card'} ${PADDING_CLASS_NAMES[padding]} ${className}`,
+    className: `rounded-card border bg-card ${isSelected || isChecked ? 'border-primary' : 'border-card'} ${PADDING_CLASS_NAMES[padding]} ${className}`,
   };
   if (!onPress) return <View {...cardProps}>{children}</View>;
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} {...cardProps}>
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      {...cardProps}
+    >
       {children}
     </Touchable>
   );

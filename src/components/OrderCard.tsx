@@ -30,7 +30,10 @@ interface OrderCardProps {
   isSelected?: boolean;
   /** False titles the card with the order's number and date, for a list of one customer's orders. */
   showsCustomer?: boolean;
+  /** Set while orders are being selected: the card is then a checkbox. */
+  isChecked?: boolean;
   onPress: () => void;
+  onLongPress?: () => void;
 }
 
 interface StatusText {
@@ -86,7 +89,9 @@ export function OrderCard({
   address,
   isSelected,
   showsCustomer = true,
+  isChecked,
   onPress,
+  onLongPress,
 }: OrderCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
@@ -96,9 +101,18 @@ export function OrderCard({
   const customerName = customer?.name || t('orders.unknownCustomer');
 
   return (
-    <Card isSelected={isSelected} onPress={onPress}>
+    <Card isSelected={isSelected} isChecked={isChecked} onPress={onPress} onLongPress={onLongPress}>
       <View className="flex-row items-center gap-3">
-        {showsCustomer && <Avatar name={customerName} />}
+        {isChecked !== undefined && (
+          <View className="h-10 w-10 items-center justify-center">
+            <Icon
+              name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+              size={28}
+              color={isChecked ? 'primary' : 'icon'}
+            />
+          </View>
+        )}
+        {showsCustomer && isChecked === undefined && <Avatar name={customerName} />}
         <View className="flex-1">
           <Text variant="strong" numberOfLines={2}>
             {showsCustomer ? customerName : formatOrderTitle(t, order)}

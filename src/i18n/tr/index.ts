@@ -1,3 +1,4 @@
+export * from './assignment';
 export * from './auth';
 export * from './common';
 export * from './customers';

@@ -1,20 +1,23 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, type IconName, ListCard, SectionLabel, Text } from '../../../components';
+import { Icon, type IconName, ListCard, SectionLabel, Text, Touchable } from '../../../components';
+import { AssignDriverSheet } from '../../../containers/orders/AssignDriverSheet';
 import type { Order } from '../../../domain/records';
 import { useFormat } from '../../../i18n';
 import { useListUsersQuery } from '../../../store/business/businessEndpoints';
+import { useCanWrite } from '../../../store/session/sessionHooks';
 
 interface DetailRowProps {
   icon: IconName;
   label: string;
   value: string | null | undefined;
   placeholder?: string;
+  hasChevron?: boolean;
 }
 
-function DetailRow({ icon, label, value, placeholder }: DetailRowProps) {
+function DetailRow({ icon, label, value, placeholder, hasChevron }: DetailRowProps) {
   return (
     <View className="min-h-12 flex-row items-center gap-2.5 py-2">
       <Icon name={icon} size={18} color="muted" />
@@ -28,14 +31,48 @@ function DetailRow({ icon, label, value, placeholder }: DetailRowProps) {
       >
         {value || placeholder}
       </Text>
+      {hasChevron && <Icon name="chevron-forward" size={18} color="icon" />}
     </View>
+  );
+}
+
+function DriverRow({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const { data: users = [] } = useListUsersQuery(undefined);
+  const canAssign = useCanWrite('assignDriver') && !order.isOpeningBalance;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const driverName = users.find(({ id }) => id === order.driverId)?.displayName;
+  const row = (
+    <DetailRow
+      icon="car-outline"
+      label={t('orderDetail.driver')}
+      value={driverName}
+      placeholder={t('orderDetail.notAssigned')}
+      hasChevron={canAssign}
+    />
+  );
+  if (!canAssign) return row;
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${t('assignment.assignDriver')}, ${driverName ?? t('orderDetail.notAssigned')}`}
+        onPress={() => setIsSheetVisible(true)}
+      >
+        {row}
+      </Touchable>
+      <AssignDriverSheet
+        orders={[order]}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
   );
 }
 
 export function DetailsSection({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
-  const { data: users = [] } = useListUsersQuery(undefined);
   const formatDay = (date: string) => formatRelativeDate(date, 'withWeekday');
 
   return (
@@ -53,12 +90,7 @@ export function DetailsSection({ order }: { order: Order }): ReactNode {
           value={order.deliveryDate && formatDay(order.deliveryDate)}
           placeholder={t('orderDetail.notPlanned')}
         />
-        <DetailRow
-          icon="car-outline"
-          label={t('orderDetail.driver')}
-          value={users.find(({ id }) => id === order.driverId)?.displayName}
-          placeholder={t('orderDetail.notAssigned')}
-        />
+        <DriverRow order={order} />
       </ListCard>
     </>
   );

@@ -14,6 +14,8 @@ import type { OrderEntry } from '../../../storage/orderQueries';
 import { useBusiness, useCanWrite } from '../../../store/session/sessionHooks';
 import { usePullToRefresh } from '../../../store/sync/syncHooks';
 import { layout } from '../../../theme';
+import { SelectButton, SelectionFooter } from '../bulk/SelectionControls';
+import { useOrderSelection } from '../bulk/useOrderSelection';
 import { EmptyOrders } from './EmptyOrders';
 import { OrderFilters } from './OrderFilters';
 import { useOrderList } from './useOrderList';
@@ -51,18 +53,27 @@ export function OrderListPane({ selectedOrderId, onSelect }: OrderListPaneProps)
   const { timeZone } = useBusiness();
   const canCreate = useCanWrite('editOrders');
   const list = useOrderList();
+  const selection = useOrderSelection(list.entries);
   const pullToRefresh = usePullToRefresh();
   const subtitle = useSubtitle();
   const handleCreate = () => navigation.navigate('NewOrder', { module: list.filter.module });
 
-  function renderRow({ item: { entry, headerDate } }: { item: OrderRow }) {
+  function renderRow({ item: { entry, headerDate }, index }: { item: OrderRow; index: number }) {
+    const orderId = entry.order.id;
     return (
       <View className="pb-3">
-        {headerDate && <SectionLabel label={formatRelativeDate(headerDate)} className="pb-2 pt-1" />}
+        {headerDate && (
+          <View className="flex-row items-center justify-between pb-2 pt-1">
+            <SectionLabel label={formatRelativeDate(headerDate)} />
+            {index === 0 && <SelectButton selection={selection} />}
+          </View>
+        )}
         <OrderCard
           {...entry}
-          isSelected={entry.order.id === selectedOrderId}
-          onPress={() => onSelect(entry.order.id)}
+          isSelected={!selection.isActive && orderId === selectedOrderId}
+          isChecked={selection.isActive ? selection.orders.includes(entry.order) : undefined}
+          onPress={() => (selection.isActive ? selection.toggle(orderId) : onSelect(orderId))}
+          onLongPress={selection.actions.length > 0 ? () => selection.toggle(orderId) : undefined}
         />
       </View>
     );
@@ -74,6 +85,14 @@ export function OrderListPane({ selectedOrderId, onSelect }: OrderListPaneProps)
       subtitle={subtitle}
       scrolls={false}
       floatingButton={canCreate && <FloatingButton label={t('orders.newOrder')} onPress={handleCreate} />}
+      {...(selection.isActive && {
+        title: t('selection.count', { count: selection.orders.length }),
+        subtitle: t('selection.hint'),
+        onBack: selection.end,
+        actions: null,
+        floatingButton: null,
+        footer: <SelectionFooter selection={selection} />,
+      })}
     >
       <FlashList
         data={addDayHeaders(list.entries, timeZone)}
