@@ -2,6 +2,7 @@ from sqlalchemy import delete
 
 from dev.databases import connect_database
 from dev.sample_business import SAMPLE_BUSINESS_ID, create_sample_business
+from dev.sample_logo import load_sample_logo
 from dev.sample_media import load_sample_media
 from dev.sample_orders import load_sample_orders
 from dev.sample_routes import load_sample_routes
@@ -13,6 +14,7 @@ SAMPLE_LOADERS = [
     load_sample_orders,
     load_sample_routes,
     load_sample_media,
+    load_sample_logo,
 ]
 
 
