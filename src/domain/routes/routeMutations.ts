@@ -1,5 +1,8 @@
 import type { LocalDate } from '../dates';
+import type { AddressLocation } from '../geography';
 import type { MutationDraft } from '../mutations/applyMutation';
+import { isItemCollected } from '../pricing';
+import type { Address, Order, OrderItem, OrderStage } from '../records';
 import { getRouteType } from './planning';
 import type { Route } from './route';
 import {
@@ -54,12 +57,34 @@ export function buildStateMutation(routeId: string, state: 'running' | 'done'): 
   return { type: 'route.change_state', payload: { id: routeId, state } };
 }
 
+function buildStageMutation({ id }: Order, from: OrderStage, to: OrderStage): MutationDraft {
+  return { type: 'order.change_stage', payload: { orderId: id, from, to } };
+}
+
 /** Returns nothing for an order that has left the plant already, or that is cancelled. */
-export function buildDistributionMutations({ order }: Pick<Stop, 'order'>): MutationDraft[] {
-  if (order.stage !== 'washing') return [];
-  return [
-    { type: 'order.change_stage', payload: { orderId: order.id, from: 'washing', to: 'distribution' } },
-  ];
+function buildDistributionMutations({ order }: Stop): MutationDraft[] {
+  return order.stage === 'washing' ? [buildStageMutation(order, 'washing', 'distribution')] : [];
+}
+
+export function listUndeliveredItems({ items }: Order): OrderItem[] {
+  return items.filter((item) => isItemCollected(item) && item.status !== 'delivered');
+}
+
+function buildVisitMutations(stop: Stop): MutationDraft[] {
+  const { order } = stop;
+  if (stop.kind === 'pickup') return [buildStageMutation(order, 'pickup', 'washing')];
+  if (order.stage !== 'cancelled') {
+    // A delivery that joined the route after its start is still in washing.
+    return [...buildDistributionMutations(stop), buildStageMutation(order, 'distribution', 'delivered')];
+  }
+  return listUndeliveredItems(order).map(({ id }) => ({
+    type: 'item.update',
+    payload: { id, orderId: order.id, status: 'delivered' },
+  }));
+}
+
+export function buildCompletionMutations(routeId: string, stop: Stop): MutationDraft[] {
+  return [...buildVisitMutations(stop), buildResolveMutation(routeId, stop.orderId, 'done')];
 }
 
 export function listPendingDeliveries(stops: readonly Stop[]): Stop[] {
@@ -105,5 +130,15 @@ export function buildReorderMutation(
       stopOrderIds: pendingStops.map((stop) => stop.orderId),
       ...estimateRoute([...stops.filter(isStopVisited), ...pendingStops], route),
     },
+  };
+}
+
+export function buildLocationMutation(
+  { id, customerId }: Address,
+  location: AddressLocation | null,
+): MutationDraft {
+  return {
+    type: 'address.update',
+    payload: { id, customerId, lat: null, lng: null, isApproximate: false, ...location },
   };
 }

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, Pill, Text, Touchable } from '../../../components';
+import { getDisplayCode } from '../../../domain/labels';
+import { isItemLoaded, type LoadEntry } from '../../../domain/routes/loadCheck';
+import { getStopName, joinDetails } from '../stops/routeText';
+
+interface LoadRowProps extends LoadEntry {
+  isDisabled: boolean;
+  onToggle: () => void;
+}
+
+export function LoadRow({ stop, item, isDisabled, onToggle }: LoadRowProps): ReactNode {
+  const { t } = useTranslation();
+  const isLoaded = isItemLoaded(item);
+  const size = item.widthCm
+    ? t('orderItems.size', { width: item.widthCm, length: item.lengthCm })
+    : item.kind;
+  const pieceCount = (item.pieces ?? 1) > 1 && t('orderItems.pieceCount', { count: item.pieces ?? 1 });
+
+  return (
+    <Touchable
+      actsOnce
+      role="checkbox"
+      aria-checked={isLoaded}
+      disabled={isDisabled}
+      onPress={onToggle}
+      className="min-h-14 flex-row items-center gap-3 py-3"
+    >
+      <Icon
+        name={isLoaded ? 'checkmark-circle' : 'ellipse-outline'}
+        size={28}
+        color={isLoaded ? 'success' : 'icon'}
+      />
+      <View className="flex-1">
+        <Text variant="strong" weight="bold">
+          {getDisplayCode(item)}
+        </Text>
+        <Text variant="small" color="muted">
+          {joinDetails(getStopName(t, stop), size, pieceCount)}
+        </Text>
+      </View>
+      {isLoaded ? (
+        <Text variant="small" color="muted">
+          {t('loadCheck.loaded')}
+        </Text>
+      ) : (
+        <Pill
+          label={item.rack ? t('orderItems.rack', { rack: item.rack }) : t('loadCheck.noRack')}
+          className="max-w-[40%]"
+        />
+      )}
+    </Touchable>
+  );
+}

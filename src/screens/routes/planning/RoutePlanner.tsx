@@ -1,0 +1,151 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionFooter,
+  Button,
+  ChipRow,
+  EmptyState,
+  FilterChip,
+  Notice,
+  OptionSheet,
+  useToast,
+} from '../../../components';
+import { ListPlaceholder } from '../../../containers/ListPlaceholder';
+import { ReadOnlyNotice } from '../../../containers/ReadOnlyNotice';
+import { hasPermission } from '../../../domain/permissions';
+import { MAX_STOP_COUNT } from '../../../domain/routes/route';
+import { isStopPlaced } from '../../../domain/routes/stops';
+import { useFormat } from '../../../i18n';
+import { useListUsersQuery } from '../../../store/business/businessEndpoints';
+import { useListRoutesQuery, useListVisitsQuery } from '../../../store/routes/routeEndpoints';
+import { useCanWrite, useCurrentUser, usePermission, useToday } from '../../../store/session/sessionHooks';
+import { OptimiserNotice } from '../stops/OptimiserNotice';
+import { RouteLayout } from '../stops/RouteLayout';
+import { summariseStops } from '../stops/routeText';
+import { useOptimiser } from '../stops/useOptimiser';
+import { useOwnRunningRoute, useRouteCommands } from '../useRouteCommands';
+import { ExcludedStops } from './ExcludedStops';
+import { PlanFilters } from './PlanFilters';
+import { PlanStops } from './PlanStops';
+import { SavedRoutes } from './SavedRoutes';
+import { CLEARED_SELECTION, useRoutePlan } from './useRoutePlan';
+
+export function RoutePlanner({ onBack }: { onBack?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { showSuccess } = useToast();
+  const user = useCurrentUser();
+  const today = useToday();
+  const canWrite = useCanWrite('editOrders');
+  const seesAllOrders = usePermission('seeAllOrders');
+  const visitsQuery = useListVisitsQuery(undefined);
+  const { data: entries } = useListRoutesQuery(today);
+  const { data: users = [] } = useListUsersQuery(undefined);
+  const runningRoute = useOwnRunningRoute();
+  const { trySave, beginRoute } = useRouteCommands();
+  const plan = useRoutePlan((entries && visitsQuery.data) ?? [], entries ?? []);
+  const { optimiseTrips, outcome } = useOptimiser(plan.trips.flat());
+  const [tripIndex, setTripIndex] = useState(0);
+  const [isChoosingDriver, setIsChoosingDriver] = useState(false);
+
+  const { trips, ends, driverId } = plan;
+  const trip = trips[tripIndex] ?? trips[0] ?? [];
+  const startsNow = driverId === user.id && plan.date <= today && !runningRoute;
+
+  async function handleOptimise(): Promise<void> {
+    const orderIds = await optimiseTrips(trips, ends);
+    if (orderIds) plan.updateChoices({ orderIds });
+  }
+
+  async function handleSave(): Promise<void> {
+    if (!driverId) return setIsChoosingDriver(true);
+    const { firstRouteId, mutations } = plan.buildSave(driverId);
+    if (startsNow) await beginRoute(firstRouteId, trips[0] ?? [], mutations);
+    else if (await trySave(mutations)) showSuccess(t('planning.saved', { count: trips.length }));
+    plan.updateChoices({ ...CLEARED_SELECTION, ...(driverId !== user.id && { driverId: null }) });
+  }
+
+  return (
+    <RouteLayout
+      title={t('tabs.routes')}
+      subtitle={trip.length > 0 ? summariseStops(t, format, trip, ends) : undefined}
+      onBack={onBack}
+      map={{ stops: trip, ...ends }}
+      aboveMap={
+        <>
+          <ReadOnlyNotice />
+          <SavedRoutes entries={entries ?? []} />
+          <PlanFilters plan={plan} onChooseDriver={() => setIsChoosingDriver(true)} />
+          {trips.length > 1 && (
+            <>
+              <Notice message={t('planning.split', { count: trips.length, max: MAX_STOP_COUNT })} />
+              <ChipRow>
+                {trips.map((stops, index) => (
+                  <FilterChip
+                    key={index}
+                    label={`${t('routes.trip', { number: index + 1 })} · ${t('routes.stopCount', { count: stops.length })}`}
+                    isSelected={stops === trip}
+                    onPress={() => setTripIndex(index)}
+                  />
+                ))}
+              </ChipRow>
+            </>
+          )}
+        </>
+      }
+      footer={
+        canWrite &&
+        trip.length > 0 && (
+          <>
+            <OptimiserNotice outcome={outcome} isSortedByDistance={plan.orderIds.length === 0} />
+            <ActionFooter>
+              {trip.filter(isStopPlaced).length > 1 && (
+                <Button
+                  variant="secondary"
+                  icon="sparkles-outline"
+                  label={t('optimiser.optimise')}
+                  onPress={handleOptimise}
+                />
+              )}
+              <Button
+                variant="dark"
+                label={t(startsNow ? 'routes.start' : 'planning.save')}
+                onPress={handleSave}
+              />
+            </ActionFooter>
+          </>
+        )
+      }
+    >
+      {trip.length > 0 ? (
+        <PlanStops plan={plan} trip={trip} />
+      ) : (
+        <ListPlaceholder query={visitsQuery}>
+          <EmptyState
+            icon="navigate-outline"
+            title={t(`planning.emptyTitles.${plan.type}`)}
+            message={t(seesAllOrders ? 'planning.emptyMessage' : 'planning.emptyAssignedMessage')}
+          />
+        </ListPlaceholder>
+      )}
+      <ExcludedStops stops={plan.excludedStops} onAdd={(stops) => plan.setStopsIncluded(stops, true)} />
+      <OptionSheet
+        isVisible={isChoosingDriver}
+        title={t('planning.chooseDriver')}
+        subtitle={t('planning.driverHint')}
+        options={users
+          .filter(({ active, role }) => active && hasPermission(role, 'editOrders'))
+          .sort((left, right) => Number(right.role === 'field') - Number(left.role === 'field'))
+          .map(({ id, displayName, role }) => ({
+            value: id,
+            label: displayName,
+            description: t(`roles.${role}`),
+          }))}
+        value={driverId}
+        onSelect={(chosenId) => plan.updateChoices({ driverId: chosenId })}
+        onClose={() => setIsChoosingDriver(false)}
+      />
+    </RouteLayout>
+  );
+}
