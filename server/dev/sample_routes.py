@@ -1,14 +1,15 @@
 """Today's deliveries of one driver, saved as a route. The other visits are left to plan."""
 
+from itertools import pairwise
 from uuid import uuid4
 
 from sqlalchemy import select
 
 from dev.sample_business import SampleBusiness
 from kirkit.core.clock import get_now
+from kirkit.domain.geography import Coordinates, calculate_distance_m, estimate_duration_s
 from kirkit.domain.stages import OrderStage
-from kirkit.features.routes.optimiser import solve_request
-from kirkit.features.routes.schemas import GeoPoint, OptimiseRequest, OptimiseStop
+from kirkit.features.routes.schemas import GeoPoint
 from kirkit.models.business import Business
 from kirkit.models.customer import Address
 from kirkit.models.order import Order
@@ -18,13 +19,16 @@ async def load_sample_routes(sample: SampleBusiness) -> None:
     driver = sample.actors["driver"]
     async with sample.runtime.database.open_snapshot() as session:
         plant = GeoPoint.model_validate(await session.get_one(Business, driver.business_id))
-        rows = await session.execute(
-            select(Order.id.label("order_id"), Address.lat, Address.lng)
+        result = await session.execute(
+            select(Order.id, Address.lat, Address.lng)
             .join(Address, Address.id == Order.address_id)
             .where(Order.driver_id == driver.user_id, Order.stage == OrderStage.DISTRIBUTION, Address.lat.is_not(None))
+            .order_by(Address.lng)
         )
-    stops = [OptimiseStop.model_validate(row) for row in rows]
-    result = solve_request(OptimiseRequest(start=plant, end=plant, stops=stops))
+        stops = result.all()
+    plant_point = Coordinates(plant.lat, plant.lng)
+    path = [plant_point, *(Coordinates(stop.lat, stop.lng) for stop in stops), plant_point]
+    distance_m = sum(calculate_distance_m(*leg) for leg in pairwise(path))
     await sample.apply_mutation(
         "callcenter",
         "route.create",
@@ -33,9 +37,9 @@ async def load_sample_routes(sample: SampleBusiness) -> None:
         driver_id=driver.user_id,
         date=sample.get_date(0),
         type="delivery",
-        stops=[{"order_id": order_id, "kind": "delivery"} for order_id in result.stop_order_ids],
+        stops=[{"order_id": stop.id, "kind": "delivery"} for stop in stops],
         start=plant,
         end=plant,
-        distance_m=result.distance_m,
-        duration_s=result.duration_s,
+        distance_m=distance_m,
+        duration_s=estimate_duration_s(distance_m, len(stops)),
     )

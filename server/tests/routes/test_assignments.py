@@ -31,6 +31,18 @@ async def test_new_order_joins_the_running_route_unseen(admin_client, field_clie
     }
 
 
+@pytest.mark.parametrize(("day_offset", "expected_stop_count"), [(0, 4), (1, 3)])
+async def test_new_order_joins_a_saved_route_only_on_its_day(
+    admin_client, field_client, orders, day_offset, expected_stop_count
+):
+    mutation = build_route_mutation(field_client, orders, date=get_date(day_offset))
+    await apply_mutations(admin_client, mutation)
+
+    await create_order(admin_client, driverId=field_client.user_id, pickupDate=get_date())
+
+    assert len((await get_route(admin_client, mutation["payload"]["id"]))["stops"]) == expected_stop_count
+
+
 async def test_office_sees_that_the_driver_has_seen_a_stop(admin_client, field_client, route_id):
     order = await create_order(admin_client, driverId=field_client.user_id, pickupDate=get_date())
 

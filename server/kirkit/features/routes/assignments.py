@@ -42,9 +42,13 @@ async def get_visit_kind(context: WriteContext, order: Order) -> StopKind | None
     return StopKind.DELIVERY if is_delivery else None
 
 
+def get_today(context: WriteContext) -> date:
+    return get_local_date(get_now(), context.business.time_zone)
+
+
 def is_due_on_route(context: WriteContext, order: Order, kind: StopKind, route: Route) -> bool:
-    due_date: date | None = order.pickup_date if kind is StopKind.PICKUP else order.delivery_date
-    return due_date is None or due_date <= max(route.date, get_local_date(get_now(), context.business.time_zone))
+    due_date = order.pickup_date if kind is StopKind.PICKUP else order.delivery_date
+    return due_date is None or due_date <= max(route.date, get_today(context))
 
 
 def find_pending_stop(route: Route, order: Order) -> RouteStop | None:
@@ -69,17 +73,22 @@ def join_route(context: WriteContext, route: Route, order: Order, kind: StopKind
 
 
 async def update_order_routes(context: WriteContext, order_id: UUID, is_rescheduled: bool) -> None:
-    """Take the order off the routes that it no longer belongs on, and add it to its driver's running route."""
+    """Take the order off the routes that it no longer belongs on, and add it to its driver's current route.
+
+    That is the running route, or else the first trip that is saved for today. The driver would not see it otherwise.
+    """
     order = await context.session.get_one(Order, order_id)
     routes = await context.session.scalars(
         select(Route)
         .where(Route.business_id == order.business_id, Route.state != RouteState.DONE)
-        .order_by(Route.started_at)
+        .order_by(Route.started_at.nulls_last(), Route.trip_number)
     )
-    running_route, waiting_kinds = None, set()
+    current_route, waiting_kinds = None, set()
     for route in routes.all():
-        if route.driver_id == order.driver_id and route.state is RouteState.RUNNING:
-            running_route = running_route or route
+        if route.driver_id == order.driver_id and (
+            route.state is RouteState.RUNNING or route.date == get_today(context)
+        ):
+            current_route = current_route or route
         stop = find_pending_stop(route, order)
         # A pickup that was completed on the order's own screen is history, whoever delivers the order.
         if stop is None or (stop.kind is StopKind.PICKUP and order.stage is not OrderStage.PICKUP):
@@ -90,8 +99,8 @@ async def update_order_routes(context: WriteContext, order_id: UUID, is_reschedu
         else:
             waiting_kinds.add(stop.kind)
 
-    if running_route is None:
+    if current_route is None:
         return
     kind = await get_visit_kind(context, order)
-    if kind and kind not in waiting_kinds and is_due_on_route(context, order, kind, running_route):
-        join_route(context, running_route, order, kind)
+    if kind and kind not in waiting_kinds and is_due_on_route(context, order, kind, current_route):
+        join_route(context, current_route, order, kind)

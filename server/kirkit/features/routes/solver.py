@@ -6,7 +6,10 @@ Index 0 of a matrix is the start, the last index is the end, and the others are 
 from collections.abc import Sequence
 from itertools import pairwise
 
-from kirkit.domain.geography import Coordinates, calculate_distance_m
+from ortools.sat.python import cp_model
+
+from kirkit.domain.geography import Coordinates, calculate_distance_m, estimate_duration_s
+from kirkit.features.routes.schemas import GeoPoint, OptimiseRequest, OptimiseResponse
 
 DistanceMatrix = list[list[int]]
 
@@ -33,9 +36,6 @@ def find_shortest_path(distances: DistanceMatrix, time_limit_s: float = SOLVER_T
     The path is optimal unless `time_limit_s` elapses, and is never longer than the matrix's own order.
     Raises TimeoutError when the solver has no path by then.
     """
-    # Only the worker processes pay for this import, which loads NumPy and pandas.
-    from ortools.sat.python import cp_model
-
     end_index = len(distances) - 1
     model = cp_model.CpModel()
     arcs = [
@@ -64,3 +64,22 @@ def find_shortest_path(distances: DistanceMatrix, time_limit_s: float = SOLVER_T
         path.append(successors[path[-1]])
     given_order = list(range(1, end_index))
     return min(given_order, path[1:-1], key=lambda order: calculate_path_length(distances, order))
+
+
+def get_coordinates(point: GeoPoint) -> Coordinates:
+    return Coordinates(point.lat, point.lng)
+
+
+def solve_request(request: OptimiseRequest) -> OptimiseResponse:
+    distances = build_distance_matrix(
+        get_coordinates(request.start),
+        [get_coordinates(stop) for stop in request.stops],
+        get_coordinates(request.end) if request.end else None,
+    )
+    stop_indexes = find_shortest_path(distances)
+    distance_m = calculate_path_length(distances, stop_indexes)
+    return OptimiseResponse(
+        stop_order_ids=[request.stops[index - 1].order_id for index in stop_indexes],
+        distance_m=distance_m,
+        duration_s=estimate_duration_s(distance_m, len(request.stops)),
+    )
