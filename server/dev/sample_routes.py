@@ -3,7 +3,7 @@
 from itertools import pairwise
 from uuid import uuid4
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from dev.sample_business import SampleBusiness
 from kirkit.core.clock import get_now
@@ -23,7 +23,7 @@ async def load_sample_routes(sample: SampleBusiness) -> None:
             select(Order.id, Address.lat, Address.lng)
             .join(Address, Address.id == Order.address_id)
             .where(Order.driver_id == driver.user_id, Order.stage == OrderStage.DISTRIBUTION, Address.lat.is_not(None))
-            .order_by(Address.lng)
+            .order_by(func.atan2(Address.lat - plant.lat, plant.lng - Address.lng).desc())
         )
         stops = result.all()
     plant_point = Coordinates(plant.lat, plant.lng)

@@ -40,7 +40,6 @@ export function DateChips({ title, firstDate, minimumDate, value, onChange }: Da
         <FilterChip
           icon="calendar-outline"
           label={t('common.other')}
-          accessibilityLabel={t('orderForm.otherDate')}
           onPress={() => setIsPickerOpen(true)}
         />
       </ChipRow>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Polyline, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Path, Polyline, Rect } from 'react-native-svg';
 
 import type { Coordinates } from '../../domain/geography';
 import {
@@ -15,13 +15,14 @@ import {
 import { useFormat } from '../../i18n';
 import { formatDistance } from '../../i18n/distances';
 import { MAP_LINE_WIDTH, MAP_PADDING, type MapScene } from '../../platform/map/mapScene';
-import { colors, fontFamilies } from '../../theme';
+import { colors, textVariants } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { layOutCaptions, type PlotCaption } from './plotCaptions';
 
 const MAX_SCALE_WIDTH = 96;
 const MARKER_BOX_SIZE = 40;
+const CAPTION_HEIGHT = textVariants.caption.lineHeight;
 const MAX_ZOOM_LEVEL = 6;
 const INITIAL_SIZE = { width: 320, height: 240 };
 
@@ -108,20 +109,14 @@ export function MapPlot({
               strokeLinejoin="round"
             />
           ))}
-          {layOutCaptions(captions, placedMarkers, viewport).map(({ name, x, y }) => (
-            <SvgText
-              key={name}
-              x={x}
-              y={y + 4}
-              textAnchor="middle"
-              fontSize={12}
-              fontFamily={fontFamilies.medium}
-              fill={colors.secondary}
-            >
-              {name}
-            </SvgText>
-          ))}
         </Svg>
+        {layOutCaptions(captions, placedMarkers, viewport).map(({ name, x, y }) => (
+          <View key={name} style={{ left: x - size.width / 2, top: y - CAPTION_HEIGHT / 2, width: size.width }} className="absolute items-center">
+            <Text variant="caption" color="secondary" maxFontSizeMultiplier={1} className="rounded bg-primary-tint px-0.5">
+              {name}
+            </Text>
+          </View>
+        ))}
         {placedMarkers.map(({ id, x, y, element }) => (
           <View
             key={id}

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from kirkit.core.clock import get_local_date, get_now
+from kirkit.domain.permissions import Permission, has_permission
 from kirkit.domain.pricing import ItemStatus, OrderModule
 from kirkit.domain.routes import MAX_STOP_COUNT, RouteState, RouteType, StopKind, StopStatus
 from kirkit.domain.stages import OrderStage
@@ -65,7 +66,8 @@ def join_route(context: WriteContext, route: Route, order: Order, kind: StopKind
     other_stops = list_other_stops(route, order)
     if len(other_stops) >= MAX_STOP_COUNT:
         return
-    is_seen = context.actor.user_id == route.driver_id
+    # A driver knows of an order that they booked. An office account may be in use on a second device.
+    is_seen = not has_permission(context.actor, Permission.ASSIGN_DRIVER)
     stop = RouteStop(order_id=order.id, kind=kind, status=StopStatus.PENDING, skip_reason="", is_seen=is_seen)
     set_stops(context, route, [*other_stops, stop])
     if route.type != RouteType(kind):

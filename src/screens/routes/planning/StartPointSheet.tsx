@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionRow, BottomSheet, Notice, TextField, useAsyncPress } from '../../../components';
+import { BottomSheet, IconTile, ListRow, Notice, TextField, useAsyncPress } from '../../../components';
 import { PositionNotice } from '../../../containers/location/PositionNotice';
 import { usePosition } from '../../../containers/location/usePosition';
 import { useDebouncedValue } from '../../../containers/useDebouncedValue';
@@ -94,18 +94,12 @@ function StartPointSearch({ onSelect }: Pick<StartPointSheetProps, 'onSelect'>):
       )}
       <View>
         {!query && (
-          <ActionRow
-            icon="locate"
-            label={t(positionPress.isPending ? 'locations.findingPosition' : 'locations.useMyPosition')}
+          <ListRow leading={<IconTile icon="locate" tone="info" />} title={t(positionPress.isPending ? 'locations.findingPosition' : 'locations.useMyPosition')}
             onPress={positionPress.handlePress}
           />
         )}
         {options.map((option, index) => (
-          <ActionRow
-            key={index}
-            icon="location-outline"
-            label={option.label}
-            description={option.description}
+          <ListRow key={index} leading={<IconTile icon="location-outline" />} title={option.label} subtitle={option.description}
             onPress={() => onSelect(option)}
           />
         ))}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, ListCard, Notice, SectionLabel } from '../../../components';
+import { IconButton, ListCard, Notice, Text } from '../../../components';
 import type { Stop } from '../../../domain/routes/stops';
 import { getStopNeighbourhood } from '../../../domain/routes/trips';
 import { groupByNeighbourhood } from '../../../domain/savedAddresses';
@@ -31,7 +31,7 @@ export function UnplacedStops({ stops, onPressStop, onAddLocation }: UnplacedSto
       />
       {groupByNeighbourhood(stops, getStopNeighbourhood).map(({ key, name, members }) => (
         <View key={key} className="gap-2">
-          <SectionLabel label={name || t('stops.noNeighbourhood')} />
+          <Text role="heading" variant="label" color="secondary">{name || t('stops.noNeighbourhood')}</Text>
           <ListCard>
             {members.map((stop) => (
               <StopRow
