@@ -11,7 +11,11 @@ function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-test('acceptance check 9: Optimise reorders four stops and lists one as Unplaced', async ({ page, api, openApp }) => {
+test('acceptance check 9: Optimise reorders four stops and lists one as Unplaced', async ({
+  page,
+  api,
+  openApp,
+}) => {
   await locatePlant(api);
   for (const visit of Object.values(VISITS)) await createDelivery(api, visit);
   await openApp();
@@ -26,7 +30,13 @@ test('acceptance check 9: Optimise reorders four stops and lists one as Unplaced
   await expect(page.getByTestId('unplaced-stops')).toContainText(/Unplaced · 1.*Sevgi Karaca/);
 });
 
-test('a route that is driven offline survives a restart and reaches the office', async ({ page, context, api, openApp, openOtherDevice }) => {
+test('a route that is driven offline survives a restart and reaches the office', async ({
+  page,
+  context,
+  api,
+  openApp,
+  openOtherDevice,
+}) => {
   await locatePlant(api);
   const delivery = await createDelivery(api, VISITS.murat);
   const pickup = await createPickup(api, VISITS.ayse);

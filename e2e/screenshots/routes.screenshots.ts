@@ -64,7 +64,11 @@ test('driving', async ({ page, request, t, openApp, captureScreen }) => {
   await captureScreen('skip');
   await pressButton(t('skipStop.confirm'));
 
-  await createPickup(api, { ...VISITS.elif, name: 'Can Özdemir', lat: 40.99, lng: 29.07 }, { driverId: api.tokens.user.id });
+  await createPickup(
+    api,
+    { ...VISITS.elif, name: 'Can Özdemir', lat: 40.99, lng: 29.07 },
+    { driverId: api.tokens.user.id },
+  );
   await expect(page.getByText(t('driving.newStops', { count: 1 }))).toBeVisible();
   await captureScreen('new-stop');
   await pressButton(t('driving.done'));

@@ -37,11 +37,7 @@ export function DateChips({ title, firstDate, minimumDate, value, onChange }: Da
             onPress={() => onChange(date)}
           />
         ))}
-        <FilterChip
-          icon="calendar-outline"
-          label={t('common.other')}
-          onPress={() => setIsPickerOpen(true)}
-        />
+        <FilterChip icon="calendar-outline" label={t('common.other')} onPress={() => setIsPickerOpen(true)} />
       </ChipRow>
       <DatePicker
         isVisible={isPickerOpen}

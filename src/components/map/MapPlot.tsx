@@ -111,8 +111,17 @@ export function MapPlot({
           ))}
         </Svg>
         {layOutCaptions(captions, placedMarkers, viewport).map(({ name, x, y }) => (
-          <View key={name} style={{ left: x - size.width / 2, top: y - CAPTION_HEIGHT / 2, width: size.width }} className="absolute items-center">
-            <Text variant="caption" color="secondary" maxFontSizeMultiplier={1} className="rounded bg-primary-tint px-0.5">
+          <View
+            key={name}
+            style={{ left: x - size.width / 2, top: y - CAPTION_HEIGHT / 2, width: size.width }}
+            className="absolute items-center"
+          >
+            <Text
+              variant="caption"
+              color="secondary"
+              maxFontSizeMultiplier={1}
+              className="rounded bg-primary-tint px-0.5"
+            >
               {name}
             </Text>
           </View>

@@ -94,12 +94,18 @@ function StartPointSearch({ onSelect }: Pick<StartPointSheetProps, 'onSelect'>):
       )}
       <View>
         {!query && (
-          <ListRow leading={<IconTile icon="locate" tone="info" />} title={t(positionPress.isPending ? 'locations.findingPosition' : 'locations.useMyPosition')}
+          <ListRow
+            leading={<IconTile icon="locate" tone="info" />}
+            title={t(positionPress.isPending ? 'locations.findingPosition' : 'locations.useMyPosition')}
             onPress={positionPress.handlePress}
           />
         )}
         {options.map((option, index) => (
-          <ListRow key={index} leading={<IconTile icon="location-outline" />} title={option.label} subtitle={option.description}
+          <ListRow
+            key={index}
+            leading={<IconTile icon="location-outline" />}
+            title={option.label}
+            subtitle={option.description}
             onPress={() => onSelect(option)}
           />
         ))}

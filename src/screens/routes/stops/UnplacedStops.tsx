@@ -31,7 +31,9 @@ export function UnplacedStops({ stops, onPressStop, onAddLocation }: UnplacedSto
       />
       {groupByNeighbourhood(stops, getStopNeighbourhood).map(({ key, name, members }) => (
         <View key={key} className="gap-2">
-          <Text role="heading" variant="label" color="secondary">{name || t('stops.noNeighbourhood')}</Text>
+          <Text role="heading" variant="label" color="secondary">
+            {name || t('stops.noNeighbourhood')}
+          </Text>
           <ListCard>
             {members.map((stop) => (
               <StopRow
