@@ -3,6 +3,7 @@ import { authRoutes } from './auth';
 import { customerRoutes } from './customers';
 import { orderRoutes } from './orders';
 import { printingRoutes } from './printing';
+import { routePlanningRoutes } from './routes';
 import { settingsRoutes } from './settings';
 import { syncRoutes } from './sync';
 
@@ -12,6 +13,7 @@ const ROUTES: RouteDefinition[] = [
   ...orderRoutes,
   ...customerRoutes,
   ...printingRoutes,
+  ...routePlanningRoutes,
   ...settingsRoutes,
   ...syncRoutes,
 ];

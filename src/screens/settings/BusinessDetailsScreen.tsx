@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,6 +18,7 @@ import {
   useToast,
 } from '../../components';
 import { LANGUAGE_OPTIONS } from '../../containers/LanguageSheet';
+import { LocationField } from '../../containers/LocationField';
 import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
 import { useDiscardGuard } from '../../containers/useDiscardGuard';
 import { playHapticFeedback } from '../../platform/haptics';
@@ -41,6 +42,7 @@ export function BusinessDetailsScreen(): ReactNode {
     resolver: yupResolver(buildBusinessSchema(t)),
     defaultValues: getBusinessValues(business),
   });
+  const { field: location } = useController({ control: form.control, name: 'location' });
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
   const handleSave = form.handleSubmit(async (values) => {
@@ -91,6 +93,7 @@ export function BusinessDetailsScreen(): ReactNode {
             multiline
             editable={canEdit}
           />
+          <LocationField value={location.value} onChange={location.onChange} />
         </Card>
         <SectionLabel label={t('businessDetails.rules')} className="mt-1" />
         <Card className="gap-4">

@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
-import { object, type ObjectSchema, string } from 'yup';
+import { mixed, object, type ObjectSchema, string } from 'yup';
 
 import type { BusinessUpdate } from '../../api/business/business.api';
 import { buildPhoneRule, buildTextRule, type Option } from '../../components';
+import type { AddressLocation } from '../../domain/geography';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { formatPhoneNumber } from '../../domain/phone';
 import type { Business } from '../../domain/records';
@@ -20,6 +21,7 @@ export interface BusinessValues {
   name: string;
   phone: string;
   addressText: string;
+  location: AddressLocation | null;
   language: Language;
   timeZone: string;
   discountLimitPercent: string;
@@ -40,6 +42,7 @@ export function buildBusinessSchema(t: TFunction): ObjectSchema<BusinessValues> 
     name: buildTextRule(t),
     phone: buildPhoneRule(t, { isRequired: false }),
     addressText: buildTextRule(t, { isRequired: false, maxLength: MAX_NOTE_LENGTH }),
+    location: mixed<AddressLocation>().nullable().defined(),
     language: string().oneOf(LANGUAGES).required(),
     timeZone: string().required(),
     discountLimitPercent: string()
@@ -53,6 +56,8 @@ export function getBusinessValues({
   name,
   phone,
   addressText,
+  lat,
+  lng,
   language,
   timeZone,
   discountLimitPercent,
@@ -61,16 +66,19 @@ export function getBusinessValues({
     name,
     phone: phone ? formatPhoneNumber(phone) : '',
     addressText,
+    location: lat === null || lng === null ? null : { lat, lng, isApproximate: false },
     language,
     timeZone,
     discountLimitPercent: String(discountLimitPercent),
   };
 }
 
-export function buildBusinessUpdate(values: BusinessValues): BusinessUpdate {
+export function buildBusinessUpdate({ location, ...values }: BusinessValues): BusinessUpdate {
   return {
     ...values,
     phone: values.phone || null,
+    lat: location?.lat ?? null,
+    lng: location?.lng ?? null,
     discountLimitPercent: Number(values.discountLimitPercent),
   };
 }
