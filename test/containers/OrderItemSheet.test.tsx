@@ -113,6 +113,16 @@ test('an added item takes its price from the list', async () => {
   ]);
 });
 
+test('another type brings its list price', async () => {
+  await openItem();
+
+  await pressControl(/^Type/);
+  await pressControl('Wool', 'radio');
+  await pressControl('Save');
+
+  expect(screen.getByLabelText('Balance ₺810.00')).toBeOnTheScreen();
+});
+
 test('closing with an edit asks before it is discarded', async () => {
   await openItem();
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow, FieldFrame, FilterChip, FormSegmentedControl, FormTextField } from '../../components';
-import type { OrderModule, PriceItem } from '../../domain/records';
+import { FormSegmentedControl, FormTextField, SelectField } from '../../components';
+import type { OrderModule } from '../../domain/records';
 import { useFormat } from '../../i18n';
 import { usePermission } from '../../store/session/sessionHooks';
 import type { ItemFormValues } from './itemForm';
@@ -14,22 +14,31 @@ interface ItemKindFieldsProps {
   module: OrderModule;
 }
 
+const CUSTOM_KIND = 'custom';
 const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 /** An entry of the price list or, for a role that may set prices, an item that is not on it. */
 export function ItemKindFields({ form, module }: ItemKindFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatAmountInput } = useFormat();
+  const { formatAmountInput, formatUnitPrice } = useFormat();
   const priceList = usePriceList(module);
   const canSetPrice = usePermission('setPrice');
-  const priceItemId = useWatch({ control: form.control, name: 'priceItemId' });
+  const [priceItemId, kind] = useWatch({ control: form.control, name: ['priceItemId', 'kind'] });
   const { errors } = useFormState({ control: form.control });
   const isCustom = canSetPrice && !priceList.some(({ id }) => id === priceItemId);
 
-  function handleSelect(priceItem: PriceItem) {
+  const options = priceList.map((priceItem) => ({
+    value: priceItem.id,
+    label: priceItem.kind,
+    description: formatUnitPrice(priceItem.unitPrice, priceItem.pricing),
+  }));
+
+  function handleSelect(selectedId: string) {
     // Selecting the same entry again must not replace an agreed price with the list's.
-    if (priceItem.id === priceItemId) return;
-    form.setValue('priceItemId', priceItem.id, EDIT_OPTIONS);
+    if (selectedId === priceItemId) return;
+    const priceItem = priceList.find(({ id }) => id === selectedId);
+    form.setValue('priceItemId', priceItem?.id ?? null, EDIT_OPTIONS);
+    if (!priceItem) return;
     form.setValue('kind', priceItem.kind, EDIT_OPTIONS);
     form.setValue('pricing', priceItem.pricing, EDIT_OPTIONS);
     form.setValue('unitPrice', formatAmountInput(priceItem.unitPrice), EDIT_OPTIONS);
@@ -37,28 +46,14 @@ export function ItemKindFields({ form, module }: ItemKindFieldsProps): ReactNode
 
   return (
     <>
-      <FieldFrame
+      <SelectField
         label={t('orderItems.kind')}
+        options={canSetPrice ? [...options, { value: CUSTOM_KIND, label: t('common.other') }] : options}
+        value={isCustom ? CUSTOM_KIND : priceItemId}
+        placeholder={kind || t('common.choose')}
         error={errors.kind && !isCustom ? t('orderItems.kindRequired') : undefined}
-      >
-        <ChipRow wraps>
-          {priceList.map((priceItem) => (
-            <FilterChip
-              key={priceItem.id}
-              label={priceItem.kind}
-              isSelected={priceItem.id === priceItemId}
-              onPress={() => handleSelect(priceItem)}
-            />
-          ))}
-          {canSetPrice && (
-            <FilterChip
-              label={t('common.other')}
-              isSelected={isCustom}
-              onPress={() => form.setValue('priceItemId', null, EDIT_OPTIONS)}
-            />
-          )}
-        </ChipRow>
-      </FieldFrame>
+        onChange={handleSelect}
+      />
       {isCustom && (
         <>
           <FormTextField form={form} name="kind" label={t('orderItems.kindName')} />
