@@ -17,6 +17,7 @@ import {
   SectionLabel,
   useToast,
 } from '../../components';
+import { ConnectionNotice } from '../../containers/ConnectionNotice';
 import { LANGUAGE_OPTIONS } from '../../containers/LanguageSheet';
 import { LocationField } from '../../containers/LocationField';
 import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
@@ -61,6 +62,7 @@ export function BusinessDetailsScreen(): ReactNode {
       footer={
         canEdit && (
           <>
+            <ConnectionNotice />
             <ErrorNotice error={error} />
             <Button label={t('common.save')} onPress={handleSave} />
           </>

@@ -14,6 +14,7 @@ import {
   FormTextField,
   useConfirm,
 } from '../../components';
+import { ConnectionNotice } from '../../containers/ConnectionNotice';
 import { useSheetForm } from '../../containers/useSheetForm';
 import type { OrderModule, PriceItem, Pricing } from '../../domain/records';
 import { useFormat } from '../../i18n';
@@ -97,6 +98,7 @@ export function PriceItemSheet({
       onHidden={onHidden}
       footer={
         <>
+          <ConnectionNotice />
           <ErrorNotice error={saveError ?? retirement.error} />
           <Button label={t('common.save')} isLoading={isSaving} onPress={handleSubmit} />
         </>
