@@ -12,9 +12,13 @@ class ErrorCode(StrEnum):
 
     ACCOUNT_DISABLED = auto()
     ALREADY_EXISTS = auto()
+    ALREADY_RESOLVED = auto()
     AMOUNT_EXCEEDS_BALANCE = auto()
+    AMOUNT_EXCEEDS_PAYMENT = auto()
+    CASH_CHANGED = auto()
     DISCOUNT_EXCEEDS_LIMIT = auto()
     EMAIL_TAKEN = auto()
+    EXPORT_TOO_LARGE = auto()
     INTERNAL_ERROR = auto()
     INVALID_CREDENTIALS = auto()
     INVALID_DATA = auto()

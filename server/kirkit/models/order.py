@@ -22,6 +22,10 @@ class Order(FieldEditsMixin, SyncedModel):
         Index(None, "driver_id", "number"),
         Index(None, "driver_id", "customer_id"),
         Index("ix_orders_unsettled", "business_id", postgresql_where=text("total <> paid")),
+        Index(None, "business_id", "created_at"),
+        # Unlike ix_orders_unsettled, these two leave out unpaid cancelled orders, which accumulate with history.
+        Index("ix_orders_open", "business_id", postgresql_where=text("total <> paid AND stage <> 'cancelled'")),
+        Index("ix_orders_refund_due", "business_id", postgresql_where=text("stage = 'cancelled' AND paid > 0")),
         CheckConstraint("total >= 0", name="total"),
         CheckConstraint("paid >= 0", name="paid"),
         CheckConstraint("address_id IS NOT NULL OR is_opening_balance", name="address"),

@@ -1,9 +1,13 @@
 export const errors = {
   account_disabled: 'This account has been switched off. Ask your administrator.',
   already_exists: 'This has already been saved.',
+  already_resolved: 'Someone has already dealt with this entry.',
   amount_exceeds_balance: 'Amount exceeds balance',
+  amount_exceeds_payment: 'This is more than is left of the payment.',
+  cash_changed: 'The expected cash has just changed. Check the new amount and confirm again.',
   discount_exceeds_limit: 'This discount is above your limit. Ask your administrator.',
   email_taken: 'This e-mail address already has an account. Sign in instead.',
+  export_too_large: 'An export holds at most 50,000 rows. Choose a shorter period.',
   internal_error: 'The server had a problem. Try again in a moment.',
   invalid_credentials: 'The e-mail address or the password is wrong.',
   invalid_data: 'Some details were not accepted. Check them and try again.',

@@ -4,9 +4,13 @@ import type { Translation } from '../translation';
 export const errors: Translation<typeof english.errors> = {
   account_disabled: 'Bu hesap kapatılmış. Yöneticinize başvurun.',
   already_exists: 'Bu kayıt zaten var.',
+  already_resolved: 'Bu kayıt başka biri tarafından zaten işlendi.',
   amount_exceeds_balance: 'Tutar bakiyeyi aşıyor',
+  amount_exceeds_payment: 'Tutar, ödemeden kalan miktardan fazla.',
+  cash_changed: 'Beklenen nakit az önce değişti. Yeni tutarı kontrol edip tekrar onaylayın.',
   discount_exceeds_limit: 'Bu indirim yetkinizi aşıyor. Yöneticinize başvurun.',
   email_taken: 'Bu e-posta adresiyle bir hesap zaten var. Giriş yapın.',
+  export_too_large: 'Bir dosyada en fazla 50.000 satır olabilir. Daha kısa bir dönem seçin.',
   internal_error: 'Sunucuda bir sorun oluştu. Birazdan tekrar deneyin.',
   invalid_credentials: 'E-posta adresi veya şifre hatalı.',
   invalid_data: 'Bazı bilgiler kabul edilmedi. Kontrol edip tekrar deneyin.',

@@ -349,6 +349,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("tracking_token", name=op.f("uq_orders_tracking_token")),
     )
     op.create_index(op.f("ix_orders_address_id"), "orders", ["address_id"], unique=False)
+    op.create_index(op.f("ix_orders_business_id_created_at"), "orders", ["business_id", "created_at"], unique=False)
     op.create_index(
         op.f("ix_orders_business_id_stage_number"), "orders", ["business_id", "stage", "number"], unique=False
     )
@@ -357,6 +358,20 @@ def upgrade() -> None:
     op.create_index(op.f("ix_orders_customer_id"), "orders", ["customer_id"], unique=False)
     op.create_index(op.f("ix_orders_driver_id_customer_id"), "orders", ["driver_id", "customer_id"], unique=False)
     op.create_index(op.f("ix_orders_driver_id_number"), "orders", ["driver_id", "number"], unique=False)
+    op.create_index(
+        "ix_orders_open",
+        "orders",
+        ["business_id"],
+        unique=False,
+        postgresql_where=sa.text("total <> paid AND stage <> 'cancelled'"),
+    )
+    op.create_index(
+        "ix_orders_refund_due",
+        "orders",
+        ["business_id"],
+        unique=False,
+        postgresql_where=sa.text("stage = 'cancelled' AND paid > 0"),
+    )
     op.create_index(
         "ix_orders_unsettled", "orders", ["business_id"], unique=False, postgresql_where=sa.text("total <> paid")
     )
@@ -623,12 +638,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_discounts_business_id_at"), table_name="discounts")
     op.drop_table("discounts")
     op.drop_index("ix_orders_unsettled", table_name="orders", postgresql_where=sa.text("total <> paid"))
+    op.drop_index(
+        "ix_orders_refund_due", table_name="orders", postgresql_where=sa.text("stage = 'cancelled' AND paid > 0")
+    )
+    op.drop_index(
+        "ix_orders_open", table_name="orders", postgresql_where=sa.text("total <> paid AND stage <> 'cancelled'")
+    )
     op.drop_index(op.f("ix_orders_driver_id_number"), table_name="orders")
     op.drop_index(op.f("ix_orders_driver_id_customer_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_customer_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_business_id_version_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_business_id_updated_at"), table_name="orders")
     op.drop_index(op.f("ix_orders_business_id_stage_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_business_id_created_at"), table_name="orders")
     op.drop_index(op.f("ix_orders_address_id"), table_name="orders")
     op.drop_table("orders")
     op.drop_index(op.f("ix_addresses_customer_id"), table_name="addresses")
