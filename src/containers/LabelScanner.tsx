@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { IconButton, Notice, TextField } from '../components';
+import { ScanFilter } from '../domain/ScanFilter';
+import { useLabelReader, type ScanFeedback, type ScanHandlers } from './scanner/useLabelReader';
+import { Viewfinder } from './scanner/Viewfinder';
+
+export type { ScanFeedback };
+
+const NOTICE_STYLES = {
+  success: { tone: 'success' },
+  repeat: { tone: 'warning', icon: 'repeat' },
+  wrong: { tone: 'danger' },
+} as const;
+
+interface LabelScannerProps extends ScanHandlers {
+  /** Cancels the padding of a scrolling `Screen` whose first child this is, so that the camera spans it. */
+  className?: string;
+}
+
+/** Reads labels from the camera, a typed code or a keyboard-style scanner, and shows each scan's outcome. */
+export function LabelScanner({ className = '-mx-5 -mt-4', ...handlers }: LabelScannerProps): ReactNode {
+  const { t } = useTranslation();
+  const [feedback, setFeedback] = useState<ScanFeedback | null>(null);
+  const [typedCode, setTypedCode] = useState('');
+  const [scanFilter] = useState(() => new ScanFilter());
+  const readLabel = useLabelReader(handlers, (newFeedback) => {
+    setFeedback(newFeedback);
+    if (newFeedback) AccessibilityInfo.announceForAccessibility(newFeedback.title);
+  });
+
+  function handleCameraRead(text: string): void {
+    if (scanFilter.recordSighting(text, Date.now(), handlers.isPaused)) readLabel(text);
+  }
+
+  function handleSubmit(): void {
+    if (typedCode.trim()) readLabel(typedCode);
+    setTypedCode('');
+  }
+
+  return (
+    <View className={`gap-3 ${className}`}>
+      <Viewfinder
+        onRead={handleCameraRead}
+        renderCodeField={(isRequested) => (
+          <TextField
+            label={t('scanner.labelCode')}
+            hidesLabel
+            placeholder={t('scanner.codePlaceholder')}
+            value={typedCode}
+            onChangeText={setTypedCode}
+            onSubmitEditing={handleSubmit}
+            autoFocus={isRequested}
+            autoCapitalize="none"
+            autoCorrect={false}
+            keyboardType="numbers-and-punctuation"
+            returnKeyType="go"
+            blurOnSubmit={false}
+            className="mx-5"
+            trailing={
+              <IconButton
+                icon="arrow-forward"
+                variant="plain"
+                color="primary"
+                label={t('scanner.submitCode')}
+                onPress={handleSubmit}
+                className="-mr-3"
+              />
+            }
+          />
+        )}
+      />
+      {feedback && (
+        <Notice
+          {...NOTICE_STYLES[feedback.outcome]}
+          title={feedback.title}
+          message={feedback.message}
+          className="mx-5"
+        />
+      )}
+    </View>
+  );
+}
