@@ -35,6 +35,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
   useOnListLoad: () => ({ isLoaded: true }),
 }));
 
+jest.mock('../../src/platform/scanner/LazyQrCamera', () => ({
+  LazyQrCamera: require('./FakeQrCamera').FakeQrCamera,
+}));
 jest.mock('react-native-modal', () => require('./modalMock').ModalMock);
 // An icon otherwise loads its font after mounting, which falls outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));

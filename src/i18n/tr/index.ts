@@ -5,6 +5,7 @@ export * from './customers';
 export * from './errors';
 export * from './locations';
 export * from './orders';
+export * from './plant';
 export * from './printing';
 export * from './routes';
 export * from './settings';
