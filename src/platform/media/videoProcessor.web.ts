@@ -1,0 +1,70 @@
+import { fitWithinEdge, VIDEO_BITS_PER_SECOND, VIDEO_EDGE_PIXELS } from '../../domain/media';
+import type { VideoProcessor } from './types';
+
+const FRAMES_PER_SECOND = 30;
+// Recording takes as long as the video plays, which a file of about the target size does not repay.
+const MIN_COMPRESSED_INPUT_BYTES = 8 * 1024 * 1024;
+
+function waitForEvent(video: HTMLVideoElement, eventName: 'loadeddata' | 'ended'): Promise<void> {
+  return new Promise((resolve, reject) => {
+    video.addEventListener(eventName, () => resolve());
+    video.addEventListener('error', () => reject(new Error(`Video error: ${video.error?.message}`)));
+  });
+}
+
+/** Loads the video, with a canvas of the target size that shows its first frame. */
+async function loadVideo(uri: string) {
+  const video = Object.assign(document.createElement('video'), { src: uri, playsInline: true });
+  video.load();
+  await waitForEvent(video, 'loadeddata');
+  if (video.videoWidth === 0) throw new Error(`The browser cannot decode the picture of ${uri}`);
+
+  const size = fitWithinEdge({ width: video.videoWidth, height: video.videoHeight }, VIDEO_EDGE_PIXELS);
+  const canvas = Object.assign(document.createElement('canvas'), size);
+  const drawFrame = () => canvas.getContext('2d')?.drawImage(video, 0, 0, size.width, size.height);
+  drawFrame();
+  return { video, canvas, drawFrame };
+}
+
+/** Plays the video silently onto a canvas and records that. Rejects when the tab is hidden meanwhile. */
+async function recordVideo(uri: string): Promise<Blob> {
+  const { video, canvas, drawFrame } = await loadVideo(uri);
+  const audioContext = new AudioContext();
+  const sound = audioContext.createMediaStreamDestination();
+  audioContext.createMediaElementSource(video).connect(sound);
+  const tracks = [...canvas.captureStream().getTracks(), ...sound.stream.getTracks()];
+  const recorder = new MediaRecorder(new MediaStream(tracks), { videoBitsPerSecond: VIDEO_BITS_PER_SECOND });
+  const recording = new Promise<Blob>((resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)));
+
+  let timer: ReturnType<typeof setInterval> | undefined;
+  const interruption = new Promise<never>((_, reject) => {
+    timer = setInterval(() => {
+      // A hidden tab would draw only one frame a second.
+      if (document.hidden) reject(new Error('The tab was hidden during video compression'));
+      drawFrame();
+    }, 1000 / FRAMES_PER_SECOND);
+  });
+  try {
+    const playback = video.play().then(() => {
+      recorder.start();
+      return waitForEvent(video, 'ended');
+    });
+    await Promise.race([playback, interruption]);
+  } finally {
+    clearInterval(timer);
+    recorder.stop();
+    video.pause();
+    await audioContext.close();
+  }
+  return recording;
+}
+
+export const videoProcessor: VideoProcessor = {
+  async compressVideo(uri) {
+    const original = await (await fetch(uri)).blob();
+    return original.size < MIN_COMPRESSED_INPUT_BYTES ? uri : URL.createObjectURL(await recordVideo(uri));
+  },
+  async createVideoPreview(uri) {
+    return (await loadVideo(uri)).canvas.toDataURL('image/jpeg', 0.7);
+  },
+};

@@ -1,0 +1,156 @@
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionFooter,
+  Button,
+  Card,
+  ChipRow,
+  EmptyState,
+  ErrorNotice,
+  FilterChip,
+  IconButton,
+  PermissionDenied,
+  Screen,
+  SectionLabel,
+  SegmentedControl,
+  useIsWide,
+} from '../../components';
+import { MediaGrid } from '../../containers/media/MediaGrid';
+import { StorageMeter } from '../../containers/media/StorageMeter';
+import { UploadNotices } from '../../containers/media/UploadNotices';
+import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
+import { type CaptureSource, filterByPhase, getDefaultPhase, MEDIA_PHASES } from '../../domain/media';
+import type { Order } from '../../domain/records';
+import { formatOrderTitle } from '../../i18n/orderText';
+import { playHapticFeedback } from '../../platform/haptics';
+import { useAppDispatch } from '../../store/hooks';
+import { useGalleryEntries } from '../../store/media/mediaHooks';
+import { captureMedia } from '../../store/media/mediaThunks';
+import { useIsReadOnly } from '../../store/session/sessionHooks';
+import type { AppStackParamList } from '../../types/navigation';
+import { describeSubject } from './describeSubject';
+import { OrderLoader } from './OrderLoader';
+
+function MediaCapture({ order, initialItemId }: { order: Order; initialItemId: string | null }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const columnCount = useIsWide() ? 5 : 3;
+  const [phase, setPhase] = useState(getDefaultPhase(order.stage));
+  const [itemId, setItemId] = useState(initialItemId);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const [error, setError] = useState<unknown>(null);
+  const entries = useGalleryEntries(order);
+  const subjectEntries = entries.filter((entry) => entry.itemId === itemId);
+  const shownEntries = filterByPhase(subjectEntries, phase);
+
+  async function handleCapture(source: CaptureSource) {
+    setError(null);
+    const outcome = await dispatch(captureMedia({ orderId: order.id, itemId, phase }, source)).catch(
+      setError,
+    );
+    setIsCameraDenied(outcome === 'cameraDenied');
+    if (outcome === 'queued') playHapticFeedback('success');
+  }
+
+  return (
+    <Screen
+      title={t('media.capture.title')}
+      subtitle={formatOrderTitle(t, order)}
+      onBack={navigation.goBack}
+      actions={
+        <IconButton
+          icon="images-outline"
+          label={t('media.capture.library')}
+          onPress={() => handleCapture('library')}
+        />
+      }
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <ActionFooter>
+            <Button
+              variant="secondary"
+              icon="videocam-outline"
+              label={t('media.kinds.video')}
+              accessibilityLabel={t('media.capture.video')}
+              onPress={() => handleCapture('video')}
+            />
+            <Button
+              icon="camera"
+              label={t('media.kinds.photo')}
+              accessibilityLabel={t('media.capture.photo')}
+              onPress={() => handleCapture('photo')}
+            />
+          </ActionFooter>
+        </>
+      }
+    >
+      <SegmentedControl
+        accessibilityLabel={t('media.capture.phaseLabel')}
+        options={MEDIA_PHASES.map((value) => ({
+          value,
+          label: t(`media.phases.${value}`),
+          count: filterByPhase(subjectEntries, value).length,
+        }))}
+        value={phase}
+        onChange={setPhase}
+      />
+      {order.items.length > 0 && (
+        <>
+          <SectionLabel label={t('media.capture.subjectLabel')} className="-mb-2 mt-1" />
+          <ChipRow>
+            {[null, ...order.items].map((item) => (
+              <FilterChip
+                key={item?.id ?? order.id}
+                label={describeSubject(t, item)}
+                isSelected={itemId === (item?.id ?? null)}
+                onPress={() => setItemId(item?.id ?? null)}
+              />
+            ))}
+          </ChipRow>
+        </>
+      )}
+      <UploadNotices entries={entries} />
+      {isCameraDenied && (
+        <PermissionDenied
+          icon="camera-outline"
+          title={t('media.capture.cameraDeniedTitle')}
+          message={t('media.capture.cameraDeniedMessage')}
+        />
+      )}
+      {shownEntries.length > 0 && <MediaGrid entries={shownEntries} columnCount={columnCount} />}
+      {shownEntries.length === 0 && !isCameraDenied && (
+        <EmptyState
+          icon="camera-outline"
+          title={t(`media.capture.${phase}Title`)}
+          message={t(`media.capture.${phase}Message`)}
+        />
+      )}
+      <Card className="mt-auto">
+        <StorageMeter />
+      </Card>
+    </Screen>
+  );
+}
+
+export function MediaCaptureScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isReadOnly = useIsReadOnly();
+  const { orderId, itemId = null } = useRoute<RouteProp<AppStackParamList, 'MediaCapture'>>().params;
+  if (isReadOnly) {
+    return (
+      <Screen title={t('media.capture.title')} onBack={navigation.goBack}>
+        <ReadOnlyNotice />
+      </Screen>
+    );
+  }
+  return (
+    <OrderLoader orderId={orderId}>
+      {(order) => <MediaCapture order={order} initialItemId={itemId} />}
+    </OrderLoader>
+  );
+}
