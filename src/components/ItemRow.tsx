@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ItemDraft } from '../domain/itemDrafts';
+import type { ThumbnailSource } from '../domain/media';
 import { calculateLineTotal, isItemCollected, needsMeasuring } from '../domain/pricing';
 import type { OrderItem, OrderModule } from '../domain/records';
 import { useFormat } from '../i18n';
@@ -13,6 +14,7 @@ import { Touchable } from './Touchable';
 interface ItemRowProps {
   item: ItemDraft & Partial<Pick<OrderItem, 'labelCode' | 'rack'>>;
   module: OrderModule;
+  photo?: ThumbnailSource;
   /** `draft` is a row of the order form: it shows the unit price, and "Measure later" for no size. */
   variant?: 'saved' | 'draft';
   onPress?: () => void;
@@ -20,7 +22,7 @@ interface ItemRowProps {
 
 const ROW_CLASS_NAME = 'flex-row items-center gap-3 py-3';
 
-export function ItemRow({ item, module, variant = 'saved', onPress }: ItemRowProps): ReactNode {
+export function ItemRow({ item, module, photo, variant = 'saved', onPress }: ItemRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatUnitPrice } = useFormat();
   const isCollected = isItemCollected(item);
@@ -40,7 +42,7 @@ export function ItemRow({ item, module, variant = 'saved', onPress }: ItemRowPro
   const content = (
     <>
       <View className={isCollected ? '' : 'opacity-40'}>
-        <ItemThumbnail item={item} module={module} />
+        <ItemThumbnail item={item} module={module} photo={photo} />
       </View>
       <View className="flex-1">
         <View className="flex-row justify-between gap-2">

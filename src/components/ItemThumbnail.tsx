@@ -1,7 +1,9 @@
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
+import type { ThumbnailSource } from '../domain/media';
 import type { OrderItem, OrderModule } from '../domain/records';
 import { colors } from '../theme';
 import { Text } from './Text';
@@ -16,6 +18,8 @@ const FABRIC_COLORS = [colors.danger, colors.info, colors.warning, colors.succes
 interface ItemThumbnailProps {
   item: Pick<OrderItem, 'kind' | 'pricing' | 'widthCm' | 'lengthCm'>;
   module: OrderModule;
+  /** Covers the drawing once it has loaded. */
+  photo?: ThumbnailSource;
 }
 
 /** One kind always has the same colour. */
@@ -84,10 +88,10 @@ function ItemDrawing({ item, module }: ItemThumbnailProps) {
 }
 
 /** A carpet drawn to its proportions, dashed until it is measured, or a drawing of a piece. */
-export function ItemThumbnail({ item, module }: ItemThumbnailProps): ReactNode {
+export function ItemThumbnail({ item, module, photo }: ItemThumbnailProps): ReactNode {
   const isUnmeasured = item.pricing === 'perM2' && !item.widthCm;
   return (
-    <View aria-hidden className="items-center justify-center rounded-field bg-inset">
+    <View aria-hidden className="items-center justify-center overflow-hidden rounded-field bg-inset">
       <Svg width={TILE_SIZE} height={TILE_SIZE}>
         <ItemDrawing item={item} module={module} />
       </Svg>
@@ -96,6 +100,7 @@ export function ItemThumbnail({ item, module }: ItemThumbnailProps): ReactNode {
           ?
         </Text>
       )}
+      {photo && <Image accessibilityLabel="" source={photo} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -72,4 +72,9 @@ export const MIGRATIONS: readonly string[] = [
   -- failure is NULL while the job waits or prints. A job is deleted once it has printed.
   CREATE TABLE print_jobs (id INTEGER PRIMARY KEY AUTOINCREMENT, request TEXT NOT NULL, failure TEXT);
   `,
+  `
+  -- Captures that wait for upload. Their files are in the MediaFileStore.
+  CREATE TABLE media_uploads (id TEXT PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE media_capture_target (json TEXT NOT NULL);
+  `,
 ];

@@ -3,6 +3,7 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import type { Unsubscribe } from '../platform/deviceInterfaces';
 import { localApi, remoteApi } from './baseApi';
 import type { AppDependencies } from './dependencies';
+import { registerMediaListeners } from './media/mediaListeners';
 import { registerPrintingListeners } from './printing/printingListeners';
 import { rootReducer } from './rootReducer';
 import { createStoreServices } from './services';
@@ -13,7 +14,10 @@ import { connectivityChanged } from './sync/syncSlice';
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
 
 /** One function for each feature that reacts to actions, such as `mutationsSaved` or `syncFinished`. */
-const LISTENER_REGISTRARS: ((startListening: StartListening) => void)[] = [registerPrintingListeners];
+const LISTENER_REGISTRARS: ((startListening: StartListening) => void)[] = [
+  registerMediaListeners,
+  registerPrintingListeners,
+];
 
 export function createAppStore(dependencies: AppDependencies): AppStore {
   const services = createStoreServices(dependencies);

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { deviceEvents } from '../platform/deviceEvents';
+import { mediaDevice } from '../platform/media/mediaDevice';
 import { getPosition } from '../platform/position';
 import { createBluetoothPrinter } from '../platform/printer/bluetoothPrinter';
 import { secureStorage } from '../platform/secureStorage';
@@ -17,6 +18,7 @@ export function createDeviceDependencies(serverUrl: string): AppDependencies {
     settingsStorage: AsyncStorage,
     deviceEvents,
     printer: createBluetoothPrinter(),
+    mediaDevice,
     getPosition,
     mapboxAccessToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '',
   };

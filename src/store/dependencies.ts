@@ -1,5 +1,6 @@
 import type { ServerOptions } from '../api/httpClient';
 import type { DeviceEvents, SecureStorage } from '../platform/deviceInterfaces';
+import type { MediaDevice } from '../platform/media/types';
 import type { GetPosition } from '../platform/positionResult';
 import type { Printer } from '../platform/printer/printer';
 import type { SqlConnection } from '../storage/sql';
@@ -16,6 +17,7 @@ export interface AppDependencies {
   settingsStorage: Pick<SecureStorage, 'getItem' | 'setItem'>;
   deviceEvents: DeviceEvents;
   printer: Printer;
+  mediaDevice: MediaDevice;
   getPosition: GetPosition;
   /** Empty to draw maps without Mapbox. */
   mapboxAccessToken: string;

@@ -41,6 +41,7 @@ jest.mock('../../src/platform/scanner/LazyQrCamera', () => ({
 jest.mock('react-native-modal', () => require('./modalMock').ModalMock);
 // An icon otherwise loads its font after mounting, which falls outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('expo-video', () => require('./videoMock'));
 jest.mock('expo-crypto', () => require('node:crypto'));
 // The Android picker requires its native module on import.
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -4,6 +4,7 @@ export * from './common';
 export * from './customers';
 export * from './errors';
 export * from './locations';
+export * from './media';
 export * from './orders';
 export * from './plant';
 export * from './printing';

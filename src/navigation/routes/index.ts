@@ -1,6 +1,7 @@
 import type { RouteDefinition } from '../routeDefinition';
 import { authRoutes } from './auth';
 import { customerRoutes } from './customers';
+import { mediaRoutes } from './media';
 import { orderRoutes } from './orders';
 import { printingRoutes } from './printing';
 import { routePlanningRoutes } from './routes';
@@ -12,6 +13,7 @@ const ROUTES: RouteDefinition[] = [
   ...authRoutes,
   ...orderRoutes,
   ...customerRoutes,
+  ...mediaRoutes,
   ...printingRoutes,
   ...routePlanningRoutes,
   ...settingsRoutes,

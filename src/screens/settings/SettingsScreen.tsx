@@ -9,6 +9,7 @@ import { LanguageSheet } from '../../containers/LanguageSheet';
 import { hasPermission } from '../../domain/permissions';
 import { LANGUAGE_NAMES, useFormat } from '../../i18n';
 import { useAppDispatch } from '../../store/hooks';
+import { useListWaitingEntriesQuery } from '../../store/media/mediaEndpoints';
 import { useBusiness, useCurrentUser } from '../../store/session/sessionHooks';
 import { signOut } from '../../store/session/sessionThunks';
 import { useSyncStatus } from '../../store/sync/syncHooks';
@@ -21,7 +22,8 @@ function SignOutRow(): ReactNode {
   const confirm = useConfirm();
   const toast = useToast();
   const { waitingCount, attentionCount } = useSyncStatus();
-  const unsentCount = waitingCount + attentionCount;
+  const { data: waitingMedia = [] } = useListWaitingEntriesQuery();
+  const unsentCount = waitingCount + attentionCount + waitingMedia.length;
 
   async function handlePress() {
     const isConfirmed = await confirm({

@@ -30,5 +30,12 @@ export const SETTINGS_ENTRIES: SettingsEntry[] = [
     permission: 'manageBusiness',
   },
   { group: 'business', icon: 'pricetags-outline', labelKey: 'priceList.title', routeName: 'PriceList' },
+  {
+    group: 'data',
+    icon: 'images-outline',
+    labelKey: 'media.storage.title',
+    routeName: 'Storage',
+    permission: 'addMedia',
+  },
   { group: 'device', icon: 'print-outline', labelKey: 'printing.title', routeName: 'Printing' },
 ];

@@ -10,6 +10,7 @@ import { fetchBusiness } from '../../api/business/business.api';
 import { getErrorDetails } from '../../domain/errors';
 import { createId } from '../../platform/random';
 import { openLocalDatabase } from '../../storage/LocalDatabase';
+import { listUploads } from '../../storage/mediaUploads';
 import { countEntries } from '../../storage/mutationQueue';
 import { clearCachedRecords } from '../../storage/recordWrites';
 import { getSyncValue, setSyncValue } from '../../storage/syncValues';
@@ -106,9 +107,10 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
     await deleteTokens(dependencies.secureStorage);
     await session.database.write(clearCachedRecords);
     const { waitingCount, attentionCount } = await session.database.read(countEntries);
+    const uploads = await session.database.read(listUploads);
     await session.database.close();
     // In a browser expo-sqlite holds six files, which the users of a shared computer would otherwise fill.
-    if (waitingCount + attentionCount === 0)
+    if (waitingCount + attentionCount + uploads.length === 0)
       await dependencies.deleteDatabase(getDatabaseName(session.user.id));
     dispatch(sessionEnded(reason));
     dispatch(localApi.util.resetApiState());

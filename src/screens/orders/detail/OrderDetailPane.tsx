@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components';
 import { NoteCard } from '../../../components/NoteCard';
 import { PendingScreen } from '../../../components/PendingScreen';
+import { OrderMediaCard } from '../../../containers/media/OrderMediaCard';
 import { useOrderEntry } from '../../../containers/orders/useOrderEntry';
 import { PaymentSheet } from '../../../containers/payment/PaymentSheet';
 import { OrderPrintButton } from '../../../containers/printing/OrderPrintButton';
@@ -54,6 +55,7 @@ function OrderDetail({ entry, onBack }: { entry: OrderEntry; onBack?: () => void
       <NoteCard label={t('orderForm.notes')} text={order.notes} />
       <NoteCard label={t('customers.notes')} text={customer?.notes ?? ''} />
       <ItemsSection order={order} />
+      <OrderMediaCard order={order} />
       <PaymentsSection order={order} />
       {!order.isOpeningBalance && <DetailsSection order={order} />}
       <HistorySection order={order} />
