@@ -14,6 +14,8 @@ from kirkit.features.common.jobs import Job
 from kirkit.features.common.runtime import Runtime, build_runtime
 from kirkit.features.media.cleanup import delete_orphan_files
 from kirkit.features.messaging.emails import deliver_pending_emails
+from kirkit.features.messaging.notifications import delete_old_notifications
+from kirkit.features.messaging.sms_outbox import deliver_pending_sms
 
 # An outbox job also runs after each commit that gives it work. Its schedule covers an outage of Redis.
 OUTBOX_INTERVAL = timedelta(seconds=10)
@@ -21,6 +23,8 @@ OUTBOX_INTERVAL = timedelta(seconds=10)
 # Every job, with the interval between its scheduled runs.
 JOB_SCHEDULE: dict[Job, timedelta] = {
     deliver_pending_emails: OUTBOX_INTERVAL,
+    deliver_pending_sms: OUTBOX_INTERVAL,
+    delete_old_notifications: timedelta(hours=1),
     delete_orphan_files: timedelta(hours=6),
 }
 

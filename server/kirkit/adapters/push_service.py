@@ -20,6 +20,7 @@ class PushEvent:
     session: AsyncSession
     order: Order
     kind: NotificationKind
+    by_user_id: UUID
 
 
 class PushService(Protocol):
@@ -34,4 +35,6 @@ class InboxPushService:
         order = event.order
         values: dict[str, object] = {"business_id": order.business_id, "order_id": order.id, "version": order.version}
         values |= {"kind": event.kind, "title": title, "body": body}
-        await event.session.execute(insert(Notification), [values | {"user_id": user_id} for user_id in user_ids])
+        # A user's own change is listed, but raises no badge or alert.
+        rows = [values | {"user_id": user_id, "is_read": user_id == event.by_user_id} for user_id in user_ids]
+        await event.session.execute(insert(Notification), rows)

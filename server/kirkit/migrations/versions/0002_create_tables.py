@@ -96,6 +96,59 @@ def upgrade() -> None:
         op.f("ix_price_items_business_id_version_id"), "price_items", ["business_id", "version", "id"], unique=False
     )
     op.create_table(
+        "sms_credit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "orderAllowance", "purchase", "message", "refund", name="creditreason", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("change", sa.Integer(), nullable=False),
+        sa.Column("balance_after", sa.Integer(), nullable=False),
+        sa.Column("order_number", sa.Integer(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_sms_credit_entries_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sms_credit_entries")),
+    )
+    op.create_index(
+        op.f("ix_sms_credit_entries_business_id_sequence_number"),
+        "sms_credit_entries",
+        ["business_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
+        "sms_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "orderCreated",
+                "priceMeasured",
+                "outForDelivery",
+                "delivered",
+                "paymentReminder",
+                name="smstemplatetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_sms_templates_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sms_templates")),
+        sa.UniqueConstraint("business_id", "type", name=op.f("uq_sms_templates_business_id_type")),
+    )
+    op.create_table(
         "templates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -533,6 +586,57 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "sms_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "template_type",
+            sa.Enum(
+                "orderCreated",
+                "priceMeasured",
+                "outForDelivery",
+                "delivered",
+                "paymentReminder",
+                name="smstemplatetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("by_user_id", sa.Uuid(), nullable=True),
+        sa.Column("to", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("credit_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("queued", "sent", "failed", name="smsstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure",
+            sa.Enum("gateway", "interrupted", "noCredits", "outdated", name="smsfailure", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("is_resent", sa.Boolean(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_attempted", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_sms_logs_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["by_user_id"], ["users.id"], name=op.f("fk_sms_logs_by_user_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_sms_logs_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sms_logs")),
+    )
+    op.create_index(op.f("ix_sms_logs_business_id"), "sms_logs", ["business_id"], unique=False)
+    op.create_index(op.f("ix_sms_logs_by_user_id"), "sms_logs", ["by_user_id"], unique=False)
+    op.create_index(op.f("ix_sms_logs_order_id"), "sms_logs", ["order_id"], unique=False)
+    op.create_index(
+        "ix_sms_logs_unsettled", "sms_logs", ["due_at"], unique=False, postgresql_where=sa.text("due_at IS NOT NULL")
+    )
+    op.create_table(
         "stage_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -619,6 +723,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stage_events_order_id"), table_name="stage_events")
     op.drop_index(op.f("ix_stage_events_business_id_at"), table_name="stage_events")
     op.drop_table("stage_events")
+    op.drop_index("ix_sms_logs_unsettled", table_name="sms_logs", postgresql_where=sa.text("due_at IS NOT NULL"))
+    op.drop_index(op.f("ix_sms_logs_order_id"), table_name="sms_logs")
+    op.drop_index(op.f("ix_sms_logs_by_user_id"), table_name="sms_logs")
+    op.drop_index(op.f("ix_sms_logs_business_id"), table_name="sms_logs")
+    op.drop_table("sms_logs")
     op.drop_index(op.f("ix_previous_assignments_business_id_version_id"), table_name="previous_assignments")
     op.drop_table("previous_assignments")
     op.drop_index(op.f("ix_payments_reversed_payment_id"), table_name="payments")
@@ -683,6 +792,9 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_templates_business_id_version_id"), table_name="templates")
     op.drop_table("templates")
+    op.drop_table("sms_templates")
+    op.drop_index(op.f("ix_sms_credit_entries_business_id_sequence_number"), table_name="sms_credit_entries")
+    op.drop_table("sms_credit_entries")
     op.drop_index(op.f("ix_price_items_business_id_version_id"), table_name="price_items")
     op.drop_table("price_items")
     op.drop_index(op.f("ix_pending_emails_business_id"), table_name="pending_emails")
