@@ -8,6 +8,7 @@ test('templates', async ({ page, t, openApp, captureScreen }) => {
   for (const type of ['label', 'receipt'] as const) {
     await page.getByRole('button', { name: t(`templates.${type}`) }).click();
     await expect(page.getByTitle(t('printing.preview'))).toBeVisible();
+    await expect(page.getByText(t('templates.notSet', { names: '' }))).toBeHidden();
     await captureScreen(`${type}-template`);
     await page.getByRole('button', { name: t('common.back') }).click();
   }

@@ -43,6 +43,12 @@ export function scaleBitmap(bitmap: Bitmap, scale: number): Bitmap {
   );
 }
 
+export function appendBlankRows({ width, height, bytes }: Bitmap, rowCount: number): Bitmap {
+  const extendedBytes = new Uint8Array(getRowByteCount(width) * (height + rowCount));
+  extendedBytes.set(bytes);
+  return { width, height: height + rowCount, bytes: extendedBytes };
+}
+
 function createBitmap(width: number, height: number, isBlack: (x: number, y: number) => boolean): Bitmap {
   const rowByteCount = getRowByteCount(width);
   const bytes = new Uint8Array(rowByteCount * height);

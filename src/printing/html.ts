@@ -22,7 +22,7 @@ export function renderHtml(document: PrintDocument, title: string): RenderedHtml
   const { paperMm } = document;
   const pages = document.pages.map((blocks) => renderPage(document, layOutPage(document, blocks, null)));
   // The spare millimetres keep a rounding error from adding an empty page.
-  const pageHeightMm = Math.ceil(Math.max(...pages.map((page) => page.height)) / DOTS_PER_MM) + 2;
+  const pageHeightMm = Math.ceil(Math.max(0, ...pages.map((page) => page.height)) / DOTS_PER_MM) + 2;
   const html = `<!DOCTYPE html>
 <html><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">

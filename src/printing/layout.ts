@@ -1,4 +1,4 @@
-import { type Bitmap, createQrBitmap, decodeBitmap } from './bitmap';
+import { appendBlankRows, type Bitmap, createQrBitmap, decodeBitmap } from './bitmap';
 import { type CodePageId, transliterateText } from './codePages';
 import type { Block, PaperMm, PrintDocument, RowBlock, TextBlock } from './document';
 
@@ -8,6 +8,7 @@ export const COLUMN_COUNTS: Record<PaperMm, number> = { 58: 32, 80: 42 };
 /** The 58 mm limit keeps a label with the largest logo under 12 KB. */
 const QR_MAX_DOTS: Record<PaperMm, number> = { 58: 248, 80: 320 };
 
+const LOGO_GAP_DOTS = 6;
 const ELLIPSIS = '...';
 const INVISIBLE_CHARACTER_PATTERN = /[\p{Cc}\p{Cf}]/gu;
 
@@ -41,7 +42,9 @@ export function layOutPage(
       case 'rule':
         return [block];
       case 'logo':
-        return logo ? [{ type: 'bitmap', bitmap: decodeBitmap(logo), scale: 1 }] : [];
+        return logo
+          ? [{ type: 'bitmap', bitmap: appendBlankRows(decodeBitmap(logo), LOGO_GAP_DOTS), scale: 1 }]
+          : [];
       case 'qrCode': {
         const bitmap = createQrBitmap(block.content);
         return [{ type: 'bitmap', bitmap, scale: Math.floor(QR_MAX_DOTS[paperMm] / bitmap.width) }];

@@ -32,7 +32,6 @@ export function OrderPrintButton({ order }: { order: Order }): ReactNode {
     isTrackable &&
       items.length > 0 && {
         label: t('printing.printAllLabels'),
-        description: t('printing.labelCount', { count: items.length }),
         icon: 'pricetags-outline',
         onPress: () => print(buildLabelsRequest(order)),
       },
@@ -58,8 +57,7 @@ export function OrderPrintButton({ order }: { order: Order }): ReactNode {
     },
   ];
   const itemActions = items.map((item): SheetAction => ({
-    label: getDisplayCode(item),
-    description: item.kind,
+    label: `${getDisplayCode(item)} · ${item.kind}`,
     icon: 'pricetag-outline',
     onPress: () => print({ kind: 'labels', orderId: order.id, itemIds: [item.id] }),
   }));

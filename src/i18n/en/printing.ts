@@ -62,7 +62,7 @@ export const printJobs = {
   discardTitle: 'Discard this print job?',
   discardMessage: 'You can print it again from the order.',
   failures: {
-    bluetoothOff: 'Bluetooth is off. Turn it on and try again.',
+    bluetoothOff: 'Turn Bluetooth on and try again.',
     connectionLost: 'The connection was lost. Move closer to the printer, check its paper and try again.',
     interrupted: 'The app closed before this was printed.',
     locationOff: "Android finds printers only while the phone's location is on.",

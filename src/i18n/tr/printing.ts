@@ -64,7 +64,7 @@ export const printJobs: Translation<typeof english.printJobs> = {
   discardTitle: 'Bu yazdırma işi silinsin mi?',
   discardMessage: 'Siparişi açıp yeniden yazdırabilirsiniz.',
   failures: {
-    bluetoothOff: 'Bluetooth kapalı. Açıp tekrar deneyin.',
+    bluetoothOff: "Bluetooth'u açıp tekrar deneyin.",
     connectionLost: 'Bağlantı koptu. Yazıcıya yaklaşın, kâğıdını kontrol edip tekrar deneyin.',
     interrupted: 'Yazdırma bitmeden uygulama kapandı.',
     locationOff: 'Android, yazıcıları yalnızca telefonun konumu açıkken bulur.',
@@ -125,7 +125,7 @@ export const templates: Translation<typeof english.templates> = {
   paperMm: '{{paperMm}} mm',
   shownFields: 'Gösterilen alanlar',
   footerText: 'Alt yazı',
-  footerPlaceholder: 'Bizi tercih ettiğiniz için teşekkürler',
+  footerPlaceholder: 'Teşekkür ederiz',
   notSet: 'Eklediğinizde basılır: {{names}}',
   fields: {
     businessAddress: 'İşletme adresi',

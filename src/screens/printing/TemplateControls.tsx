@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ChipRow, FieldFrame, FilterChip, SegmentedControl, TextField } from '../../components';
+import { ChipRow, FieldFrame, FilterChip, SegmentedControl, useIsWide } from '../../components';
 import {
-  MAX_FOOTER_LENGTH,
   OPTIONAL_FIELDS,
   type TemplateField,
   type TemplateSettings,
@@ -20,9 +19,11 @@ interface TemplateControlsProps {
   onChange: (template: TemplateSettings) => void;
 }
 
+/** On a phone the fields scroll sideways, so that the preview stays in sight. */
 export function TemplateControls({ type, template, hasLogo, onChange }: TemplateControlsProps): ReactNode {
   const { t } = useTranslation();
   const business = useBusiness();
+  const isWide = useIsWide();
   const isFilledIn: Partial<Record<TemplateField, boolean>> = {
     logo: hasLogo,
     businessPhone: !!business.phone,
@@ -40,8 +41,8 @@ export function TemplateControls({ type, template, hasLogo, onChange }: Template
   }
 
   return (
-    <Card className="gap-4">
-      <FieldFrame label={t('templates.paperWidth')}>
+    <>
+      <FieldFrame label={t('templates.paperWidth')} hidesLabel={!isWide}>
         <SegmentedControl
           accessibilityLabel={t('templates.paperWidth')}
           options={PAPER_WIDTHS_MM.map((paperMm) => ({
@@ -60,7 +61,7 @@ export function TemplateControls({ type, template, hasLogo, onChange }: Template
             : undefined
         }
       >
-        <ChipRow wraps>
+        <ChipRow wraps={isWide}>
           {OPTIONAL_FIELDS[type].map((field) => (
             <FilterChip
               key={field}
@@ -72,15 +73,6 @@ export function TemplateControls({ type, template, hasLogo, onChange }: Template
           ))}
         </ChipRow>
       </FieldFrame>
-      <TextField
-        label={t('templates.footerText')}
-        placeholder={t('templates.footerPlaceholder')}
-        hint={`${template.footerText.length} / ${MAX_FOOTER_LENGTH}`}
-        value={template.footerText}
-        maxLength={MAX_FOOTER_LENGTH}
-        returnKeyType="done"
-        onChangeText={(footerText) => onChange({ ...template, footerText })}
-      />
-    </Card>
+    </>
   );
 }

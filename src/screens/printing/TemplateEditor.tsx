@@ -3,11 +3,11 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ErrorNotice, Notice, Screen, useIsWide, useToast } from '../../components';
+import { Button, ErrorNotice, Notice, Screen, TextField, useIsWide, useToast } from '../../components';
 import { DocumentPreview } from '../../containers/printing/DocumentPreview';
 import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
 import { useDiscardGuard } from '../../containers/useDiscardGuard';
-import type { TemplateType } from '../../domain/templates';
+import { MAX_FOOTER_LENGTH, type TemplateSettings, type TemplateType } from '../../domain/templates';
 import { playHapticFeedback } from '../../platform/haptics';
 import { buildTemplatePreview } from '../../printing/templatePreview';
 import type { PrintDesign } from '../../storage/templateQueries';
@@ -32,7 +32,7 @@ export function TemplateEditor({
   const isWide = useIsWide();
   const [saveTemplate, { error }] = useSaveTemplateMutation();
   // Null until the first edit, so that the screen follows a template that a pull brings.
-  const [draft, setDraft] = useState<PrintDesign['templates'][TemplateType] | null>(null);
+  const [draft, setDraft] = useState<TemplateSettings | null>(null);
   const template = draft ?? templates[type];
   const preview = useMemo(
     () => buildTemplatePreview(type, { business, template, logo }),
@@ -48,6 +48,19 @@ export function TemplateEditor({
     allowLeaving();
     navigation.goBack();
   }
+
+  // On a phone it follows the preview, whose last lines it changes.
+  const footerField = (
+    <TextField
+      label={t('templates.footerText')}
+      placeholder={t('templates.footerPlaceholder')}
+      hint={`${template.footerText.length} / ${MAX_FOOTER_LENGTH}`}
+      value={template.footerText}
+      maxLength={MAX_FOOTER_LENGTH}
+      returnKeyType="done"
+      onChangeText={(footerText) => setDraft({ ...template, footerText })}
+    />
+  );
 
   return (
     <Screen
@@ -68,13 +81,15 @@ export function TemplateEditor({
       <ReadOnlyNotice />
       <View className={isWide ? 'flex-row items-start gap-5' : 'gap-3'}>
         {canEdit && (
-          <View className={isWide ? 'flex-1' : ''}>
+          <View className={isWide ? 'flex-1 gap-4' : 'gap-2'}>
             <TemplateControls type={type} template={template} hasLogo={logo !== null} onChange={setDraft} />
+            {isWide && footerField}
           </View>
         )}
         <View className={isWide ? 'flex-1' : ''}>
           <DocumentPreview document={preview} />
         </View>
+        {canEdit && !isWide && footerField}
       </View>
     </Screen>
   );

@@ -5,20 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { PendingScreen } from '../../components/PendingScreen';
 import type { TemplateType } from '../../domain/templates';
 import { useGetPrintDesignQuery } from '../../store/printing/printingEndpoints';
+import { usePullToRefresh, useSyncStatus } from '../../store/sync/syncHooks';
 import { TemplateEditor } from './TemplateEditor';
 
 function TemplateScreen({ type }: { type: TemplateType }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: design, error, refetch } = useGetPrintDesignQuery(undefined);
+  const { hasCaughtUp, lastError } = useSyncStatus();
+  const { onRefresh } = usePullToRefresh();
+  const { data: design, error } = useGetPrintDesignQuery(undefined);
 
-  if (design) return <TemplateEditor type={type} design={design} />;
+  // Before the first pull, `design` holds the defaults, and saving them would replace the business's template.
+  if (design && hasCaughtUp) return <TemplateEditor type={type} design={design} />;
   return (
     <PendingScreen
       title={t(`templates.${type}`)}
       onBack={navigation.goBack}
-      error={error}
-      onRetry={refetch}
+      error={error ?? lastError}
+      onRetry={onRefresh}
     />
   );
 }

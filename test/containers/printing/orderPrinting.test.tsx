@@ -75,7 +75,7 @@ describe('with a printer', () => {
     const app = await renderOrder({ isPaired: true });
 
     await chooseAction('Print one label');
-    await pressButton('1042-2');
+    await pressButton('1042-2 · Machine-made');
 
     await act(() => waitForPrinting(app));
     expect(getPrintedTitles(app)).toEqual(['1042-2']);
@@ -95,7 +95,7 @@ describe('with a printer', () => {
   test('a failed job can be discarded', async () => {
     const app = await renderFailedReceipt();
     await pressButton('1 job did not print');
-    expect(screen.getByText('Bluetooth is off. Turn it on and try again.')).toBeOnTheScreen();
+    expect(screen.getByText('Turn Bluetooth on and try again.')).toBeOnTheScreen();
 
     await pressButton('Discard: Receipt #1042');
     await pressButton('Delete');

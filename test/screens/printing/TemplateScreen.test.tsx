@@ -68,6 +68,16 @@ test('shown fields that the business has not filled in are named', async () => {
   expect(screen.getByText('Prints once you add it: Logo, Business address')).toBeOnTheScreen();
 });
 
+test('the editor waits for the first pull, which may bring a saved template', async () => {
+  await renderScreen(LabelTemplateScreen, {
+    setUpServer: (server) =>
+      server.on('GET /sync/changes', () => Promise.reject(new HttpError(503, 'service_unavailable'))),
+  });
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
+
 test('offline, saving is disabled', async () => {
   await renderScreen(LabelTemplateScreen, { isOffline: true });
 
