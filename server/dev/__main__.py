@@ -15,6 +15,7 @@ from dev.databases import create_missing_database, get_database_url
 from dev.jobs import run_job_schedule
 from dev.sample_loader import load_sample_once
 from kirkit.application import create_app
+from kirkit.core.response_headers import allow_origins
 from kirkit.core.settings import Settings
 from kirkit.migrations.runner import migrate_database
 
@@ -25,6 +26,9 @@ DATABASE_HELP = """Cannot use PostgreSQL at {database_url}
 Check that PostgreSQL is running and that the role may log in and create databases. To use another server or role:
   DATABASE_URL=postgresql://USER:PASSWORD@localhost:5432/kirkit_dev"""
 
+# Expo serves the web app from another port, on localhost or on a private network address.
+EXPO_ORIGIN_REGEX = r"http://(localhost|(127|10|172|192)\.[0-9.]+)(:[0-9]+)?"
+
 
 def build_settings(port: int) -> Settings:
     return Settings(
@@ -32,8 +36,6 @@ def build_settings(port: int) -> Settings:
         # Constant, so that sign-ins survive a restart and work across development processes.
         secret_key=os.environ.get("SECRET_KEY") or "development-secret-key-not-for-production",
         public_url=os.environ.get("PUBLIC_URL") or f"http://localhost:{port}",
-        # Expo serves the web app from another port, on localhost or on a private network address.
-        cors_origin_regex=r"http://(localhost|(127|10|172|192)\.[0-9.]+)(:[0-9]+)?",
     )
 
 
@@ -47,6 +49,7 @@ def prepare_database(database_url: str) -> None:
 
 async def run_server(settings: Settings, host: str, port: int) -> None:
     app = create_app(settings, build_development_adapters(settings))
+    allow_origins(app, origin_regex=EXPO_ORIGIN_REGEX)
     await load_sample_once(app.state.runtime)
     schedule_task = asyncio.create_task(run_job_schedule(app.state.runtime))
     await uvicorn.Server(uvicorn.Config(app, host=host, port=port, access_log=False)).serve()

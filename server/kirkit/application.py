@@ -5,7 +5,6 @@ from pathlib import Path
 from typing import Any
 
 from fastapi import FastAPI
-from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.responses import RedirectResponse
 from pydantic import TypeAdapter
@@ -14,6 +13,8 @@ from kirkit.adapters.registry import Adapters
 from kirkit.core.body_limit import BodyLimitMiddleware
 from kirkit.core.error_handlers import add_error_handlers
 from kirkit.core.errors import ApiError
+from kirkit.core.logs import RequestLogMiddleware
+from kirkit.core.response_headers import WEB_APP_PATH, ResponseHeadersMiddleware, allow_origins
 from kirkit.core.settings import Settings
 from kirkit.domain.permissions import Permission
 from kirkit.features.auth.router import router as auth_router
@@ -85,11 +86,11 @@ def build_openapi_document() -> dict[str, Any]:
 
 
 def serve_web_app(app: FastAPI, web_directory: Path) -> None:
-    app.frontend("/app", directory=web_directory, fallback="index.html")
+    app.frontend(WEB_APP_PATH, directory=web_directory, fallback="index.html")
 
     @app.get("/", include_in_schema=False)
     async def redirect_to_web_app() -> RedirectResponse:
-        return RedirectResponse("/app/")
+        return RedirectResponse(f"{WEB_APP_PATH}/")
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
@@ -98,13 +99,10 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=3)
-    app.add_middleware(
-        CORSMiddleware,
-        allow_origin_regex=settings.cors_origin_regex,
-        allow_methods=["*"],
-        allow_headers=["*"],
-        expose_headers=["Content-Disposition", "Retry-After"],
-    )
+    if settings.cors_origins:
+        allow_origins(app, settings.cors_origins)
+    app.add_middleware(ResponseHeadersMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     if settings.web_directory is not None:
         serve_web_app(app, settings.web_directory)
     return app

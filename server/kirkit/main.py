@@ -2,7 +2,9 @@
 
 from kirkit.adapters.registry import build_production_adapters
 from kirkit.application import create_app
+from kirkit.core.logs import configure_logging
 from kirkit.core.settings import Settings
 
+configure_logging()
 settings = Settings()
 app = create_app(settings, build_production_adapters(settings))

@@ -1,5 +1,5 @@
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
 from pydantic import DirectoryPath, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -35,7 +35,8 @@ class Settings(DatabaseSettings):
     kannel_username: str | None = None
     kannel_password: SecretStr | None = None
     kannel_sender: str | None = None
-    cors_origin_regex: str | None = None
+    # A JSON list. Needed only for a web app that another origin serves.
+    cors_origins: list[Annotated[str, Field(pattern=r"^https?://[^\s/*]+$")]] = []
     database_pool_size: int = Field(default=10, ge=1)
     access_token_lifetime_seconds: int = Field(default=15 * 60, ge=1)
     refresh_token_lifetime_days: int = Field(default=90, ge=1)
