@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +14,7 @@ import {
   SectionLabel,
   SkeletonList,
 } from '../../components';
+import { VirtualList } from '../../components/list/VirtualList';
 import type { QueueEntry } from '../../storage/mutationQueue';
 import { useAppDispatch } from '../../store/hooks';
 import { useGetQueueOverviewQuery, type QueueOverview } from '../../store/sync/queueEndpoints';
@@ -84,14 +84,11 @@ function QueueList({ overview }: { overview: QueueOverview }) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       {...refreshProps}
       data={buildRows(overview)}
       keyExtractor={({ key }) => key}
-      getItemType={({ kind }) => kind}
       renderItem={({ item }) => <View className="pt-3">{renderRow(item)}</View>}
-      // A new rejection belongs at the top of the screen, not above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={LIST_PADDING}
       ListHeaderComponent={SyncNotice}
       ListEmptyComponent={
