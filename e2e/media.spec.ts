@@ -121,7 +121,8 @@ test('a large video is compressed in the browser', async ({ page, api, openApp }
   await chooseFile(page, 'Record video', { ...video, buffer: Buffer.concat([video.buffer, padding]) });
 
   await expect(getButton(page, 'Video, Before')).toBeVisible({ timeout: 60_000 });
-  expect(Number(await (await upload).headerValue('content-length'))).toBeLessThan(1024 * 1024);
+  expect(parseInt(await (await upload).headerValue('content-length'), 10)).toBeLessThan(1024 * 1024);
+  expect((await api.getOrder(order.id)).media[0].durationSeconds).toBeGreaterThan(1);
 });
 
 test('the viewer zooms, downloads and deletes a photo', async ({ page, api, openApp }) => {

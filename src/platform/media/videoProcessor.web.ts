@@ -4,6 +4,8 @@ import type { VideoProcessor } from './types';
 const FRAMES_PER_SECOND = 30;
 // Recording takes as long as the video plays, which a file of about the target size does not repay.
 const MIN_COMPRESSED_INPUT_BYTES = 8 * 1024 * 1024;
+// H.264 first, because an iPhone does not play the WebM that a browser records by default.
+const PREFERRED_MIME_TYPES = ['video/mp4;codecs=avc1,mp4a.40.2', 'video/mp4;codecs=avc1,opus'];
 
 function waitForEvent(video: HTMLVideoElement, eventName: 'loadeddata' | 'ended'): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -33,7 +35,10 @@ async function recordVideo(uri: string): Promise<Blob> {
   const sound = audioContext.createMediaStreamDestination();
   audioContext.createMediaElementSource(video).connect(sound);
   const tracks = [...canvas.captureStream().getTracks(), ...sound.stream.getTracks()];
-  const recorder = new MediaRecorder(new MediaStream(tracks), { videoBitsPerSecond: VIDEO_BITS_PER_SECOND });
+  const recorder = new MediaRecorder(new MediaStream(tracks), {
+    mimeType: PREFERRED_MIME_TYPES.find((mimeType) => MediaRecorder.isTypeSupported(mimeType)),
+    videoBitsPerSecond: VIDEO_BITS_PER_SECOND,
+  });
   const recording = new Promise<Blob>((resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)));
 
   let timer: ReturnType<typeof setInterval> | undefined;

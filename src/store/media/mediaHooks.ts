@@ -13,7 +13,13 @@ const LINK_REFRESH_SECONDS = 20 * 60;
 function buildStoredEntry(media: Media, serverUrl: string): GalleryEntry {
   const { id, orderId, itemId, phase, kind, capturedAt, durationSeconds } = media;
   return {
-    ...{ id, orderId, itemId, phase, kind, capturedAt, durationSeconds },
+    id,
+    orderId,
+    itemId,
+    phase,
+    kind,
+    capturedAt,
+    durationSeconds,
     uri: serverUrl + media.url,
     thumbnailUri: serverUrl + media.thumbnailUrl,
     stored: media,
