@@ -15,9 +15,14 @@ async function listMediaIds(api: BusinessApi, orderId: string) {
 /** Fills the 50 MB that the business's one order has brought. */
 async function createFullOrder(page: Page, api: BusinessApi) {
   const order = await api.createOrder();
-  const photo = await createNoisePhoto(page, 1600, 1600);
-  const storedIds = (await fillStorage(api, order.id, photo)).map(({ id }) => id);
-  return { order, photo, storedIds };
+  // The new photo is larger than the gap that the small ones leave, and smaller than the oldest.
+  await fillStorage(page, api, order.id, await createNoisePhoto(page, 1600, 1600));
+  await fillStorage(page, api, order.id, await createNoisePhoto(page, 600, 600));
+  return {
+    order,
+    photo: await createNoisePhoto(page, 1100, 1100),
+    storedIds: await listMediaIds(api, order.id),
+  };
 }
 
 test('acceptance check 8: with full storage and auto-delete, a new photo replaces the oldest', async ({

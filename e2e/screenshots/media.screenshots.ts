@@ -33,6 +33,6 @@ test('photos of an order, and storage', async ({ page, api, openApp, t, captureS
   await captureScreen('storage-full');
 
   await page.goto('/app/settings/storage');
-  await expect(page.getByText(t('media.storage.fullTitle'))).toBeVisible();
+  await expect(page.getByText(t('media.storage.fullTitle'), { exact: true })).toBeVisible();
   await captureScreen('storage');
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { type APIResponse, expect, type Page } from '@playwright/test';
 
 import type { Media } from '../../src/domain/media';
 import type { BusinessApi } from './BusinessApi';
@@ -48,13 +48,21 @@ export function uploadMedia(api: BusinessApi, orderId: string, file: MediaFile, 
   return api.call('POST', `/orders/${orderId}/media`, { multipart: { file, phase: 'before', ...fields } });
 }
 
-/** Uploads `file` until another copy no longer fits. Returns the records, oldest first. */
-export async function fillStorage(api: BusinessApi, orderId: string, file: MediaFile): Promise<Media[]> {
-  const { storageQuotaMb } = await api.getBusiness();
-  const media = [await uploadMedia(api, orderId, file)];
-  while ((media.length + 1) * media[0].sizeMb <= storageQuotaMb)
-    media.push(await uploadMedia(api, orderId, file));
-  return media;
+/** Uploads `file` until the server refuses it for lack of space. */
+export async function fillStorage(
+  page: Page,
+  api: BusinessApi,
+  orderId: string,
+  file: MediaFile,
+): Promise<void> {
+  const options = {
+    headers: { Authorization: `Bearer ${api.tokens.accessToken}` },
+    multipart: { file, phase: 'before' },
+  };
+  let response: APIResponse;
+  do response = await page.request.post(`/orders/${orderId}/media`, options);
+  while (response.ok());
+  expect(await response.json()).toMatchObject({ code: 'storage_full' });
 }
 
 /** Presses a button that opens the browser's camera or file picker, and answers with `file`. */
