@@ -23,6 +23,7 @@ from kirkit.features.common.runtime import Runtime, build_runtime
 from kirkit.features.customers.router import router as customers_router
 from kirkit.features.health.router import router as health_router
 from kirkit.features.media.router import router as media_router
+from kirkit.features.messaging.router import router as messaging_router
 from kirkit.features.orders.router import router as orders_router
 from kirkit.features.price_list.router import router as price_list_router
 from kirkit.features.printing.router import router as printing_router
@@ -37,6 +38,7 @@ ROUTERS = [
     customers_router,
     health_router,
     media_router,
+    messaging_router,
     orders_router,
     price_list_router,
     printing_router,

@@ -181,6 +181,7 @@ export function buildOrder(fields: Partial<Order> = {}): Order {
     version: 1,
     stageEvents: [],
     media: [],
+    smsLogs: [],
     ...fields,
     ...entries,
     ...calculateOrderAmounts(entries),

@@ -28,6 +28,7 @@ function createOrder(
     version: 0,
     stageEvents: [],
     media: [],
+    smsLogs: [],
     ...payload,
     driverId: hasPermission(user.role, 'seeAllOrders') ? (payload.driverId ?? null) : user.id,
     ...entries,

@@ -6,9 +6,10 @@ from sqlalchemy import delete, select
 
 from kirkit.core.errors import ApplicationError, ErrorCode, NotFoundError
 from kirkit.domain.permissions import Permission, has_permission, require_permission
-from kirkit.domain.pricing import MAX_ITEMS_PER_ORDER, Pricing, calculate_line_total
+from kirkit.domain.pricing import MAX_ITEMS_PER_ORDER, Pricing, calculate_line_total, get_quantity
 from kirkit.features.common.queries import get_record, require_unused_ids
 from kirkit.features.common.writes import WriteContext, apply_latest_edits
+from kirkit.features.messaging.order_events import announce_measurement
 from kirkit.features.orders import schemas
 from kirkit.features.orders.aggregate import get_writable_order, update_order_totals
 from kirkit.models.order import Order, OrderItem
@@ -75,9 +76,12 @@ async def update_item(context: WriteContext, payload: schemas.ItemUpdate) -> Non
         changes = payload.get_changes("order_id", "pricing", "unit_price")
     if changes.get("price_item_id", item.price_item_id) != item.price_item_id:
         changes |= await get_price_overrides(context, payload.price_item_id)
+    was_unmeasured = get_quantity(item) is None
     apply_latest_edits(context, item, changes)
     update_line_total(item)
     await update_order_totals(context, order)
+    if was_unmeasured:
+        await announce_measurement(context, order)
 
 
 async def remove_item(context: WriteContext, payload: schemas.ItemRemove) -> None:

@@ -13,12 +13,14 @@ from kirkit.domain.permissions import Actor
 from kirkit.features.common.queries import build_row_select, fetch_rows, group_rows, sort_rows
 from kirkit.features.common.scopes import build_order_scope
 from kirkit.features.customers.queries import build_search_condition, load_customers
+from kirkit.features.messaging import schemas as messaging_schemas
 from kirkit.features.orders import records
 from kirkit.features.orders.media import load_media_rows
 from kirkit.features.orders.schemas import OrderQuery
 from kirkit.models.customer import Customer
 from kirkit.models.order import Order, OrderItem, StageEvent
 from kirkit.models.payment import Discount, Payment
+from kirkit.models.sms import SmsLog
 
 ORDER_NUMBER_PATTERN = re.compile(r"#?\s*([1-9][0-9]{0,8})(-[0-9]{1,3})?")
 ITEM_ID_PREFIX_PATTERN = re.compile(r"#?([0-9a-fA-F]{6})")
@@ -29,6 +31,7 @@ SELECT_CHILDREN = {
     "stage_events": build_row_select(records.StageEvent, StageEvent.order_id).order_by(StageEvent.sequence_number),
     "payments": build_row_select(records.Payment, Payment.order_id).order_by(Payment.at, Payment.id),
     "discounts": build_row_select(records.Discount, Discount.order_id).order_by(Discount.at, Discount.id),
+    "sms_logs": build_row_select(messaging_schemas.SmsLog, SmsLog.order_id).order_by(SmsLog.at, SmsLog.id),
 }
 
 

@@ -11,6 +11,7 @@ from kirkit.domain.payments import PaymentMethod
 from kirkit.domain.pricing import ItemStatus, OrderModule, Pricing
 from kirkit.domain.stages import OrderStage
 from kirkit.features.customers.schemas import Customer
+from kirkit.features.messaging.schemas import SmsLog
 
 
 class OrderItem(Schema):
@@ -104,6 +105,7 @@ class Order(Schema):
     payments: list[Payment]
     discounts: list[Discount]
     media: list[Media]
+    sms_logs: list[SmsLog]
 
 
 class OrderPage(Schema):

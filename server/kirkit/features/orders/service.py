@@ -6,9 +6,12 @@ from sqlalchemy.dialects.postgresql import insert
 from kirkit.core.errors import AlreadyExistsError
 from kirkit.domain.permissions import Permission, has_permission, require_permission
 from kirkit.domain.plans import ORDER_SMS_ALLOWANCE, ORDER_STORAGE_ALLOWANCE_MB
+from kirkit.domain.sms import CreditReason
 from kirkit.features.common.queries import get_record, require_unused_ids
 from kirkit.features.common.writes import WriteContext, apply_latest_edits
 from kirkit.features.customers.service import get_address, get_writable_customer
+from kirkit.features.messaging.credits import add_sms_credits
+from kirkit.features.messaging.order_events import announce_assignment, announce_new_order
 from kirkit.features.orders import schemas
 from kirkit.features.orders.aggregate import get_writable_order, mark_order_changed
 from kirkit.features.orders.items import add_items
@@ -23,9 +26,9 @@ def allocate_order_number(business: Business) -> int:
     return business.last_order_number
 
 
-def grant_order_allowance(business: Business) -> None:
-    business.storage_quota_mb += ORDER_STORAGE_ALLOWANCE_MB
-    business.sms_credits += ORDER_SMS_ALLOWANCE
+def grant_order_allowance(context: WriteContext, order: Order) -> None:
+    context.business.storage_quota_mb += ORDER_STORAGE_ALLOWANCE_MB
+    add_sms_credits(context.session, context.business, ORDER_SMS_ALLOWANCE, CreditReason.ORDER_ALLOWANCE, order.number)
 
 
 async def check_driver_assignment(context: WriteContext, driver_id: UUID | None) -> None:
@@ -59,10 +62,11 @@ async def create_order(context: WriteContext, payload: schemas.OrderCreate) -> O
         number=allocate_order_number(context.business),
         created_at=context.origin.occurred_at,
     )
-    grant_order_allowance(context.business)
+    grant_order_allowance(context, order)
     context.session.add(order)
     await context.session.flush()
     await add_items(context, order, payload.items)
+    await announce_new_order(context, order)
     return order
 
 
@@ -87,3 +91,5 @@ async def update_order(context: WriteContext, payload: schemas.OrderUpdate) -> N
     mark_order_changed(context, order)
     if previous_driver_id is not None and previous_driver_id != order.driver_id:
         await record_previous_assignment(context, order, previous_driver_id)
+    if previous_driver_id != order.driver_id:
+        await announce_assignment(context, order)

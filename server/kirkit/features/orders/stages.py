@@ -4,6 +4,7 @@ from kirkit.domain.pricing import ItemStatus, get_quantity
 from kirkit.domain.stages import OrderStage, get_move_permission
 from kirkit.features.common.queries import require_unused_ids
 from kirkit.features.common.writes import WriteContext, force_edit
+from kirkit.features.messaging.order_events import announce_stage_move
 from kirkit.features.orders.aggregate import get_writable_order, update_order_totals
 from kirkit.features.orders.items import list_items
 from kirkit.features.orders.schemas import StageChange
@@ -53,3 +54,4 @@ async def change_stage(context: WriteContext, payload: StageChange) -> None:
         )
     )
     await update_order_totals(context, order)
+    await announce_stage_move(context, order, from_stage)

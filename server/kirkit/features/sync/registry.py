@@ -13,6 +13,8 @@ from kirkit.features.common.writes import MutationHandlers
 from kirkit.features.customers.mutations import CUSTOMER_MUTATIONS
 from kirkit.features.customers.queries import CUSTOMERS
 from kirkit.features.customers.schemas import Customer
+from kirkit.features.messaging.notifications import NOTIFICATIONS
+from kirkit.features.messaging.schemas import Notification
 from kirkit.features.orders.collections import ORDERS, REMOVED_ORDERS
 from kirkit.features.orders.mutations import ORDER_MUTATIONS
 from kirkit.features.orders.records import Order
@@ -43,6 +45,7 @@ SYNCED_COLLECTIONS = [
     REMOVED_ORDERS,
     ORDERS,
     CUSTOMERS,
+    NOTIFICATIONS,
 ]
 
 
@@ -55,6 +58,7 @@ class ChangePage(Schema):
     customers: list[Customer]
     orders: list[Order]
     routes: list[Route]
+    notifications: list[Notification]
     removed_order_ids: list[UUID]
     removed_customer_ids: list[UUID]
     is_reset: bool

@@ -7,15 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kirkit.core.clock import get_local_date, get_now
 from kirkit.domain.languages import Language
+from kirkit.domain.names import get_first_name
 from kirkit.domain.pricing import OrderModule
 from kirkit.features.orders.schemas import TRACKING_TOKEN_PATTERN
 from kirkit.features.tracking.schemas import Tracking
 from kirkit.models.business import Business
 from kirkit.models.customer import Customer
 from kirkit.models.order import Order, StageEvent
-
-# Staff also type titles, initials and phone numbers into the name field.
-FIRST_NAME_PATTERN = re.compile(r"[^\W\d_]+(['’-][^\W\d_]+)*")
 
 SELECT_TRACKED_ORDER = (
     select(
@@ -40,12 +38,6 @@ class TrackedOrder:
     module: OrderModule
     language: Language
     today: date
-
-
-def get_first_name(name: str) -> str:
-    """Return the first word of letters, but never the last of several words, which is the surname."""
-    words = name.split()
-    return next((word for word in words[:-1] or words if FIRST_NAME_PATTERN.fullmatch(word)), "")
 
 
 async def find_tracked_order(session: AsyncSession, tracking_token: str) -> TrackedOrder | None:
