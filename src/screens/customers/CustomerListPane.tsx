@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import {
   Screen,
   SearchField,
 } from '../../components';
+import { VirtualList } from '../../components/list/VirtualList';
 import { CustomerRow } from '../../components/CustomerRow';
 import { SyncStatePill } from '../../components/SyncStatePill';
 import {
@@ -108,7 +108,7 @@ export function CustomerListPane({ selectedCustomerId, onSelect }: CustomerListP
           onChangeText={(query) => setFilter({ query, limit: PAGE_SIZE })}
         />
       </View>
-      <FlashList
+      <VirtualList
         data={customers}
         keyExtractor={({ id }) => id}
         renderItem={renderCustomer}
@@ -121,7 +121,6 @@ export function CustomerListPane({ selectedCustomerId, onSelect }: CustomerListP
           </ListPlaceholder>
         }
         onEndReached={handleEndReached}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: layout.gutter, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
         {...pullToRefresh}
