@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from kirkit.domain.ledger import Resolution
 from kirkit.domain.payments import PaymentMethod
 from kirkit.models.base import SyncedModel, build_sync_index
 
@@ -13,7 +14,10 @@ class RejectedPayment(SyncedModel):
     """Money that was taken but could not be applied to its order. `id` is the payment's ID."""
 
     __tablename__ = "rejected_payments"
-    __table_args__ = (build_sync_index(), CheckConstraint("amount > 0", name="amount"))
+    __table_args__ = (
+        build_sync_index(),
+        CheckConstraint("amount > 0", name="amount"),
+    )
 
     # As the device sent it: the order may not exist, or may be another business's.
     order_id: Mapped[UUID]
@@ -24,3 +28,5 @@ class RejectedPayment(SyncedModel):
     error_code: Mapped[str]
     by_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     at: Mapped[datetime]
+    # Null until accounting resolves it. The ledger records who did, and when.
+    resolution: Mapped[Resolution | None]

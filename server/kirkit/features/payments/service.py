@@ -2,16 +2,18 @@ from decimal import Decimal
 from uuid import UUID
 
 from kirkit.core.errors import ApplicationError, ErrorCode
+from kirkit.domain.ledger import LedgerKind
 from kirkit.domain.permissions import Permission, has_permission, require_permission
 from kirkit.domain.pricing import calculate_discount_limit
 from kirkit.domain.stages import OrderStage
 from kirkit.features.common.queries import require_unused_ids
 from kirkit.features.common.writes import WriteContext
+from kirkit.features.ledger.postings import Account, build_entry, get_own_account, post_entries
 from kirkit.features.orders.aggregate import get_order_sums, get_writable_order, update_order_totals
 from kirkit.features.payments.schemas import DiscountCreate, PaymentCreate
+from kirkit.models.ledger import LedgerEntry
 from kirkit.models.order import Order
 from kirkit.models.payment import Discount, Payment
-from kirkit.models.rejected_payment import RejectedPayment
 
 
 async def get_payable_order(context: WriteContext, order_id: UUID, amount: Decimal) -> Order:
@@ -25,39 +27,27 @@ async def get_payable_order(context: WriteContext, order_id: UUID, amount: Decim
     return order
 
 
-async def create_payment(context: WriteContext, payload: PaymentCreate) -> Payment:
-    require_permission(context.actor, Permission.RECORD_PAYMENT)
-    await require_unused_ids(context.session, Payment, payload.id)
-    # A rejected payment waits for accounting. Applying it here as well would count the money twice.
-    await require_unused_ids(context.session, RejectedPayment, payload.id)
-    order = await get_payable_order(context, payload.order_id, payload.amount)
-    payment = Payment(
-        **payload.model_dump(),
-        business_id=order.business_id,
-        customer_id=order.customer_id,
-        by_user_id=context.actor.user_id,
-        at=context.origin.occurred_at,
-    )
+async def add_payment(context: WriteContext, order: Order, payment: Payment) -> None:
+    """The caller posts the payment's ledger entry, with the payment's ID."""
+    payment.business_id, payment.order_id, payment.customer_id = order.business_id, order.id, order.customer_id
     context.session.add(payment)
     await update_order_totals(context, order)
+
+
+def build_payment_entry(kind: LedgerKind, account: Account, payment: Payment) -> LedgerEntry:
+    return build_entry(kind, account, payment.amount, order_id=payment.order_id, at=payment.at)
+
+
+async def create_payment(context: WriteContext, payload: PaymentCreate) -> Payment:
+    require_permission(context.actor, Permission.RECORD_PAYMENT)
+    # A rejected payment has a ledger entry too, and waits for accounting. Applying it here would count it twice.
+    await require_unused_ids(context.session, LedgerEntry, payload.id)
+    order = await get_payable_order(context, payload.order_id, payload.amount)
+    payment = Payment(**payload.model_dump(), by_user_id=context.actor.user_id, at=context.origin.occurred_at)
+    await add_payment(context, order, payment)
+    account = get_own_account(context.actor, payment.method)
+    await post_entries(context, payment.id, build_payment_entry(LedgerKind.COLLECTION, account, payment))
     return payment
-
-
-async def store_rejected_payment(context: WriteContext, payload: PaymentCreate, error: ApplicationError) -> None:
-    """Keep a refused payment, because the money was taken, unless its ID is already on record."""
-    for model in (Payment, RejectedPayment):
-        if await context.session.get(model, payload.id) is not None:
-            return
-    context.session.add(
-        RejectedPayment(
-            **payload.model_dump(),
-            business_id=context.business.id,
-            version=context.version,
-            error_code=error.code,
-            by_user_id=context.actor.user_id,
-            at=context.origin.occurred_at,
-        )
-    )
 
 
 async def check_discount_limit(context: WriteContext, order: Order, amount: Decimal) -> None:

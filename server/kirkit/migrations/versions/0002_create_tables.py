@@ -247,6 +247,33 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
+        "ledger_balances",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("last_handover_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum("cash", "card", "transfer", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_held", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_ledger_balances_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_ledger_balances_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_balances")),
+        sa.UniqueConstraint("user_id", "method", "is_held", name=op.f("uq_ledger_balances_user_id_method_is_held")),
+    )
+    op.create_index(
+        op.f("ix_ledger_balances_business_id_version_id"),
+        "ledger_balances",
+        ["business_id", "version", "id"],
+        unique=False,
+    )
+    op.create_table(
         "processed_mutations",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -277,6 +304,19 @@ def upgrade() -> None:
         sa.Column("error_code", sa.Text(), nullable=False),
         sa.Column("by_user_id", sa.Uuid(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "resolution",
+            sa.Enum(
+                "applied",
+                "returnedByCollector",
+                "returnedByOffice",
+                "voided",
+                name="resolution",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.CheckConstraint("amount > 0", name=op.f("ck_rejected_payments_amount")),
         sa.ForeignKeyConstraint(
@@ -447,6 +487,91 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_discounts_business_id_at"), "discounts", ["business_id", "at"], unique=False)
     op.create_index(op.f("ix_discounts_order_id"), "discounts", ["order_id"], unique=False)
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("operation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "collection",
+                "reversal",
+                "refund",
+                "rejectedPayment",
+                "expense",
+                "handover",
+                "difference",
+                "opening",
+                "advance",
+                "deposit",
+                "withdrawal",
+                name="ledgerkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "fuel",
+                "vehicle",
+                "supplies",
+                "meals",
+                "wages",
+                "rent",
+                "utilities",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("expected_amount", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("reversed_entry_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("by_user_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("cash", "card", "transfer", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_held", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_ledger_entries_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["by_user_id"], ["users.id"], name=op.f("fk_ledger_entries_by_user_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_ledger_entries_order_id")),
+        sa.ForeignKeyConstraint(
+            ["reversed_entry_id"], ["ledger_entries.id"], name=op.f("fk_ledger_entries_reversed_entry_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_ledger_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+        sa.UniqueConstraint("reversed_entry_id", name=op.f("uq_ledger_entries_reversed_entry_id")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_business_id_at_sequence_number"),
+        "ledger_entries",
+        ["business_id", "at", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_business_id_version_id"),
+        "ledger_entries",
+        ["business_id", "version", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_ledger_entries_operation_id"), "ledger_entries", ["operation_id"], unique=False)
+    op.create_index(op.f("ix_ledger_entries_order_id"), "ledger_entries", ["order_id"], unique=False)
+    op.create_index(op.f("ix_ledger_entries_user_id_at"), "ledger_entries", ["user_id", "at"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -743,6 +868,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_business_id_version_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_at"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_ledger_entries_user_id_at"), table_name="ledger_entries")
+    op.drop_index(op.f("ix_ledger_entries_order_id"), table_name="ledger_entries")
+    op.drop_index(op.f("ix_ledger_entries_operation_id"), table_name="ledger_entries")
+    op.drop_index(op.f("ix_ledger_entries_business_id_version_id"), table_name="ledger_entries")
+    op.drop_index(op.f("ix_ledger_entries_business_id_at_sequence_number"), table_name="ledger_entries")
+    op.drop_table("ledger_entries")
     op.drop_index(op.f("ix_discounts_order_id"), table_name="discounts")
     op.drop_index(op.f("ix_discounts_business_id_at"), table_name="discounts")
     op.drop_table("discounts")
@@ -773,6 +904,8 @@ def downgrade() -> None:
     op.drop_table("rejected_payments")
     op.drop_index(op.f("ix_processed_mutations_business_id"), table_name="processed_mutations")
     op.drop_table("processed_mutations")
+    op.drop_index(op.f("ix_ledger_balances_business_id_version_id"), table_name="ledger_balances")
+    op.drop_table("ledger_balances")
     op.drop_index(
         "ix_customers_search",
         table_name="customers",
