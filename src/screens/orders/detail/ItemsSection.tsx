@@ -5,14 +5,17 @@ import { Button, Card, Divider, Text } from '../../../components';
 import { ItemRow } from '../../../components/ItemRow';
 import { OrderItemSheet } from '../../../containers/items/OrderItemSheet';
 import { useSheetTarget } from '../../../containers/useSheetTarget';
+import { findItemThumbnail } from '../../../domain/media';
 import type { Order } from '../../../domain/records';
 import { isStageFinished } from '../../../domain/stages';
+import { useGalleryEntries } from '../../../store/media/mediaHooks';
 import { useCanWrite } from '../../../store/session/sessionHooks';
 import { OrderTotals } from './OrderTotals';
 
 export function ItemsSection({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const itemSheet = useSheetTarget<string>();
+  const mediaEntries = useGalleryEntries(order);
   const canEdit = useCanWrite('editItems') && order.stage !== 'cancelled' && !order.isOpeningBalance;
 
   return (
@@ -23,6 +26,7 @@ export function ItemsSection({ order }: { order: Order }): ReactNode {
           <ItemRow
             item={item}
             module={order.module}
+            photo={findItemThumbnail(mediaEntries, item.id)}
             onPress={canEdit ? () => itemSheet.open(item.id) : undefined}
           />
         </Fragment>
