@@ -38,7 +38,7 @@ def start_api_process(environment: dict[str, str]) -> Iterator[ApiProcess]:
         process = subprocess.Popen(
             [sys.executable, "-m", "uvicorn", "kirkit.main:app", f"--fd={listener.fileno()}", "--log-level=warning"],
             cwd=SERVER_DIRECTORY,
-            env=os.environ | {"PUBLIC_URL": base_url} | environment,
+            env=os.environ | {"PUBLIC_URL": base_url, "LOG_LEVEL": "WARNING"} | environment,
             pass_fds=[listener.fileno()],
         )
     try:

@@ -5,6 +5,6 @@ from kirkit.application import create_app
 from kirkit.core.logs import configure_logging
 from kirkit.core.settings import Settings
 
-configure_logging()
 settings = Settings()
+configure_logging(settings.log_level)
 app = create_app(settings, build_production_adapters(settings))

@@ -39,12 +39,12 @@ class JsonFormatter(logging.Formatter):
         return json.dumps(entry)
 
 
-def configure_logging() -> None:
+def configure_logging(level: str) -> None:
     """Libraries log warnings only: at INFO, uvicorn prints tracking links and httpx the gateway's password."""
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
-    logging.getLogger("kirkit").setLevel(logging.INFO)
+    logging.getLogger("kirkit").setLevel(level)
     for name in ("uvicorn", "uvicorn.access", "uvicorn.error"):
         uvicorn_logger = logging.getLogger(name)
         uvicorn_logger.handlers.clear()

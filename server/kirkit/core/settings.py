@@ -37,6 +37,7 @@ class Settings(DatabaseSettings):
     kannel_sender: str | None = None
     # A JSON list. Needed only for a web app that another origin serves.
     cors_origins: list[Annotated[str, Field(pattern=r"^https?://[^\s/*]+$")]] = []
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     database_pool_size: int = Field(default=10, ge=1)
     access_token_lifetime_seconds: int = Field(default=15 * 60, ge=1)
     refresh_token_lifetime_days: int = Field(default=90, ge=1)
