@@ -38,6 +38,8 @@ export interface CollectionRecords {
   customers: Customer;
   orders: Order;
   routes: Schemas['Route'];
+  cashBalances: Schemas['CashBalance'];
+  ledgerEntries: Schemas['LedgerEntry'];
 }
 
 export type Collection = keyof CollectionRecords;
@@ -50,6 +52,8 @@ export const COLLECTIONS: Collection[] = [
   'customers',
   'orders',
   'routes',
+  'cashBalances',
+  'ledgerEntries',
 ];
 
 /** Whether a record has mutations that wait to be sent ("pending") or that need attention ("failed"). */

@@ -77,4 +77,8 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE media_uploads (id TEXT PRIMARY KEY, json TEXT NOT NULL);
   CREATE TABLE media_capture_target (json TEXT NOT NULL);
   `,
+  `
+  -- A row exists from before a card is charged until the outcome is known.
+  CREATE TABLE card_charges (id TEXT PRIMARY KEY, json TEXT NOT NULL, is_interrupted INTEGER NOT NULL DEFAULT 0);
+  `,
 ];

@@ -13,6 +13,9 @@ from kirkit.features.common.writes import MutationHandlers
 from kirkit.features.customers.mutations import CUSTOMER_MUTATIONS
 from kirkit.features.customers.queries import CUSTOMERS
 from kirkit.features.customers.schemas import Customer
+from kirkit.features.ledger.collections import CASH_BALANCES, LEDGER_ENTRIES
+from kirkit.features.ledger.mutations import LEDGER_MUTATIONS
+from kirkit.features.ledger.schemas import CashBalance, LedgerEntry
 from kirkit.features.messaging.notifications import NOTIFICATIONS
 from kirkit.features.messaging.schemas import Notification
 from kirkit.features.orders.collections import ORDERS, REMOVED_ORDERS
@@ -31,6 +34,7 @@ MUTATION_HANDLERS: MutationHandlers = {
     **CUSTOMER_MUTATIONS,
     **ORDER_MUTATIONS,
     **PAYMENT_MUTATIONS,
+    **LEDGER_MUTATIONS,
     # After ORDER_MUTATIONS, two of whose handlers it extends.
     **ROUTE_MUTATIONS,
 }
@@ -42,6 +46,8 @@ SYNCED_COLLECTIONS = [
     TEMPLATES,
     LOGOS,
     ROUTES,
+    CASH_BALANCES,
+    LEDGER_ENTRIES,
     REMOVED_ORDERS,
     ORDERS,
     CUSTOMERS,
@@ -59,6 +65,8 @@ class ChangePage(Schema):
     orders: list[Order]
     routes: list[Route]
     notifications: list[Notification]
+    cash_balances: list[CashBalance]
+    ledger_entries: list[LedgerEntry]
     removed_order_ids: list[UUID]
     removed_customer_ids: list[UUID]
     is_reset: bool

@@ -9,6 +9,7 @@ down_revision = "0002"
 IMMUTABLE_COLUMNS = {
     "payments": "id, business_id, order_id, amount, method, card_ref, reversed_payment_id, by_user_id, at",
     "discounts": "id, business_id, order_id, amount, by_user_id, at",
+    "ledger_entries": "id, business_id, kind, amount, method, user_id, is_held, expected_amount, by_user_id, at",
 }
 
 
