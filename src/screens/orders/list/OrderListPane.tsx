@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton, Screen, SectionLabel } from '../../../components';
+import { VirtualList } from '../../../components/list/VirtualList';
 import { OrderCard } from '../../../components/OrderCard';
 import { ListPlaceholder } from '../../../containers/ListPlaceholder';
 import { OlderOrdersStatus } from '../../../containers/orders/OlderOrdersStatus';
@@ -94,7 +94,7 @@ export function OrderListPane({ selectedOrderId, onSelect }: OrderListPaneProps)
         footer: <SelectionFooter selection={selection} />,
       })}
     >
-      <FlashList
+      <VirtualList
         data={addDayHeaders(list.entries, timeZone)}
         keyExtractor={({ entry }) => entry.order.id}
         renderItem={renderRow}
@@ -106,8 +106,6 @@ export function OrderListPane({ selectedOrderId, onSelect }: OrderListPaneProps)
         }
         ListFooterComponent={<OlderOrdersStatus {...list.olderOrders} />}
         onEndReached={list.showNextPage}
-        // Otherwise a new order is inserted above the viewport, and a new filter keeps an old row in view.
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: layout.gutter, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
         {...pullToRefresh}
