@@ -42,7 +42,7 @@ export function SkipSheet({ isVisible, route, stop, onClose }: SkipSheetProps): 
     isVisible,
     initialValues: { reason: '', date: firstDate },
     schema: object({
-      reason: buildTextRule(t).required(t('skipStop.reasonRequired')),
+      reason: buildTextRule(t, { isRequired: false }).required(t('skipStop.reasonRequired')),
       date: string().required(),
     }),
     onSubmit: (values) => stop && saveMutations(buildSkipMutations(route, stop, values)),

@@ -1,0 +1,224 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { addDays } from '../../../src/domain/dates';
+import { saveMapsApp } from '../../../src/platform/mapsApp';
+import { RoutesScreen } from '../../../src/screens/routes/RoutesScreen';
+import { flushLocalData, listAppliedDrafts, pressControl } from '../../support/interactions';
+import { buildItem, buildPayment, TODAY } from '../../support/records';
+import { renderScreen, type RenderScreenOptions } from '../../support/renderScreen';
+import { buildDelivery, buildPickup, buildPositionDependency, buildReturn, buildRoute, buildVisitRecords, type TestVisit } from '../../support/routes';
+
+const pickup = buildPickup('Ayşe', 41.01, {}, { directions: 'Above the pharmacy' });
+const delivery = buildDelivery('Murat', 41.02, { stage: 'distribution' });
+const unplacedPickup = buildPickup('Sevgi', null);
+
+function renderDriving(visits: TestVisit[], options: RenderScreenOptions = {}) {
+  return renderScreen(RoutesScreen, { role: 'field', records: buildVisitRecords(visits, buildRoute(visits)), ...options });
+}
+
+const listTypes = (server) => server.mutations.map((mutation) => mutation.type);
+
+describe('the current stop', () => {
+  let openUrl;
+  beforeEach(() => (openUrl = jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue(true)));
+
+  it('shows its number, distance and amount to collect', async () => {
+    await renderDriving([delivery, pickup]);
+
+    expect(screen.getByText('STOP 1 OF 2 · ≈ 2.2 KM')).toBeOnTheScreen();
+    expect(screen.getByText('Collect ₺300.00')).toBeOnTheScreen();
+  });
+
+  it('shows the directions to the door', async () => {
+    await renderDriving([pickup]);
+
+    expect(screen.getByText('Above the pharmacy')).toBeOnTheScreen();
+  });
+
+  it('is handed to the chosen maps app', async () => {
+    await saveMapsApp('yandex');
+    await renderDriving([pickup]);
+
+    await pressControl('Navigate');
+
+    expect(openUrl).toHaveBeenCalledWith('yandexnavi://build_route_on_map?lat_to=41.01&lon_to=29');
+  });
+
+  it('is handed to Google Maps when the chosen app is missing', async () => {
+    await saveMapsApp('yandex');
+    openUrl.mockRejectedValueOnce(new Error('No activity found'));
+    await renderDriving([unplacedPickup]);
+
+    await pressControl('Navigate');
+
+    expect(openUrl).toHaveBeenLastCalledWith('https://www.google.com/maps/dir/?api=1&destination=Moda%20Cd.%2014%2F3%2C%20Moda');
+  });
+
+  it('calls its customer', async () => {
+    await renderDriving([pickup]);
+
+    await pressControl('Call');
+
+    expect(openUrl).toHaveBeenCalledWith('tel:+905320000001');
+  });
+
+  it('takes the position at the door when it has none', async () => {
+    const { server } = await renderDriving([unplacedPickup], { dependencies: buildPositionDependency(41.04) });
+
+    await pressControl('Use my position');
+
+    expect(listAppliedDrafts(server)).toMatchObject([
+      { type: 'address.update', payload: { id: unplacedPickup.address.id, lat: 41.04, lng: 29, isApproximate: false } },
+    ]);
+  });
+
+  it('is another one after "Go here first"', async () => {
+    await renderDriving([pickup, unplacedPickup]);
+
+    await pressControl(/^Sevgi/);
+    await pressControl('Go here first');
+
+    expect(await screen.findByText('At the door? Save its location.')).toBeOnTheScreen();
+  });
+});
+
+describe('Done', () => {
+  it('confirms the items of a pickup and moves it to washing', async () => {
+    const { server } = await renderDriving([pickup, delivery]);
+
+    await pressControl('Done');
+    await pressControl('Picked up 1 carpet');
+
+    expect(listAppliedDrafts(server)).toMatchObject([
+      { type: 'order.change_stage', payload: { orderId: pickup.order.id, from: 'pickup', to: 'washing' } },
+      { type: 'route.resolve_stop', payload: { orderId: pickup.order.id, status: 'done' } },
+    ]);
+  });
+
+  it('takes cash in full and delivers in two taps', async () => {
+    const { server } = await renderDriving([delivery]);
+
+    await pressControl('Done');
+    await pressControl('Record ₺300.00');
+
+    expect(listAppliedDrafts(server)).toMatchObject([
+      { type: 'payment.create', payload: { amount: '300.00', method: 'cash' } },
+      { type: 'order.change_stage', payload: { from: 'distribution', to: 'delivered' } },
+      { type: 'route.resolve_stop', payload: { status: 'done' } },
+    ]);
+  });
+
+  it('delivers without a payment', async () => {
+    const { server } = await renderDriving([delivery]);
+
+    await pressControl('Done');
+    await pressControl('Deliver without payment');
+
+    expect(listTypes(server)).toEqual(['order.change_stage', 'route.resolve_stop']);
+  });
+
+  it('moves a paid order that joined from the plant through Distribution', async () => {
+    const { server } = await renderDriving([buildDelivery('Elif', 41.03, { payments: [buildPayment({ amount: '300.00' })] })]);
+
+    await pressControl('Done');
+    await pressControl('Yes, delivered');
+
+    expect(server.mutations.map(({ payload }) => payload['to'] ?? payload['status'])).toEqual(['distribution', 'delivered', 'done']);
+  });
+
+  it('hands back the carpets of a cancelled order', async () => {
+    const { server } = await renderDriving([buildReturn('Elif', 41.03)]);
+
+    await pressControl('Done');
+    await pressControl('Yes, handed back');
+
+    expect(listAppliedDrafts(server)).toMatchObject([{ type: 'item.update', payload: { status: 'delivered' } }, { type: 'route.resolve_stop' }]);
+  });
+
+  it('asks for the size of an unmeasured carpet before the delivery', async () => {
+    const items = [buildItem({ widthCm: null, lengthCm: null })];
+    await renderDriving([buildDelivery('Elif', 41.03, { stage: 'distribution', items })]);
+
+    await pressControl('Done');
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+});
+
+describe('Skip', () => {
+  it('records the reason and the new date', async () => {
+    const { server } = await renderDriving([delivery, pickup]);
+
+    await pressControl('Skip');
+    await pressControl('Not at home', 'radio');
+    await pressControl('Skip stop');
+
+    expect(listAppliedDrafts(server)).toMatchObject([
+      { type: 'route.resolve_stop', payload: { status: 'skipped', skipReason: 'Not at home' } },
+      { type: 'order.update', payload: { id: delivery.order.id, deliveryDate: addDays(TODAY, 1) } },
+    ]);
+  });
+
+  it('needs a reason', async () => {
+    const { server } = await renderDriving([pickup]);
+
+    await pressControl('Skip');
+    await pressControl('Skip stop');
+
+    expect(screen.getByText('Choose or type a reason')).toBeOnTheScreen();
+    expect(server.mutations).toEqual([]);
+  });
+});
+
+describe('a running route', () => {
+  it('continues offline and after a restart', async () => {
+    const app = await renderDriving([pickup, delivery], { isOffline: true });
+    await pressControl('Done');
+    await pressControl('Picked up 1 carpet');
+    screen.unmount();
+
+    await renderScreen(RoutesScreen, { app: await app.restartApp() });
+
+    expect(await screen.findByText(/STOP 2 OF 2/)).toBeOnTheScreen();
+  });
+
+  it('tells the office that the driver has seen a new stop', async () => {
+    const { server } = await renderDriving([pickup]);
+    const route = buildRoute([pickup, delivery]);
+    route.stops[1].isSeen = false;
+    act(() => server.setRecords(buildVisitRecords([delivery], route)));
+    await flushLocalData();
+
+    await pressControl('Got it');
+
+    expect(listAppliedDrafts(server)).toMatchObject([{ type: 'route.acknowledge', payload: { orderIds: [delivery.order.id] } }]);
+  });
+
+  it('moves on when the office cancels the current pickup', async () => {
+    const { server } = await renderDriving([pickup, delivery]);
+
+    act(() => server.setRecords({ orders: [{ ...pickup.order, stage: 'cancelled' }] }));
+    await flushLocalData();
+
+    expect(await screen.findByText('Collect ₺300.00')).toBeOnTheScreen();
+  });
+
+  it('optimises the remaining stops from the current position', async () => {
+    const { server } = await renderDriving([pickup, delivery], { dependencies: buildPositionDependency(41.05) });
+    server.on('POST /routes/optimise', () => ({ stopOrderIds: [delivery.order.id, pickup.order.id] }));
+
+    await pressControl('Optimise the remaining stops');
+
+    expect(server.getRequests('POST /routes/optimise')[0].body.start).toEqual({ lat: 41.05, lng: 29 });
+    expect(screen.getByText('Collect ₺300.00')).toBeOnTheScreen();
+  });
+
+  it('returns to planning once it is finished', async () => {
+    await renderDriving([buildDelivery('Elif', 41.03, { stage: 'delivered' })]);
+
+    await pressControl('Finish route');
+
+    expect(await screen.findByText('No stops to plan')).toBeOnTheScreen();
+  });
+});
