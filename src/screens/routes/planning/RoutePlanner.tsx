@@ -8,16 +8,14 @@ import {
   EmptyState,
   FilterChip,
   Notice,
-  OptionSheet,
   useToast,
 } from '../../../components';
+import { DriverPicker } from '../../../containers/DriverPicker';
 import { ListPlaceholder } from '../../../containers/ListPlaceholder';
 import { ReadOnlyNotice } from '../../../containers/ReadOnlyNotice';
-import { hasPermission } from '../../../domain/permissions';
 import { MAX_STOP_COUNT } from '../../../domain/routes/route';
 import { isStopPlaced } from '../../../domain/routes/stops';
 import { useFormat } from '../../../i18n';
-import { useListUsersQuery } from '../../../store/business/businessEndpoints';
 import { useListRoutesQuery, useListVisitsQuery } from '../../../store/routes/routeEndpoints';
 import { useCanWrite, useCurrentUser, usePermission, useToday } from '../../../store/session/sessionHooks';
 import { OptimiserNotice } from '../stops/OptimiserNotice';
@@ -41,7 +39,6 @@ export function RoutePlanner({ onBack }: { onBack?: () => void }): ReactNode {
   const seesAllOrders = usePermission('seeAllOrders');
   const visitsQuery = useListVisitsQuery(undefined);
   const { data: entries } = useListRoutesQuery(today);
-  const { data: users = [] } = useListUsersQuery(undefined);
   const runningRoute = useOwnRunningRoute();
   const { trySave, beginRoute } = useRouteCommands();
   const plan = useRoutePlan((entries && visitsQuery.data) ?? [], entries ?? []);
@@ -61,8 +58,9 @@ export function RoutePlanner({ onBack }: { onBack?: () => void }): ReactNode {
   async function handleSave(): Promise<void> {
     if (!driverId) return setIsChoosingDriver(true);
     const { firstRouteId, mutations } = plan.buildSave(driverId);
-    if (startsNow) await beginRoute(firstRouteId, trips[0] ?? [], mutations);
-    else if (await trySave(mutations)) showSuccess(t('planning.saved', { count: trips.length }));
+    if (startsNow) return beginRoute(firstRouteId, trips[0] ?? [], mutations);
+    if (!(await trySave(mutations))) return;
+    showSuccess(t('planning.saved', { count: trips.length }));
     plan.updateChoices({ ...CLEARED_SELECTION, ...(driverId !== user.id && { driverId: null }) });
   }
 
@@ -130,20 +128,11 @@ export function RoutePlanner({ onBack }: { onBack?: () => void }): ReactNode {
         </ListPlaceholder>
       )}
       <ExcludedStops stops={plan.excludedStops} onAdd={(stops) => plan.setStopsIncluded(stops, true)} />
-      <OptionSheet
+      <DriverPicker
         isVisible={isChoosingDriver}
-        title={t('planning.chooseDriver')}
         subtitle={t('planning.driverHint')}
-        options={users
-          .filter(({ active, role }) => active && hasPermission(role, 'editOrders'))
-          .sort((left, right) => Number(right.role === 'field') - Number(left.role === 'field'))
-          .map(({ id, displayName, role }) => ({
-            value: id,
-            label: displayName,
-            description: t(`roles.${role}`),
-          }))}
         value={driverId}
-        onSelect={(chosenId) => plan.updateChoices({ driverId: chosenId })}
+        onSelect={(driver) => plan.updateChoices({ driverId: driver.id })}
         onClose={() => setIsChoosingDriver(false)}
       />
     </RouteLayout>
