@@ -1,9 +1,9 @@
-import { calculateCentre, type Coordinates } from './geography';
+import { calculateCentre, getCoordinates, type Coordinates } from './geography';
+import type { Customer } from './records';
 import { foldText } from './search';
 
 /** A customer's address with exact coordinates. */
 export interface SavedAddress extends Coordinates {
-  id: string;
   customerName: string;
   text: string;
   neighbourhood: string;
@@ -13,7 +13,7 @@ export interface NeighbourhoodCentre extends Coordinates {
   name: string;
 }
 
-export function splitWords(text: string): string[] {
+function splitWords(text: string): string[] {
   return foldText(text)
     .split(/[\s.,:/-]+/)
     .filter(Boolean);
@@ -61,17 +61,42 @@ export function findNeighbourhoodCentre(
   return centres.find((centre) => getNeighbourhoodKey(centre.name) === key) ?? null;
 }
 
-const ABBREVIATIONS: Record<string, string> = {
+const ABBREVIATIONS = new Map(Object.entries({
   cad: 'cd', cadde: 'cd', caddesi: 'cd',
   sok: 'sk', sokak: 'sk', sokagi: 'sk',
   mah: 'mh', mahalle: 'mh', mahallesi: 'mh',
   bul: 'blv', bulv: 'blv', bulvar: 'blv', bulvari: 'blv',
-}; // prettier-ignore
+})); // prettier-ignore
 
-/** True when every word of `query` starts a word of `addressText`, or is another spelling of one. */
-export function matchesAddressQuery(addressText: string, query: string): boolean {
-  const words = splitWords(addressText).flatMap((word) => [word, ABBREVIATIONS[word] ?? word]);
+/** Puts a space before each word and its abbreviation, so that a term matches only the start of a word. */
+export function buildAddressSearchText(text: string): string {
+  return splitWords(text)
+    .map((word) => (ABBREVIATIONS.has(word) ? ` ${word} ${ABBREVIATIONS.get(word)}` : ` ${word}`))
+    .join('');
+}
+
+/** Returns the substrings that an address's search text must all contain to match `query`. */
+export function parseAddressTerms(query: string): string[] {
   return splitWords(query)
-    .filter((term) => term !== 'no')
-    .every((term) => words.some((word) => word.startsWith(term) || word === ABBREVIATIONS[term]));
+    .filter((word) => word !== 'no')
+    .map((word) => ` ${ABBREVIATIONS.get(word) ?? word}`);
+}
+
+export function matchesAddressQuery(addressText: string, query: string): boolean {
+  const searchText = buildAddressSearchText(addressText);
+  return parseAddressTerms(query).every((term) => searchText.includes(term));
+}
+
+/** Leaves out approximate addresses, or a guessed centre would confirm itself. */
+export function listSavedAddresses({ name, addresses }: Customer): SavedAddress[] {
+  return addresses.flatMap(({ text, neighbourhood, isApproximate, archived, ...address }) => {
+    const coordinates = getCoordinates(address);
+    return coordinates && !isApproximate && !archived
+      ? [{ ...coordinates, customerName: name, text, neighbourhood }]
+      : [];
+  });
+}
+
+export function describeSavedAddress({ customerName, text, neighbourhood }: SavedAddress): string {
+  return `${customerName} ${text} ${neighbourhood}`;
 }

@@ -7,7 +7,10 @@ import { buildPickup, buildPositionDependency, buildVisitRecords, PLANT } from '
 
 async function renderField(options: RenderScreenOptions = {}) {
   const onChange = jest.fn();
-  await renderScreen(() => <LocationField value={null} onChange={onChange} neighbourhood="moda mah." />, options);
+  await renderScreen(
+    () => <LocationField value={null} onChange={onChange} neighbourhood="moda mah." />,
+    options,
+  );
   return onChange;
 }
 
@@ -49,7 +52,11 @@ it('says why a short link cannot be used', async () => {
 });
 
 it("offers the centre of the neighbourhood's exact addresses", async () => {
-  const visits = [buildPickup('A', 41), buildPickup('B', 41.5), buildPickup('C', 45, {}, { isApproximate: true })];
+  const visits = [
+    buildPickup('A', 41),
+    buildPickup('B', 41.5),
+    buildPickup('C', 45, {}, { isApproximate: true }),
+  ];
   const onChange = await renderField({ records: buildVisitRecords(visits) });
 
   await pressControl('Centre of Moda (approximate)');
@@ -64,7 +71,13 @@ it.each([
   const onChange = await renderField({ business: PLANT, ...options });
 
   await pressControl('Pin on the map', 'radio');
-  fireEvent(screen.getByTestId('map-plot'), 'responderRelease', { nativeEvent: { locationX: 160, locationY: 120 } });
+  fireEvent(screen.getByTestId('map-plot'), 'responderRelease', {
+    nativeEvent: { locationX: 160, locationY: 120 },
+  });
 
-  expect(onChange).toHaveBeenCalledWith({ lat: expect.closeTo(41), lng: expect.closeTo(29), isApproximate: true });
+  expect(onChange).toHaveBeenCalledWith({
+    lat: expect.closeTo(41),
+    lng: expect.closeTo(29),
+    isApproximate: true,
+  });
 });

@@ -5,7 +5,9 @@ import { Text } from 'react-native';
 import { MapboxMap } from '../../src/platform/map/MapboxMap';
 
 jest.mock('@rnmapbox/maps', () => ({
-  ...Object.fromEntries(['Camera', 'LineLayer', 'MapView', 'MarkerView', 'ShapeSource'].map((name) => [name, name])),
+  ...Object.fromEntries(
+    ['Camera', 'LineLayer', 'MapView', 'MarkerView', 'ShapeSource'].map((name) => [name, name]),
+  ),
   setAccessToken: jest.fn(async () => 'pk.test'),
 }));
 

@@ -16,9 +16,20 @@ export interface TestVisit {
 }
 
 /** A pickup of the signed-in user on the plant's meridian, where 0.01 degrees of `lat` are 1,112 m. */
-export function buildPickup(name: string, lat: number | null, order: Partial<Order> = {}, addressFields: Partial<Address> = {}): TestVisit {
+export function buildPickup(
+  name: string,
+  lat: number | null,
+  order: Partial<Order> = {},
+  addressFields: Partial<Address> = {},
+): TestVisit {
   const customerId = randomUUID();
-  const address = buildAddress({ id: randomUUID(), customerId, lat, lng: lat && PLANT.lng, ...addressFields });
+  const address = buildAddress({
+    id: randomUUID(),
+    customerId,
+    lat,
+    lng: lat && PLANT.lng,
+    ...addressFields,
+  });
   return {
     address,
     customer: buildCustomer({ id: customerId, name, addresses: [address] }),
@@ -28,12 +39,23 @@ export function buildPickup(name: string, lat: number | null, order: Partial<Ord
 
 /** An order of 300.00 in washing, whose carpet is ready on rack B4. */
 export function buildDelivery(name: string, lat: number | null, order: Partial<Order> = {}): TestVisit {
-  return buildPickup(name, lat, { stage: 'washing', items: [buildItem({ status: 'ready', rack: 'B4' })], ...order });
+  return buildPickup(name, lat, {
+    stage: 'washing',
+    items: [buildItem({ status: 'ready', rack: 'B4' })],
+    ...order,
+  });
 }
 
 /** An order that was cancelled in washing. */
 export function buildReturn(name: string, lat: number | null): TestVisit {
-  const cancellation = { id: randomUUID(), orderId: '', from: 'washing', to: 'cancelled', byUserId: USER_ID, at: new Date().toISOString() } as const;
+  const cancellation = {
+    id: randomUUID(),
+    orderId: '',
+    from: 'washing',
+    to: 'cancelled',
+    byUserId: USER_ID,
+    at: new Date().toISOString(),
+  } as const;
   return buildDelivery(name, lat, { stage: 'cancelled', stageEvents: [cancellation] });
 }
 
@@ -63,7 +85,11 @@ export function buildRoute(visits: TestVisit[], fields: Partial<Route> = {}): Ro
 }
 
 export function buildVisitRecords(visits: TestVisit[], ...routes: Route[]) {
-  return { orders: visits.map(({ order }) => order), customers: visits.map(({ customer }) => customer), routes };
+  return {
+    orders: visits.map(({ order }) => order),
+    customers: visits.map(({ customer }) => customer),
+    routes,
+  };
 }
 
 export function buildPositionDependency(lat: number, accuracyM = 10) {

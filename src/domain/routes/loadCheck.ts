@@ -1,15 +1,11 @@
 import type { MutationDraft } from '../mutations/applyMutation';
 import type { OrderItem } from '../records';
-import { listPendingDeliveries, listUndeliveredItems } from './routeMutations';
+import { isItemLoaded, listPendingDeliveries, listUndeliveredItems } from './routeMutations';
 import type { Stop } from './stops';
 
 export interface LoadEntry {
   stop: Stop;
   item: OrderItem;
-}
-
-export function isItemLoaded(item: OrderItem): boolean {
-  return item.status === 'loaded';
 }
 
 /** Returns the items that the route delivers, in the order of a walk along the racks. */
@@ -33,6 +29,12 @@ export function listIncompleteDeliveries(
       missingItems: listUndeliveredItems(stop.order).filter((item) => !isItemLoaded(item)),
     }))
     .filter(({ missingItems }) => missingItems.length > 0);
+}
+
+/** Returns the items that the load check missed. Empty when the driver ticked off none of the order's items. */
+export function listItemsLeftAtPlant({ order }: Stop): OrderItem[] {
+  const items = listUndeliveredItems(order);
+  return items.some(isItemLoaded) ? items.filter((item) => !isItemLoaded(item)) : [];
 }
 
 export function buildLoadMutation({ id, orderId }: OrderItem, isLoaded: boolean): MutationDraft {

@@ -70,21 +70,30 @@ export function listUndeliveredItems({ items }: Order): OrderItem[] {
   return items.filter((item) => isItemCollected(item) && item.status !== 'delivered');
 }
 
-function buildVisitMutations(stop: Stop): MutationDraft[] {
-  const { order } = stop;
-  if (stop.kind === 'pickup') return [buildStageMutation(order, 'pickup', 'washing')];
-  if (order.stage !== 'cancelled') {
-    // A delivery that joined the route after its start is still in washing.
-    return [...buildDistributionMutations(stop), buildStageMutation(order, 'distribution', 'delivered')];
-  }
-  return listUndeliveredItems(order).map(({ id }) => ({
-    type: 'item.update',
-    payload: { id, orderId: order.id, status: 'delivered' },
-  }));
+export function isItemLoaded(item: OrderItem): boolean {
+  return item.status === 'loaded';
 }
 
-export function buildCompletionMutations(routeId: string, stop: Stop): MutationDraft[] {
-  return [...buildVisitMutations(stop), buildResolveMutation(routeId, stop.orderId, 'done')];
+function buildVisitMutations(stop: Stop, isLoadedOnly: boolean): MutationDraft[] {
+  const { order } = stop;
+  if (stop.kind === 'pickup') return [buildStageMutation(order, 'pickup', 'washing')];
+  // A delivery that joined the route after its start is still in washing.
+  const distributionMutations = buildDistributionMutations(stop);
+  if (order.stage !== 'cancelled' && !isLoadedOnly) {
+    return [...distributionMutations, buildStageMutation(order, 'distribution', 'delivered')];
+  }
+  const itemMutations = listUndeliveredItems(order)
+    .filter((item) => !isLoadedOnly || isItemLoaded(item))
+    .map(({ id }): MutationDraft => ({
+      type: 'item.update',
+      payload: { id, orderId: order.id, status: 'delivered' },
+    }));
+  return [...distributionMutations, ...itemMutations];
+}
+
+/** `isLoadedOnly` hands over the items that are in the van. The order then stays in Distribution with the rest. */
+export function buildCompletionMutations(routeId: string, stop: Stop, isLoadedOnly = false): MutationDraft[] {
+  return [...buildVisitMutations(stop, isLoadedOnly), buildResolveMutation(routeId, stop.orderId, 'done')];
 }
 
 export function listPendingDeliveries(stops: readonly Stop[]): Stop[] {

@@ -3,20 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ListCard, Notice, QuotaMeter, Screen } from '../../components';
+import { LabelScanner } from '../../containers/LabelScanner';
 import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
 import type { OrderItem } from '../../domain/records';
-import {
-  buildLoadMutation,
-  isItemLoaded,
-  listLoadEntries,
-  type LoadEntry,
-} from '../../domain/routes/loadCheck';
-import { buildStartMutations } from '../../domain/routes/routeMutations';
+import { buildLoadMutation, listLoadEntries, type LoadEntry } from '../../domain/routes/loadCheck';
+import { buildStartMutations, isItemLoaded } from '../../domain/routes/routeMutations';
 import type { RouteEntry } from '../../domain/routes/stops';
 import { useCanWrite, useCurrentUser } from '../../store/session/sessionHooks';
 import type { StackRoute } from '../../types/navigation';
 import { LeaveBehindSheet } from './loading/LeaveBehindSheet';
 import { LoadRow } from './loading/LoadRow';
+import { useLoadScan } from './loading/useLoadScan';
 import { RouteLoader } from './RouteLoader';
 import { useOwnRunningRoute, useRouteCommands } from './useRouteCommands';
 
@@ -31,6 +28,7 @@ function LoadCheck({ entry: { route, stops } }: { entry: RouteEntry }): ReactNod
   const [wasLoadedByItemId, setWasLoadedByItemId] = useState<Record<string, boolean>>({});
 
   const entries = listLoadEntries(stops);
+  const handleScan = useLoadScan(entries);
   const loadedCount = entries.filter(({ item }) => isItemLoaded(item)).length;
   const missingCount = entries.length - loadedCount;
   // A row that was ticked by hand stays where it is, so that the next row does not move under the finger.
@@ -62,6 +60,7 @@ function LoadCheck({ entry: { route, stops } }: { entry: RouteEntry }): ReactNod
         )
       }
     >
+      {canWrite && entries.length > 0 && <LabelScanner onScan={handleScan} isPaused={isWarningVisible} />}
       <ReadOnlyNotice />
       {entries.length === 0 ? (
         <Notice message={t('loadCheck.nothingToLoad')} />

@@ -4,9 +4,23 @@ import { addDays } from '../../../src/domain/dates';
 import { listCandidateStops, selectStops, type PlanFilter } from '../../../src/domain/routes/planning';
 import { splitIntoTrips } from '../../../src/domain/routes/trips';
 import { buildItem, TODAY, USER_ID } from '../../support/records';
-import { buildDelivery, buildPickup, buildReturn, buildRoute, buildVisitStop, OTHER_DRIVER, PLANT } from '../../support/routes';
+import {
+  buildDelivery,
+  buildPickup,
+  buildReturn,
+  buildRoute,
+  buildVisitStop,
+  OTHER_DRIVER,
+  PLANT,
+} from '../../support/routes';
 
-const FILTER: PlanFilter = { type: 'mixed', date: TODAY, driverId: USER_ID, neighbourhoodKeys: [], isIncludedByOrderId: {} };
+const FILTER: PlanFilter = {
+  type: 'mixed',
+  date: TODAY,
+  driverId: USER_ID,
+  neighbourhoodKeys: [],
+  isIncludedByOrderId: {},
+};
 
 const listNames = (stops) => stops.map((stop) => stop.customer.name);
 
@@ -23,11 +37,18 @@ describe('listCandidateStops', () => {
   ];
 
   it('offers the pickups of the day and the overdue ones', () => {
-    expect(listNames(listCandidateStops(visits, [], { type: 'pickup', date: TODAY }))).toEqual(['today', 'overdue']);
+    expect(listNames(listCandidateStops(visits, [], { type: 'pickup', date: TODAY }))).toEqual([
+      'today',
+      'overdue',
+    ]);
   });
 
   it('offers the orders that are ready, in distribution or to be returned as deliveries', () => {
-    expect(listNames(listCandidateStops(visits, [], { type: 'delivery', date: TODAY }))).toEqual(['ready', 'in distribution', 'to return']);
+    expect(listNames(listCandidateStops(visits, [], { type: 'delivery', date: TODAY }))).toEqual([
+      'ready',
+      'in distribution',
+      'to return',
+    ]);
   });
 
   it.each([
@@ -35,7 +56,9 @@ describe('listCandidateStops', () => {
     ['running', []],
     ['done', ['today']],
   ] as const)('offers an order that waits on a %s route as %j', (state, expected) => {
-    expect(listNames(listCandidateStops([visits[0]], [buildRoute([visits[0]], { state })], FILTER))).toEqual(expected);
+    expect(listNames(listCandidateStops([visits[0]], [buildRoute([visits[0]], { state })], FILTER))).toEqual(
+      expected,
+    );
   });
 });
 
@@ -64,11 +87,15 @@ describe('splitIntoTrips', () => {
   });
 
   it('sorts by distance from the start, with unplaced stops last', () => {
-    expect(splitIntoTrips(buildStops([null, 41.03, 40.98, 41.01]), PLANT).map(listNames)).toEqual([['41.01', '40.98', '41.03', 'null']]);
+    expect(splitIntoTrips(buildStops([null, 41.03, 40.98, 41.01]), PLANT).map(listNames)).toEqual([
+      ['41.01', '40.98', '41.03', 'null'],
+    ]);
   });
 
   it('splits 51 stops into two trips', () => {
-    expect(splitIntoTrips(buildStops(Array(51).fill(41.01)), PLANT).map((trip) => trip.length)).toEqual([26, 25]);
+    expect(splitIntoTrips(buildStops(Array(51).fill(41.01)), PLANT).map((trip) => trip.length)).toEqual([
+      26, 25,
+    ]);
   });
 
   it('gives each side of the town its own trip', () => {
@@ -78,17 +105,24 @@ describe('splitIntoTrips', () => {
   });
 
   it('puts every stop on exactly one of the fewest trips of at most 50', () => {
-    const point = fc.record({ lat: fc.double({ min: 40, max: 42, noNaN: true }), lng: fc.double({ min: 28, max: 30, noNaN: true }) });
+    const point = fc.record({
+      lat: fc.double({ min: 40, max: 42, noNaN: true }),
+      lng: fc.double({ min: 28, max: 30, noNaN: true }),
+    });
     fc.assert(
-      fc.property(fc.array(fc.option(point), { maxLength: 220, size: 'max' }), fc.option(point), (points, start) => {
-        const stops = points.map((coordinates, index) => ({ index, coordinates, address: null }));
+      fc.property(
+        fc.array(fc.option(point), { maxLength: 220, size: 'max' }),
+        fc.option(point),
+        (points, start) => {
+          const stops = points.map((coordinates, index) => ({ index, coordinates, address: null }));
 
-        const trips = splitIntoTrips(stops, start);
+          const trips = splitIntoTrips(stops, start);
 
-        expect(trips.flat().sort((left, right) => left.index - right.index)).toEqual(stops);
-        expect(trips).toHaveLength(Math.ceil(stops.length / 50));
-        expect(trips.filter((trip) => trip.length > 50)).toEqual([]);
-      }),
+          expect(trips.flat().sort((left, right) => left.index - right.index)).toEqual(stops);
+          expect(trips).toHaveLength(Math.ceil(stops.length / 50));
+          expect(trips.filter((trip) => trip.length > 50)).toEqual([]);
+        },
+      ),
       { seed: 1 },
     );
   });

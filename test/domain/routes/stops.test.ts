@@ -36,11 +36,15 @@ describe('route mutations', () => {
   const mutations = (
     [
       { type: 'route.resolve_stop', payload: { id: ROUTE_ID, orderId: elifId, status: 'done' } },
-      { type: 'route.reorder', payload: { id: ROUTE_ID, stopOrderIds: [muratId, elifId], distanceM: 0, durationS: 0 } },
+      {
+        type: 'route.reorder',
+        payload: { id: ROUTE_ID, stopOrderIds: [muratId, elifId], distanceM: 0, durationS: 0 },
+      },
       { type: 'route.change_state', payload: { id: ROUTE_ID, state: 'done' } },
     ] satisfies MutationDraft[]
   ).map(buildMutation);
-  const applyAll = (route) => mutations.reduce((record, mutation) => applyMutation(record, mutation, buildUser()), route);
+  const applyAll = (route) =>
+    mutations.reduce((record, mutation) => applyMutation(record, mutation, buildUser()), route);
 
   it('keep resolved stops first, and a stop that a reordering does not list', () => {
     expect(applyAll(buildRoute(visits)).stopOrderIds).toEqual([elifId, muratId, ayseId]);

@@ -7,14 +7,26 @@ import { RoutesScreen } from '../../../src/screens/routes/RoutesScreen';
 import { flushLocalData, listAppliedDrafts, pressControl } from '../../support/interactions';
 import { buildItem, buildPayment, TODAY } from '../../support/records';
 import { renderScreen, type RenderScreenOptions } from '../../support/renderScreen';
-import { buildDelivery, buildPickup, buildPositionDependency, buildReturn, buildRoute, buildVisitRecords, type TestVisit } from '../../support/routes';
+import {
+  buildDelivery,
+  buildPickup,
+  buildPositionDependency,
+  buildReturn,
+  buildRoute,
+  buildVisitRecords,
+  type TestVisit,
+} from '../../support/routes';
 
 const pickup = buildPickup('Ayşe', 41.01, {}, { directions: 'Above the pharmacy' });
 const delivery = buildDelivery('Murat', 41.02, { stage: 'distribution' });
 const unplacedPickup = buildPickup('Sevgi', null);
 
 function renderDriving(visits: TestVisit[], options: RenderScreenOptions = {}) {
-  return renderScreen(RoutesScreen, { role: 'field', records: buildVisitRecords(visits, buildRoute(visits)), ...options });
+  return renderScreen(RoutesScreen, {
+    role: 'field',
+    records: buildVisitRecords(visits, buildRoute(visits)),
+    ...options,
+  });
 }
 
 const listTypes = (server) => server.mutations.map((mutation) => mutation.type);
@@ -52,7 +64,9 @@ describe('the current stop', () => {
 
     await pressControl('Navigate');
 
-    expect(openUrl).toHaveBeenLastCalledWith('https://www.google.com/maps/dir/?api=1&destination=Moda%20Cd.%2014%2F3%2C%20Moda');
+    expect(openUrl).toHaveBeenLastCalledWith(
+      'https://www.google.com/maps/dir/?api=1&destination=Moda%20Cd.%2014%2F3%2C%20Moda',
+    );
   });
 
   it('calls its customer', async () => {
@@ -64,12 +78,17 @@ describe('the current stop', () => {
   });
 
   it('takes the position at the door when it has none', async () => {
-    const { server } = await renderDriving([unplacedPickup], { dependencies: buildPositionDependency(41.04) });
+    const { server } = await renderDriving([unplacedPickup], {
+      dependencies: buildPositionDependency(41.04),
+    });
 
     await pressControl('Use my position');
 
     expect(listAppliedDrafts(server)).toMatchObject([
-      { type: 'address.update', payload: { id: unplacedPickup.address.id, lat: 41.04, lng: 29, isApproximate: false } },
+      {
+        type: 'address.update',
+        payload: { id: unplacedPickup.address.id, lat: 41.04, lng: 29, isApproximate: false },
+      },
     ]);
   });
 
@@ -119,12 +138,32 @@ describe('Done', () => {
   });
 
   it('moves a paid order that joined from the plant through Distribution', async () => {
-    const { server } = await renderDriving([buildDelivery('Elif', 41.03, { payments: [buildPayment({ amount: '300.00' })] })]);
+    const { server } = await renderDriving([
+      buildDelivery('Elif', 41.03, { payments: [buildPayment({ amount: '300.00' })] }),
+    ]);
 
     await pressControl('Done');
     await pressControl('Yes, delivered');
 
-    expect(server.mutations.map(({ payload }) => payload['to'] ?? payload['status'])).toEqual(['distribution', 'delivered', 'done']);
+    expect(server.mutations.map(({ payload }) => payload['to'] ?? payload['status'])).toEqual([
+      'distribution',
+      'delivered',
+      'done',
+    ]);
+  });
+
+  it('keeps an order in Distribution when one of its carpets was not loaded', async () => {
+    const items = [buildItem({ status: 'loaded' }), buildItem({ status: 'ready' })];
+    const { server } = await renderDriving([buildDelivery('Elif', 41.03, { stage: 'distribution', items })]);
+
+    await pressControl('Done');
+    await pressControl('Hand over only what is in the van');
+    await pressControl('Deliver without payment');
+
+    expect(listAppliedDrafts(server)).toMatchObject([
+      { type: 'item.update', payload: { id: items[0].id, status: 'delivered' } },
+      { type: 'route.resolve_stop', payload: { status: 'done' } },
+    ]);
   });
 
   it('hands back the carpets of a cancelled order', async () => {
@@ -133,7 +172,10 @@ describe('Done', () => {
     await pressControl('Done');
     await pressControl('Yes, handed back');
 
-    expect(listAppliedDrafts(server)).toMatchObject([{ type: 'item.update', payload: { status: 'delivered' } }, { type: 'route.resolve_stop' }]);
+    expect(listAppliedDrafts(server)).toMatchObject([
+      { type: 'item.update', payload: { status: 'delivered' } },
+      { type: 'route.resolve_stop' },
+    ]);
   });
 
   it('asks for the size of an unmeasured carpet before the delivery', async () => {
@@ -192,7 +234,9 @@ describe('a running route', () => {
 
     await pressControl('Got it');
 
-    expect(listAppliedDrafts(server)).toMatchObject([{ type: 'route.acknowledge', payload: { orderIds: [delivery.order.id] } }]);
+    expect(listAppliedDrafts(server)).toMatchObject([
+      { type: 'route.acknowledge', payload: { orderIds: [delivery.order.id] } },
+    ]);
   });
 
   it('moves on when the office cancels the current pickup', async () => {
@@ -205,7 +249,9 @@ describe('a running route', () => {
   });
 
   it('optimises the remaining stops from the current position', async () => {
-    const { server } = await renderDriving([pickup, delivery], { dependencies: buildPositionDependency(41.05) });
+    const { server } = await renderDriving([pickup, delivery], {
+      dependencies: buildPositionDependency(41.05),
+    });
     server.on('POST /routes/optimise', () => ({ stopOrderIds: [delivery.order.id, pickup.order.id] }));
 
     await pressControl('Optimise the remaining stops');

@@ -10,11 +10,13 @@ import { listStopNames } from './stopNames';
 
 const visits = [buildPickup('Ayşe', 41.01), buildPickup('Murat', 41.02)];
 
-function renderDetail(...routes: Route[]) {
-  return renderScreen(RouteDetailScreen, {
+async function renderDetail(...routes: Route[]) {
+  const app = await renderScreen(RouteDetailScreen, {
     params: { routeId: ROUTE_ID },
     records: { ...buildVisitRecords(visits, ...routes), users: [OTHER_DRIVER] },
   });
+  await flushLocalData();
+  return app;
 }
 
 it('says when the route is not on the device', async () => {
@@ -27,7 +29,10 @@ it("follows a driver's progress", async () => {
   const route = buildRoute(visits, { driverId: OTHER_DRIVER.id });
   const { server } = await renderDetail(route);
 
-  const stops = [{ ...route.stops[0], status: 'skipped' as const, skipReason: 'Not at home' }, route.stops[1]];
+  const stops = [
+    { ...route.stops[0], status: 'skipped' as const, skipReason: 'Not at home' },
+    route.stops[1],
+  ];
   act(() => server.setRecords({ routes: [{ ...route, stops }] }));
   await flushLocalData();
 
@@ -59,7 +64,9 @@ it('starts a pickup route without a load check', async () => {
 
   await pressControl('Start route');
 
-  expect(listAppliedDrafts(server)).toMatchObject([{ type: 'route.change_state', payload: { state: 'running' } }]);
+  expect(listAppliedDrafts(server)).toMatchObject([
+    { type: 'route.change_state', payload: { state: 'running' } },
+  ]);
 });
 
 it("does not offer to start another driver's route", async () => {
@@ -69,7 +76,10 @@ it("does not offer to start another driver's route", async () => {
 });
 
 it('does not offer to start a second route', async () => {
-  await renderDetail(buildRoute([visits[0]], { state: 'draft' }), buildRoute([visits[1]], { id: 'running-route' }));
+  await renderDetail(
+    buildRoute([visits[0]], { state: 'draft' }),
+    buildRoute([visits[1]], { id: 'running-route' }),
+  );
 
   expect(await screen.findByText(/Finish the route that you are driving/)).toBeOnTheScreen();
   expect(listButtonNames(['Start route'])).toEqual([]);
@@ -83,7 +93,9 @@ it('ends a route after saying what happens to its stops', async () => {
   expect(await screen.findByText(/2 stops go back to planning/)).toBeOnTheScreen();
   await pressControl('End route');
 
-  expect(listAppliedDrafts(server)).toMatchObject([{ type: 'route.change_state', payload: { state: 'done' } }]);
+  expect(listAppliedDrafts(server)).toMatchObject([
+    { type: 'route.change_state', payload: { state: 'done' } },
+  ]);
 });
 
 it('remembers the maps app', async () => {

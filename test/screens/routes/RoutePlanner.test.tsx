@@ -4,11 +4,25 @@ import { RoutesScreen } from '../../../src/screens/routes/RoutesScreen';
 import { HttpError } from '../../support/FakeServer';
 import { fillField, listAppliedDrafts, listButtonNames, pressControl } from '../../support/interactions';
 import { renderScreen, type RenderScreenOptions } from '../../support/renderScreen';
-import { buildDelivery, buildPickup, buildPositionDependency, buildRoute, buildVisitRecords, OTHER_DRIVER, PLANT, ROUTE_ID } from '../../support/routes';
+import {
+  buildDelivery,
+  buildPickup,
+  buildPositionDependency,
+  buildRoute,
+  buildVisitRecords,
+  OTHER_DRIVER,
+  PLANT,
+  ROUTE_ID,
+} from '../../support/routes';
 import { listStopNames } from './stopNames';
 
 const ayse = buildPickup('Ayşe', 41.01, { driverId: null });
-const murat = buildPickup('Murat', 40.98, { driverId: null }, { text: 'Bağdat Cd. 5', neighbourhood: 'Göztepe' });
+const murat = buildPickup(
+  'Murat',
+  40.98,
+  { driverId: null },
+  { text: 'Bağdat Cd. 5', neighbourhood: 'Göztepe' },
+);
 const elif = buildDelivery('Elif', 41.03, { driverId: null });
 const sevgi = buildPickup('Sevgi', null, { driverId: null });
 
@@ -18,7 +32,9 @@ async function renderPlanner(visits = [elif, sevgi, murat, ayse], options: Rende
     ...options,
     records: { ...buildVisitRecords(visits), ...options.records },
   });
-  app.server.on('POST /routes/optimise', () => ({ stopOrderIds: [murat, ayse, elif].map(({ order }) => order.id) }));
+  app.server.on('POST /routes/optimise', () => ({
+    stopOrderIds: [murat, ayse, elif].map(({ order }) => order.id),
+  }));
   return app;
 }
 
@@ -106,7 +122,11 @@ describe('Optimise', () => {
     await pressControl('End at the plant', 'switch');
     await pressControl('Optimise');
 
-    expect(server.getRequests('POST /routes/optimise')[0].body).toMatchObject({ start: PLANT, end: PLANT, stops: { length: 3 } });
+    expect(server.getRequests('POST /routes/optimise')[0].body).toMatchObject({
+      start: PLANT,
+      end: PLANT,
+      stops: { length: 3 },
+    });
   });
 
   it('keeps the straight-line order and says so when the optimiser fails', async () => {
@@ -155,7 +175,10 @@ describe('the starting point', () => {
 
 describe('saving', () => {
   it('assigns the orders to the driver that the office chose', async () => {
-    const { server } = await renderPlanner([murat, ayse], { role: 'callcenter', records: { users: [OTHER_DRIVER] } });
+    const { server } = await renderPlanner([murat, ayse], {
+      role: 'callcenter',
+      records: { users: [OTHER_DRIVER] },
+    });
 
     await pressControl('Choose driver');
     await pressControl('Hasan Aydın', 'radio');
@@ -169,7 +192,10 @@ describe('saving', () => {
   });
 
   it('splits 51 stops into two routes', async () => {
-    const { server } = await renderPlanner(Array.from({ length: 51 }, () => buildPickup('Can', 41.01)), { role: 'field' });
+    const { server } = await renderPlanner(
+      Array.from({ length: 51 }, () => buildPickup('Can', 41.01)),
+      { role: 'field' },
+    );
 
     await pressControl('Start route');
 

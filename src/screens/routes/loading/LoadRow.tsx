@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { Icon, Pill, Text, Touchable } from '../../../components';
 import { getDisplayCode } from '../../../domain/labels';
-import { isItemLoaded, type LoadEntry } from '../../../domain/routes/loadCheck';
+import type { LoadEntry } from '../../../domain/routes/loadCheck';
+import { isItemLoaded } from '../../../domain/routes/routeMutations';
 import { getStopName, joinDetails } from '../stops/routeText';
 
 interface LoadRowProps extends LoadEntry {

@@ -1,15 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ActionFooter,
-  Button,
-  ChipRow,
-  EmptyState,
-  FilterChip,
-  Notice,
-  useToast,
-} from '../../../components';
+import { ActionFooter, Button, ChipRow, EmptyState, FilterChip, Notice, useToast } from '../../../components';
 import { DriverPicker } from '../../../containers/DriverPicker';
 import { ListPlaceholder } from '../../../containers/ListPlaceholder';
 import { ReadOnlyNotice } from '../../../containers/ReadOnlyNotice';
@@ -37,7 +30,8 @@ export function RoutePlanner({ onBack }: { onBack?: () => void }): ReactNode {
   const today = useToday();
   const canWrite = useCanWrite('editOrders');
   const seesAllOrders = usePermission('seeAllOrders');
-  const visitsQuery = useListVisitsQuery(undefined);
+  // The tab stays mounted, and would otherwise read every open order after each write on another screen.
+  const visitsQuery = useListVisitsQuery(undefined, { skip: !useIsFocused() });
   const { data: entries } = useListRoutesQuery(today);
   const runningRoute = useOwnRunningRoute();
   const { trySave, beginRoute } = useRouteCommands();
