@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +14,7 @@ function StorageFullNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canBuyStorage = usePermission('manageBusiness');
+  const isOnStorageScreen = useRoute().name === 'Storage';
   const message = t('media.storage.fullMessage');
   return (
     <Notice
@@ -21,7 +22,7 @@ function StorageFullNotice() {
       title={t('media.storage.fullTitle')}
       message={canBuyStorage ? message : `${message} ${t('media.storage.askAdministrator')}`}
       action={
-        canBuyStorage
+        canBuyStorage && !isOnStorageScreen
           ? { label: t('media.storage.getMore'), onPress: () => navigation.navigate('Storage') }
           : undefined
       }
