@@ -41,6 +41,10 @@ interface ItemFormSheetProps {
   subtitle?: string;
   /** Offers "Not collected", which applies to an item that is already on an order. */
   isSaved: boolean;
+  /** Focuses the width and requires a size. */
+  isMeasuring?: boolean;
+  /** Shown under the note. It saves its own changes. */
+  statusField?: ReactNode;
   /** `originalItem` is `item` as it was when the sheet opened. */
   onSave: (item: ItemDraft, originalItem: ItemDraft | null) => unknown;
   /** Omit it for a user who may not remove the item. */
@@ -80,6 +84,8 @@ export function ItemFormSheet({
   initialPriceItem,
   subtitle,
   isSaved,
+  isMeasuring = false,
+  statusField,
   onSave,
   onRemove,
   onClose,
@@ -93,7 +99,7 @@ export function ItemFormSheet({
       item ?? (initialPriceItem ? createItemDraft('', initialPriceItem) : null),
       formatAmountInput,
     ),
-    schema: buildItemSchema(t),
+    schema: buildItemSchema(t, { requiresSize: isMeasuring }),
     onSubmit: (values, initialValues) =>
       onSave(
         readItemDraft(values, item?.id ?? createId(), item?.status),
@@ -121,7 +127,7 @@ export function ItemFormSheet({
           <ErrorNotice error={saveError} />
           <ItemPreview values={values} module={module} />
           <Button
-            label={t(item ? 'common.save' : 'common.add')}
+            label={isMeasuring ? t('measuring.saveAndNext') : t(item ? 'common.save' : 'common.add')}
             isLoading={isSaving}
             onPress={handleSubmit}
           />
@@ -132,7 +138,13 @@ export function ItemFormSheet({
       {values.pricing === 'perM2' ? (
         <View className="gap-1.5">
           <View className="flex-row gap-3">
-            <FormTextField {...sideProps} name="width" nextName="length" label={t('orderItems.width')} />
+            <FormTextField
+              {...sideProps}
+              name="width"
+              nextName="length"
+              autoFocus={isMeasuring}
+              label={t('orderItems.width')}
+            />
             <FormTextField
               {...sideProps}
               name="length"
@@ -140,9 +152,11 @@ export function ItemFormSheet({
               onSubmitEditing={handleSubmit}
             />
           </View>
-          <Text variant="caption" weight="regular" color="muted">
-            {t('orderItems.measureLaterHint')}
-          </Text>
+          {!isMeasuring && (
+            <Text variant="caption" weight="regular" color="muted">
+              {t('orderItems.measureLaterHint')}
+            </Text>
+          )}
         </View>
       ) : (
         <FormStepper
@@ -153,15 +167,18 @@ export function ItemFormSheet({
           max={MAX_PIECE_COUNT}
         />
       )}
-      {canSetPrice && <FormMoneyField form={form} name="unitPrice" label={t('orderItems.unitPrice')} />}
+      {canSetPrice && !isMeasuring && (
+        <FormMoneyField form={form} name="unitPrice" label={t('orderItems.unitPrice')} />
+      )}
       <FormTextField
         form={form}
         name="note"
         label={t('common.note')}
         placeholder={t('orderItems.notePlaceholder')}
       />
+      {statusField}
       {item && <ItemKindFields form={form} module={module} />}
-      {isSaved && (
+      {isSaved && !isMeasuring && (
         <FormSwitchRow
           form={form}
           name="isNotCollected"

@@ -31,10 +31,10 @@ function getTypedSides({ width, length }: TypedSides): TypedSides {
   return pair ? { width: pair[0], length: pair[1] } : { width: width.trim(), length: length.trim() };
 }
 
-function buildSideRule(t: TFunction, side: keyof TypedSides) {
+function buildSideRule(t: TFunction, side: keyof TypedSides, isRequired: boolean) {
   return string().test('size', (_text, { parent, createError }) => {
     const sides = getTypedSides(parent);
-    if (parent.pricing !== 'perM2' || (sides.width === '' && sides.length === '')) return true;
+    if (parent.pricing !== 'perM2' || (!isRequired && sides.width === '' && sides.length === '')) return true;
     const size = sides[side] === '' ? ({ error: 'missing' } as const) : parseTypedSize(sides[side]);
     if ('sizeCm' in size) return true;
     return createError({
@@ -43,12 +43,12 @@ function buildSideRule(t: TFunction, side: keyof TypedSides) {
   });
 }
 
-export function buildItemSchema(t: TFunction): AnyObjectSchema {
+export function buildItemSchema(t: TFunction, { requiresSize }: { requiresSize: boolean }): AnyObjectSchema {
   return object({
     kind: buildTextRule(t),
     unitPrice: buildAmountRule(t, { allowsZero: true, maxAmount: MAX_UNIT_PRICE }),
-    width: buildSideRule(t, 'width'),
-    length: buildSideRule(t, 'length'),
+    width: buildSideRule(t, 'width', requiresSize),
+    length: buildSideRule(t, 'length', requiresSize),
     note: buildTextRule(t, { isRequired: false, maxLength: MAX_NOTE_LENGTH }),
   });
 }

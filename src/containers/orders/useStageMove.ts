@@ -4,6 +4,7 @@ import { type ConfirmOptions, useConfirm, useToast } from '../../components';
 import { isPositiveMoney } from '../../domain/money';
 import type { MutationDraft } from '../../domain/mutations/applyMutation';
 import { getAmountDue } from '../../domain/orderSummary';
+import { buildStageMutations, isCompletedOnSite } from '../../domain/plant/stageAdvance';
 import { needsMeasuring } from '../../domain/pricing';
 import type { Order, OrderStage } from '../../domain/records';
 import { getPreviousStage } from '../../domain/stages';
@@ -35,11 +36,19 @@ export function useStageMove(): MoveStage {
 
   function buildDeliverQuestion(order: Order): ConfirmOptions {
     const amountDue = getAmountDue(order);
+    const dueMessage =
+      isPositiveMoney(amountDue) && t('stageMoves.deliverDueMessage', { amount: formatMoney(amountDue) });
+    if (isCompletedOnSite(order)) {
+      const chargeMessage = order.items.length === 0 ? t('plant.completeWithoutItems') : dueMessage;
+      return {
+        title: t('plant.completeTitle'),
+        message: [t('plant.completeMessage'), chargeMessage].filter(Boolean).join(' '),
+        confirmLabel: t('plant.completeConfirm'),
+      };
+    }
     return {
       title: t('stageMoves.deliverTitle'),
-      message: isPositiveMoney(amountDue)
-        ? t('stageMoves.deliverDueMessage', { amount: formatMoney(amountDue) })
-        : t('stageMoves.deliverMessage'),
+      message: dueMessage || t('stageMoves.deliverMessage'),
       confirmLabel: t('stageMoves.deliverConfirm'),
     };
   }
@@ -77,10 +86,7 @@ export function useStageMove(): MoveStage {
     const question = buildQuestion(order, to);
     if (question && !(await confirm(question))) return false;
     try {
-      await saveMutations([
-        { type: 'order.change_stage', payload: { orderId: order.id, from: order.stage, to } },
-        ...followingMutations,
-      ]);
+      await saveMutations([...buildStageMutations(order, to), ...followingMutations]);
     } catch (error) {
       showError(error);
       return false;

@@ -37,3 +37,126 @@ export const scanner: Translation<typeof english.scanner> = {
     },
   },
 };
+
+export const itemStatuses: Translation<typeof english.itemStatuses> = {
+  received: 'Alındı',
+  ready: 'Hazır',
+  loaded: 'Yüklendi',
+  delivered: 'Teslim edildi',
+  notCollected: 'Alınmadı',
+};
+
+export const plant: Translation<typeof english.plant> = {
+  itemTitle: { carpet: 'Halı', upholstery: 'Ürün' },
+  status: 'Durum',
+  rack: 'Raf',
+  rackPlaceholder: 'Örneğin B4',
+  statusAndRack: 'Durum ve raf',
+  markReady: 'Hazır işaretle',
+  reprintLabel: 'Bu etiketi yazdır',
+  addPhoto: 'Fotoğraf veya video ekle',
+  otherItems: 'Siparişteki diğer ürünler',
+  openOrder: 'Siparişi aç',
+  toReturn: 'Geri verilecek',
+  appointment: 'Randevu',
+  complete: 'Tamamla',
+  completeTitle: 'İş tamamlandı mı?',
+  completeMessage: 'Sipariş tüm aşamalardan geçer ve teslim edilmiş olur.',
+  completeWithoutItems: 'Siparişte ürün olmadığı için ücret yazılmaz.',
+  completeConfirm: 'Evet, tamamlandı',
+};
+
+export const scanning: Translation<typeof english.scanning> = {
+  open: 'Etiket okut',
+  modes: { open: 'Aç', measure: 'Ölç', ready: 'Hazır', loaded: 'Yükle', delivered: 'Teslim' },
+  titles: {
+    open: 'Etiket okut',
+    measure: 'Halıları ölç',
+    ready: 'Rafa koy',
+    loaded: 'Halıları yükle',
+    delivered: 'Halıları teslim et',
+  },
+  hints: {
+    open: 'Etiket halıyı, fiş ise siparişi açar.',
+    measure: 'Etiketi okutun, en ve boyu yazın, sıradakine geçin.',
+    ready: 'Rafı yazın, yıkanan her halıyı rafa koyarken okutun.',
+    loaded: 'Her halıyı araca yüklerken okutun.',
+    delivered: 'Her halıyı müşteriye verirken okutun.',
+  },
+  applied: { ready: '{{code}} hazır', loaded: '{{code}} yüklendi', delivered: '{{code}} teslim edildi' },
+  repeated: {
+    ready: '{{code}} zaten hazır',
+    loaded: '{{code}} zaten yüklendi',
+    delivered: '{{code}} zaten teslim edildi',
+  },
+  handedBack: '{{code}} geri verildi',
+  notDelivered: '{{code}} teslim edildi olarak işaretlenmedi',
+  orderProgress: '{{doneCount}} / {{total}}',
+  orderComplete: 'Kalan yok',
+  scannedCount: 'Okutulan · {{count}}',
+  deliveringTo: 'Teslim alan: {{name}}',
+  nextCustomer: 'Sıradaki müşteri',
+  refusals: {
+    notCollected: {
+      title: '{{code}} “Alınmadı” olarak işaretli',
+      message: 'Halı buradaysa kaydını açıp bu işareti kaldırın.',
+    },
+    alreadyDelivered: {
+      title: '{{code}} teslim edilmiş görünüyor',
+      message: 'Kenara ayırın ve ofise sorun.',
+    },
+    notPickedUp: { title: '{{code}} hâlâ alım aşamasında', message: 'Önce siparişi yıkamaya alın.' },
+    cancelled: { title: '{{code}} iptal edilen bir siparişe ait', message: 'Müşteriye geri verilecek.' },
+    notMeasured: { title: '{{code}} ölçülmedi', message: 'Teslim etmeden önce ölçün.' },
+  },
+};
+
+export const measuring: Translation<typeof english.measuring> = {
+  saveAndNext: 'Kaydet, sıradakini okut',
+  pricedPerPiece: '{{code}} adetle fiyatlanır, ölçü gerekmez',
+  orderMeasured: 'Tüm ürünler ölçüldü',
+  sendPriceSms: 'Fiyat SMS’i gönder',
+};
+
+export const handOver: Translation<typeof english.handOver> = {
+  titles: { delivery: 'Teslim et', return: 'Geri ver' },
+  handOverSome: 'Kısmi teslim',
+  scanOrTap: 'Okutun veya dokunun',
+  confirm: {
+    delivery: 'Teslim et ({{selectedCount}} / {{total}})',
+    return: 'Geri ver ({{selectedCount}} / {{total}})',
+  },
+  saved: { delivery: '{{count}} ürün teslim edildi', return: '{{count}} ürün geri verildi' },
+  selected: '{{code}} doğru halı',
+  alreadySelected: '{{code}} zaten işaretli',
+  wrongOrder: '{{code}} bu siparişe ait değil',
+  belongsTo: 'Sahibi: {{name}}. Teslim etmeyin.',
+  nothingLeft: 'Teslim edilecek ürün yok',
+  remainingCount: '{{count}} kaldı',
+  remainingTitle_one: 'Kısmen teslim edildi: {{count}} ürün kaldı',
+  remainingTitle_other: 'Kısmen teslim edildi: {{count}} ürün kaldı',
+  toReturnTitle_one: '{{count}} halı geri verilecek',
+  toReturnTitle_other: '{{count}} halı geri verilecek',
+};
+
+export const bulk: Translation<typeof english.bulk> = {
+  moveStage: 'Aşama ilerlet',
+  moveHint: 'Her sipariş bir sonraki aşamasına geçer.',
+  orderCount_one: '{{count}} sipariş',
+  orderCount_other: '{{count}} sipariş',
+  moveTitle_one: '{{count}} sipariş “{{stage}}” aşamasına geçsin mi?',
+  moveTitle_other: '{{count}} sipariş “{{stage}}” aşamasına geçsin mi?',
+  moveConfirm: 'İlerlet',
+  moved_one: '{{count}} sipariş “{{stage}}” aşamasına geçti',
+  moved_other: '{{count}} sipariş “{{stage}}” aşamasına geçti',
+  amountDue: 'Kalan {{amount}} hesaplarda borç olarak durur.',
+  unmeasured_one: '{{count}} siparişte ölçülmemiş ürün var.',
+  unmeasured_other: '{{count}} siparişte ölçülmemiş ürün var.',
+  skipped_one: 'Diğer {{count}} sipariş olduğu gibi kalır.',
+  skipped_other: 'Diğer {{count}} sipariş olduğu gibi kalır.',
+  nothingToMove: 'Bu siparişler tamamlanmış veya teslimden önce ölçülmeleri gerekiyor.',
+  setDeliveryDate: 'Teslim tarihi',
+  dateSet_one: '{{count}} siparişin teslimi: {{date}}',
+  dateSet_other: '{{count}} siparişin teslimi: {{date}}',
+  noDateToSet: 'Bu siparişler tamamlanmış veya o günden sonra alınacak.',
+};

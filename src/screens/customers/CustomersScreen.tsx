@@ -1,22 +1,24 @@
-import { type NavigationProp, useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, SplitView, useIsWide } from '../../components';
-import type { AppStackParamList, TabParamList, TabRoute } from '../../types/navigation';
+import { usePushParams } from '../../containers/usePushParams';
+import type { TabRoute } from '../../types/navigation';
 import { CustomerDetailPane } from './CustomerDetailPane';
 import { CustomerListPane } from './CustomerListPane';
 
 export function CustomersScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation<NavigationProp<TabParamList & AppStackParamList, 'Customers'>>();
+  const navigation = useNavigation();
+  const pushParams = usePushParams<{ customerId: string }>();
   const route = useRoute<TabRoute<'Customers'>>();
   const isWide = useIsWide();
   const selectedCustomerId = isWide ? route.params?.customerId : undefined;
 
   function handleSelect(customerId: string) {
-    if (isWide) navigation.setParams({ customerId });
-    else navigation.navigate('CustomerDetail', { customerId });
+    if (!isWide) navigation.navigate('CustomerDetail', { customerId });
+    else if (customerId !== selectedCustomerId) pushParams({ customerId });
   }
 
   return (

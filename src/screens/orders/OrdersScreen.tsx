@@ -1,22 +1,24 @@
-import { type NavigationProp, useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, SplitView, useIsWide } from '../../components';
-import type { AppStackParamList, TabParamList, TabRoute } from '../../types/navigation';
+import { usePushParams } from '../../containers/usePushParams';
+import type { TabRoute } from '../../types/navigation';
 import { OrderDetailPane } from './detail/OrderDetailPane';
 import { OrderListPane } from './list/OrderListPane';
 
 export function OrdersScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation<NavigationProp<TabParamList & AppStackParamList, 'Orders'>>();
+  const navigation = useNavigation();
+  const pushParams = usePushParams<{ orderId: string }>();
   const route = useRoute<TabRoute<'Orders'>>();
   const isWide = useIsWide();
   const selectedOrderId = isWide ? route.params?.orderId : undefined;
 
   function handleSelect(orderId: string) {
-    if (isWide) navigation.setParams({ orderId });
-    else navigation.navigate('OrderDetail', { orderId });
+    if (!isWide) navigation.navigate('OrderDetail', { orderId });
+    else if (orderId !== selectedOrderId) pushParams({ orderId });
   }
 
   return (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Notice, StageProgress } from '../../../components';
+import { RemainingItemsNotice } from '../../../containers/plant/RemainingItemsNotice';
 import type { Order, OrderStage } from '../../../domain/records';
 import { getNextStage, STAGE_SEQUENCE } from '../../../domain/stages';
 import { useFormat } from '../../../i18n';
@@ -16,7 +17,7 @@ function getStageDates({ stage, stageEvents, pickupDate }: Order): [OrderStage, 
   });
 }
 
-export function StageSection({ order }: { order: Order }): ReactNode {
+function StageSummary({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormat();
   if (order.stage === 'cancelled') {
@@ -34,5 +35,14 @@ export function StageSection({ order }: { order: Order }): ReactNode {
     <Card>
       <StageProgress stage={order.stage} captions={captions} />
     </Card>
+  );
+}
+
+export function StageSection({ order }: { order: Order }): ReactNode {
+  return (
+    <>
+      <StageSummary order={order} />
+      <RemainingItemsNotice order={order} />
+    </>
   );
 }

@@ -1,41 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionFooter, Button } from '../../../components';
+import { type Action, ActionFooter, Button } from '../../../components';
 import { useStageMove } from '../../../containers/orders/useStageMove';
 import { isPositiveMoney } from '../../../domain/money';
-import { getAmountDue } from '../../../domain/orderSummary';
+import { getAmountDue, isOrderToReturn } from '../../../domain/orderSummary';
+import { isCompletedOnSite } from '../../../domain/plant/stageAdvance';
 import type { Order } from '../../../domain/records';
 import { getNextStage } from '../../../domain/stages';
 import { useCanWrite } from '../../../store/session/sessionHooks';
 
-/** Returns null when the user has no next action on `order`, so that the screen shows no footer. */
-export function useOrderFooter(order: Order, onTakePayment: () => void): ReactElement | null {
+function useNextAction(order: Order): Action | null {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const moveStage = useStageMove();
   const { stage } = order;
   const nextStage = getNextStage(stage);
-  const canAdvance =
-    useCanWrite('advanceStage') && nextStage !== null && stage !== 'delivered' && stage !== 'cancelled';
+  if (!useCanWrite('advanceStage')) return null;
+
+  if (isOrderToReturn(order)) {
+    return {
+      label: t('handOver.titles.return'),
+      onPress: () => navigation.navigate('HandOver', { orderId: order.id }),
+    };
+  }
+  if (isCompletedOnSite(order))
+    return { label: t('plant.complete'), onPress: () => moveStage(order, 'delivered') };
+  if (nextStage === null || stage === 'delivered' || stage === 'cancelled') return null;
+  return { label: t(`stageMoves.advanceFrom.${stage}`), onPress: () => moveStage(order, nextStage) };
+}
+
+/** Returns null when the user has no next action on `order`, so that the screen shows no footer. */
+export function useOrderFooter(order: Order, onTakePayment: () => void): ReactElement | null {
+  const { t } = useTranslation();
+  const nextAction = useNextAction(order);
   const canPay = useCanWrite('recordPayment') && isPositiveMoney(getAmountDue(order));
-  if (!canAdvance && !canPay) return null;
+  if (!nextAction && !canPay) return null;
 
   return (
     <ActionFooter>
       {canPay && (
         <Button
           label={t('paymentSheet.title')}
-          variant={canAdvance ? 'secondary' : 'primary'}
+          variant={nextAction ? 'secondary' : 'primary'}
           onPress={onTakePayment}
         />
       )}
-      {canAdvance && (
-        <Button
-          label={t(`stageMoves.advanceFrom.${stage}`)}
-          variant="dark"
-          onPress={() => moveStage(order, nextStage)}
-        />
-      )}
+      {nextAction && <Button {...nextAction} variant="dark" />}
     </ActionFooter>
   );
 }

@@ -54,6 +54,15 @@ export function OrderFilters({ list }: { list: OrderList }): ReactNode {
             isSelected={!filter.group}
             onPress={() => changeFilter({ group: undefined })}
           />
+          {(!!moduleCounts.toReturn || filter.group === 'toReturn') && (
+            <FilterChip
+              label={t('plant.toReturn')}
+              icon="return-down-back-outline"
+              count={moduleCounts.toReturn}
+              isSelected={filter.group === 'toReturn'}
+              onPress={() => changeFilter({ group: 'toReturn' })}
+            />
+          )}
           {ORDER_STAGES.map((stage) => (
             <FilterChip
               key={stage}

@@ -14,6 +14,7 @@ import type { OrderEntry } from '../../../storage/orderQueries';
 import { useBusiness, useCanWrite } from '../../../store/session/sessionHooks';
 import { usePullToRefresh } from '../../../store/sync/syncHooks';
 import { layout } from '../../../theme';
+import { ScanButton } from '../../plant/ScanButton';
 import { SelectButton, SelectionFooter } from '../bulk/SelectionControls';
 import { useOrderSelection } from '../bulk/useOrderSelection';
 import { EmptyOrders } from './EmptyOrders';
@@ -83,6 +84,7 @@ export function OrderListPane({ selectedOrderId, onSelect }: OrderListPaneProps)
     <Screen
       title={t('tabs.orders')}
       subtitle={subtitle}
+      actions={<ScanButton />}
       scrolls={false}
       floatingButton={canCreate && <FloatingButton label={t('orders.newOrder')} onPress={handleCreate} />}
       {...(selection.isActive && {

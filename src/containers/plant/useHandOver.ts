@@ -1,0 +1,16 @@
+import { buildHandOverMutations, isFinalHandOver } from '../../domain/plant/handOver';
+import type { Order, OrderItem } from '../../domain/records';
+import { useSaveMutations } from '../../store/sync/syncHooks';
+import { useStageMove } from '../orders/useStageMove';
+
+/** The last items deliver the order, after its confirmation. Resolves with whether the hand-over was saved. */
+export function useHandOver(): (order: Order, items: OrderItem[]) => Promise<boolean> {
+  const moveStage = useStageMove();
+  const saveMutations = useSaveMutations();
+
+  return async (order, items) => {
+    if (isFinalHandOver(order, items)) return moveStage(order, 'delivered');
+    await saveMutations(buildHandOverMutations(order, items));
+    return true;
+  };
+}

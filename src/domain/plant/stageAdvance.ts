@@ -1,0 +1,29 @@
+import type { MutationDraft } from '../mutations/applyMutation';
+import { hasUnmeasuredItems } from '../orderSummary';
+import type { Order, OrderStage } from '../records';
+import { getNextStage, isStageFinished } from '../stages';
+
+/** Returns the move of `order` to `to`. Delivered is reached with one move for each stage on the way. */
+export function buildStageMutations(
+  { id, stage }: Pick<Order, 'id' | 'stage'>,
+  to: OrderStage,
+): MutationDraft[] {
+  const nextStage = getNextStage(stage);
+  const stepStage = to === 'delivered' && nextStage ? nextStage : to;
+  const move: MutationDraft = {
+    type: 'order.change_stage',
+    payload: { orderId: id, from: stage, to: stepStage },
+  };
+  return stepStage === to ? [move] : [move, ...buildStageMutations({ id, stage: stepStage }, to)];
+}
+
+/** Upholstery is cleaned at the customer's home, so one visit takes it through every stage. */
+export function isCompletedOnSite({ module, stage }: Pick<Order, 'module' | 'stage'>): boolean {
+  return module === 'upholstery' && !isStageFinished(stage);
+}
+
+/** Whether a move of many orders to `to` includes `order`. A carpet order never skips a stage. */
+export function canAdvanceTo(order: Order, to: OrderStage): boolean {
+  if (to !== 'delivered') return getNextStage(order.stage) === to;
+  return (order.stage === 'distribution' || isCompletedOnSite(order)) && !hasUnmeasuredItems(order);
+}

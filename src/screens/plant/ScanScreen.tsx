@@ -1,0 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChipRow, FilterChip, Notice, Screen, Text, TextField } from '../../components';
+import { OrderItemSheet } from '../../containers/items/OrderItemSheet';
+import { LabelScanner, type ScanFeedback } from '../../containers/LabelScanner';
+import { PriceSmsOffer } from '../../containers/plant/PriceSmsOffer';
+import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
+import { useSheetTarget } from '../../containers/useSheetTarget';
+import { getDisplayCode } from '../../domain/labels';
+import { MAX_RACK_LENGTH, type ScanAction } from '../../domain/plant/scanRules';
+import type { ItemEntry } from '../../storage/labelQueries';
+import { useCanWrite } from '../../store/session/sessionHooks';
+import { describeRefusal, getCustomerName } from './scanFeedback';
+import { ScannedItems } from './ScannedItems';
+import { useOpenHandlers } from './useOpenHandlers';
+import { useStatusScans } from './useStatusScans';
+
+const MODES = ['open', 'measure', 'ready', 'loaded', 'delivered'] as const;
+
+type ScanMode = (typeof MODES)[number];
+
+export function ScanScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canWrite = useCanWrite('editItems');
+  const [selectedMode, setSelectedMode] = useState<ScanMode>('open');
+  const [rackText, setRackText] = useState('');
+  const [scannedEntries, setScannedEntries] = useState<ItemEntry[]>([]);
+  const [measuredOrderId, setMeasuredOrderId] = useState<string | null>(null);
+  const measureSheet = useSheetTarget<ItemEntry>();
+  const openHandlers = useOpenHandlers();
+  const { applyStatus, openDelivery, closeDelivery } = useStatusScans();
+  const mode = canWrite ? selectedMode : 'open';
+  const measuredEntry = measureSheet.target;
+
+  function handleModeChange(newMode: ScanMode): void {
+    if (newMode === mode) return;
+    setSelectedMode(newMode);
+    setScannedEntries([]);
+    setMeasuredOrderId(null);
+    closeDelivery();
+  }
+
+  function addScannedEntry(entry: ItemEntry): void {
+    setScannedEntries((entries) => [entry, ...entries.filter(({ item }) => item.id !== entry.item.id)]);
+  }
+
+  function startMeasuring(entry: ItemEntry): ScanFeedback | null {
+    if (entry.item.pricing === 'perPiece') {
+      return {
+        outcome: 'repeat',
+        title: t('measuring.pricedPerPiece', { code: getDisplayCode(entry.item) }),
+      };
+    }
+    measureSheet.open(entry);
+    return null;
+  }
+
+  async function applyAction(action: ScanAction, entry: ItemEntry): Promise<ScanFeedback | null> {
+    const refusal = describeRefusal(t, action, entry);
+    if (refusal) return refusal;
+    if (action === 'measure') return startMeasuring(entry);
+    const feedback = await applyStatus(action, entry, rackText);
+    if (feedback.outcome === 'success') addScannedEntry(entry);
+    return feedback;
+  }
+
+  return (
+    <Screen title={t(`scanning.titles.${mode}`)} onBack={navigation.goBack}>
+      <ReadOnlyNotice />
+      {canWrite && (
+        <View className="-my-1">
+          <ChipRow>
+            {MODES.map((option) => (
+              <FilterChip
+                key={option}
+                label={t(`scanning.modes.${option}`)}
+                isSelected={option === mode}
+                onPress={() => handleModeChange(option)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      {mode === 'ready' && (
+        <TextField
+          label={t('plant.rack')}
+          hidesLabel
+          leading={<Text variant="strong">{t('plant.rack')}</Text>}
+          placeholder={t('plant.rackPlaceholder')}
+          value={rackText}
+          onChangeText={setRackText}
+          maxLength={MAX_RACK_LENGTH}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          selectTextOnFocus
+          returnKeyType="done"
+        />
+      )}
+      <LabelScanner
+        {...(mode === 'open' ? openHandlers : { onScan: (entry) => applyAction(mode, entry) })}
+        isPaused={measureSheet.isVisible}
+        className="-mx-5"
+      />
+      {measuredOrderId && <PriceSmsOffer key={measuredOrderId} orderId={measuredOrderId} />}
+      {openDelivery && (
+        <Notice
+          icon="person-outline"
+          message={t('scanning.deliveringTo', { name: getCustomerName(t, openDelivery) })}
+          action={{ label: t('scanning.nextCustomer'), onPress: closeDelivery }}
+        />
+      )}
+      {scannedEntries.length === 0 && (
+        <Text variant="small" color="secondary" className="px-5 py-2 text-center">
+          {t(`scanning.hints.${mode}`)}
+        </Text>
+      )}
+      <ScannedItems entries={scannedEntries} showsPrice={mode === 'measure'} />
+      {measuredEntry && (
+        <OrderItemSheet
+          isMeasuring
+          isVisible={measureSheet.isVisible}
+          orderId={measuredEntry.order.id}
+          itemId={measuredEntry.item.id}
+          key={measuredEntry.item.id}
+          onSaved={() => addScannedEntry(measuredEntry)}
+          onOrderMeasured={() => setMeasuredOrderId(measuredEntry.order.id)}
+          onClose={measureSheet.close}
+        />
+      )}
+    </Screen>
+  );
+}
