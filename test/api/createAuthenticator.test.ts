@@ -27,6 +27,8 @@ function createClientWithExpiredToken() {
   return { ...callbacks, server, newTokens, client, sendRequest: () => client.request({ url: '/business' }) };
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('five requests that get 401 at once share one refresh, and nobody is signed out', async () => {
   const { server, sendRequest, onExpired } = createClientWithExpiredToken();
 
@@ -89,6 +91,19 @@ test('a second 401 after the one refresh ends the session', async () => {
 
   expect(server.getRequests('POST /auth/refresh')).toHaveLength(1);
   expect(onExpired).toHaveBeenCalled();
+});
+
+test('a new token that expires while the app is suspended signs nobody out', async () => {
+  const { server, sendRequest, onExpired } = createClientWithExpiredToken();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(0);
+  server.on('GET /business', ({ headers }) => {
+    if (headers.Authorization === 'Bearer new') clock.mockReturnValue(20 * 60_000);
+    refuseToken();
+  });
+
+  await expect(sendRequest()).rejects.toMatchObject({ code: 'not_authenticated' });
+
+  expect(onExpired).not.toHaveBeenCalled();
 });
 
 test('a wrong password in a signed-in request neither refreshes nor ends the session', async () => {

@@ -19,6 +19,7 @@ export class History {
     lostResponses: 0,
     duplicates: 0,
     tokenRefreshes: 0,
+    refusedRefreshes: 0,
     appKills: 0,
     serverKills: 0,
     signOuts: 0,

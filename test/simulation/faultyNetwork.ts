@@ -30,6 +30,9 @@ export function createFaultyAdapter(state: NetworkState, random: Random, history
       const response = await sendOverHttp({ ...config, signal: undefined });
       if (config.url === '/sync') history.recordResults(JSON.parse(response.data).results);
       return response;
+    } catch (error) {
+      if (config.url === '/auth/refresh' && error.response?.status === 401) counts.refusedRefreshes++;
+      throw error;
     } finally {
       history.maxRequestDurationMs = Math.max(history.maxRequestDurationMs, Date.now() - startMs);
     }

@@ -115,7 +115,11 @@ async function runSimulation({ seed, actionCount, credentials }: SimulationOptio
   checkOrdersAreConsistent(serverState);
   checkLastNoteWins(history, serverState);
   for (const device of devices) await checkDeviceEqualsServer(device, serverState);
-  assert.equal(history.counts.expiredSessions, 0, 'a fault signed a user out');
+  assert.equal(
+    history.counts.expiredSessions,
+    0,
+    `a fault signed a user out: ${JSON.stringify(history.counts)}`,
+  );
   return history;
 }
 

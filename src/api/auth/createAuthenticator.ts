@@ -3,6 +3,8 @@ import type { Authenticator, HttpClient } from '../httpClient';
 import { postTokenRefresh, type AuthTokens } from './auth.api';
 
 const REFUSAL_CODES: ErrorCode[] = ['not_authenticated', 'account_disabled'];
+// A token that is refused later than this may have expired on a slow network or in a suspended app.
+const NEW_TOKEN_PERIOD_MS = 10_000;
 
 interface AuthenticatorOptions {
   /** A client without an authenticator. */
@@ -21,24 +23,30 @@ function isRefusal(error: unknown): boolean {
 export function createAuthenticator(options: AuthenticatorOptions): Authenticator {
   let tokens = options.tokens;
   let pendingRefresh: Promise<void> | null = null;
+  let refreshStartedAtMs = 0;
 
   async function rotateTokens(): Promise<void> {
+    refreshStartedAtMs = Date.now();
     try {
       const newTokens = await postTokenRefresh(options.httpClient, tokens.refreshToken);
       // Saved before use: a restart must not go back to a token that the server has seen replaced.
       await options.saveTokens(newTokens);
       tokens = newTokens;
+    } catch (error) {
+      if (isRefusal(error)) options.onExpired();
+      throw error;
     } finally {
       pendingRefresh = null;
     }
   }
 
   async function sendAfterRefresh<Body>(send: (accessToken: string) => Promise<Body>): Promise<Body> {
+    await (pendingRefresh ??= rotateTokens());
+    const deadlineMs = refreshStartedAtMs + NEW_TOKEN_PERIOD_MS;
     try {
-      await (pendingRefresh ??= rotateTokens());
       return await send(tokens.accessToken);
     } catch (error) {
-      if (isRefusal(error)) options.onExpired();
+      if (isRefusal(error) && Date.now() < deadlineMs) options.onExpired();
       throw error;
     }
   }
