@@ -35,6 +35,7 @@ def build_settings(port: int) -> Settings:
         database_url=get_database_url(),
         # Constant, so that sign-ins survive a restart and work across development processes.
         secret_key=os.environ.get("SECRET_KEY") or "development-secret-key-not-for-production",
+        backup_directory=None,
         public_url=os.environ.get("PUBLIC_URL") or f"http://localhost:{port}",
     )
 

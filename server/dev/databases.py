@@ -39,13 +39,14 @@ def create_missing_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(prefix: str) -> Iterator[str]:
-    """Yield the URL of a new, migrated database on the server of DATABASE_URL, and drop it afterwards."""
+def create_temporary_database(prefix: str, is_migrated: bool = True) -> Iterator[str]:
+    """Yield the URL of a new database on the server of DATABASE_URL, and drop it afterwards."""
     name = f"{prefix}_{uuid4().hex[:12]}"
     database_url = replace_database_name(get_database_url(), name)
     create_missing_database(database_url)
     try:
-        migrate_database(database_url)
+        if is_migrated:
+            migrate_database(database_url)
         yield database_url
     finally:
         with connect_database(database_url, "postgres") as connection:

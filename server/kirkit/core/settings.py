@@ -24,6 +24,8 @@ class Settings(DatabaseSettings):
     s3_bucket: str | None = None
     s3_access_key_id: str | None = None
     s3_secret_access_key: SecretStr | None = None
+    backup_directory: Path | None = Path("var/backups")
+    backup_retention_days: int = Field(default=30, ge=1)
     redis_url: SecretStr | None = None
     smtp_host: str | None = None
     smtp_port: int = Field(default=587, ge=1, le=65535)
