@@ -27,7 +27,7 @@ export function ActionRow({
       subtitle={description}
       titleColor={isDestructive ? 'danger' : 'main'}
       leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'neutral'} />}
-      accessibilityLabel={label}
+      accessibilityLabel={description ? undefined : label}
       onPress={onPress}
     />
   );
