@@ -57,7 +57,16 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX order_index_by_token ON order_index (tracking_token);
   CREATE INDEX order_index_to_return ON order_index (module) WHERE is_to_return;
 
-  CREATE TABLE customer_index (id TEXT PRIMARY KEY, search_text TEXT NOT NULL, is_listed INTEGER NOT NULL);
+  CREATE TABLE customer_index (
+    id TEXT PRIMARY KEY,
+    search_text TEXT NOT NULL,
+    is_listed INTEGER NOT NULL,
+    address_search_text TEXT NOT NULL,
+    neighbourhood TEXT,
+    lat REAL,
+    lng REAL
+  );
+  CREATE INDEX customer_index_by_neighbourhood ON customer_index (neighbourhood);
   CREATE INDEX customer_index_by_name ON customer_index (is_listed, search_text);
 
   CREATE TABLE route_index (

@@ -4,6 +4,7 @@ import { getAccountBalance, getDueDate, isOrderReady, isOrderToReturn } from '..
 import type { Collection, CollectionRecords, Customer, Order } from '../domain/records';
 import type { Route } from '../domain/routes/route';
 import { buildCustomerSearchText } from '../domain/search';
+import { buildAddressColumns } from './addressColumns';
 import type { SqlValue } from './sql';
 
 /** A narrow table with the columns that lists filter and sort on, derived from each visible record. */
@@ -40,6 +41,7 @@ function buildCustomerRow(customer: Customer): Record<string, SqlValue> {
     id: customer.id,
     search_text: buildCustomerSearchText(customer),
     is_listed: Number(!customer.mergedIntoId && !customer.erasedAt),
+    ...buildAddressColumns(customer),
   };
 }
 
