@@ -7,6 +7,7 @@ import type { ThumbnailSource } from '../domain/media';
 import { calculateLineTotal, isItemCollected, needsMeasuring } from '../domain/pricing';
 import type { OrderItem, OrderModule } from '../domain/records';
 import { useFormat } from '../i18n';
+import { formatItemSize, formatItemStatus } from '../i18n/itemText';
 import { ItemThumbnail } from './ItemThumbnail';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,12 +28,12 @@ export function ItemRow({ item, module, photo, variant = 'saved', onPress }: Ite
   const { formatMoney, formatUnitPrice } = useFormat();
   const isCollected = isItemCollected(item);
   const hasTotal = isCollected && !needsMeasuring(item);
+  const { status, rack = '' } = item;
+  const showsStatus = variant === 'saved' && isCollected && (status !== 'received' || rack !== '');
 
   function describeQuantity(): string {
     if (!isCollected) return t('orderItems.notCollected');
-    if (item.pricing === 'perPiece') return t('orderItems.pieceCount', { count: item.pieces ?? 0 });
-    if (hasTotal) return t('orderItems.size', { width: item.widthCm, length: item.lengthCm });
-    return t(variant === 'draft' ? 'orderItems.measureLater' : 'orderItems.notMeasured');
+    return variant === 'draft' && !hasTotal ? t('orderItems.measureLater') : formatItemSize(t, item);
   }
 
   const details =
@@ -57,9 +58,9 @@ export function ItemRow({ item, module, photo, variant = 'saved', onPress }: Ite
           <Text variant="small" color={variant === 'saved' && needsMeasuring(item) ? 'warning' : 'muted'}>
             {details.filter(Boolean).join(' · ')}
           </Text>
-          {!!item.rack && (
+          {showsStatus && (
             <Text variant="small" color="muted">
-              {t('orderItems.rack', { rack: item.rack })}
+              {formatItemStatus(t, { status, rack })}
             </Text>
           )}
         </View>

@@ -11,7 +11,9 @@ import {
   getRefundDue,
   hasUnmeasuredItems,
   isOrderReady,
+  isOrderToReturn,
 } from '../domain/orderSummary';
+import { listRemainingItems } from '../domain/plant/handOver';
 import type { Address, Customer, Order, WithSyncState } from '../domain/records';
 import { useFormat } from '../i18n';
 import { formatOrderNumber, formatOrderTitle } from '../i18n/orderText';
@@ -66,12 +68,16 @@ function usePaymentStatus(order: Order): StatusText | null {
   return isPositiveMoney(order.paid) ? { text: t('orders.paid'), color: 'success' } : null;
 }
 
-/** What matters about the order's timing, if anything: overdue, ready, or booked for later. */
+/** What matters about the order's timing, if anything: to return, partly delivered, overdue, ready or booked. */
 function useScheduleStatus(order: Order): StatusText | null {
   const { t } = useTranslation();
   const { formatRelativeDate, getToday } = useFormat();
   const { stage, pickupDate, appointmentTime } = order;
   const dueDate = getDueDate(order);
+  if (isOrderToReturn(order)) return { text: t('plant.toReturn'), color: 'warning' };
+  const remainingCount = listRemainingItems(order).length;
+  if (remainingCount > 0)
+    return { text: t('handOver.remainingCount', { count: remainingCount }), color: 'warning' };
   if (dueDate !== null && dueDate < getToday()) {
     return { text: t('orders.overdueSince', { date: formatRelativeDate(dueDate) }), color: 'danger' };
   }

@@ -38,8 +38,12 @@ export function isOrderReady(order: Pick<Order, 'stage' | 'items'>): boolean {
 /** True for an order that was cancelled after its pickup and whose items are not all handed back. */
 export function isOrderToReturn(order: Pick<Order, 'stage' | 'module' | 'items' | 'stageEvents'>): boolean {
   const cancellation = order.stageEvents.find((event) => event.to === 'cancelled');
-  if (order.module !== 'carpet' || !cancellation || cancellation.from === 'pickup') return false;
-  return order.items.some((item) => isItemCollected(item) && item.status !== 'delivered');
+  if (order.module !== 'carpet' || !cancellation) return false;
+  // A pickup made offline can lose to a cancellation. Racking such a carpet shows that it was collected.
+  return order.items.some(
+    ({ status }) =>
+      status === 'ready' || status === 'loaded' || (status === 'received' && cancellation.from !== 'pickup'),
+  );
 }
 
 /** The day of the order's next visit. The order is overdue after it. */

@@ -56,6 +56,10 @@ test('an order cancelled before its pickup is not to return', () => {
   expect(isOrderToReturn(buildCancelledOrder('pickup'))).toBe(false);
 });
 
+test('an order cancelled before its pickup is to return once a carpet is racked', () => {
+  expect(isOrderToReturn(buildCancelledOrder('pickup', 'ready'))).toBe(true);
+});
+
 test('a cancelled order whose items were handed back is not to return', () => {
   expect(isOrderToReturn(buildCancelledOrder('washing', 'delivered'))).toBe(false);
 });

@@ -3,6 +3,7 @@ import { authRoutes } from './auth';
 import { customerRoutes } from './customers';
 import { mediaRoutes } from './media';
 import { orderRoutes } from './orders';
+import { plantRoutes } from './plant';
 import { printingRoutes } from './printing';
 import { routePlanningRoutes } from './routes';
 import { settingsRoutes } from './settings';
@@ -14,6 +15,7 @@ const ROUTES: RouteDefinition[] = [
   ...orderRoutes,
   ...customerRoutes,
   ...mediaRoutes,
+  ...plantRoutes,
   ...printingRoutes,
   ...routePlanningRoutes,
   ...settingsRoutes,

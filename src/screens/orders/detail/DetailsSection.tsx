@@ -81,7 +81,7 @@ export function DetailsSection({ order }: { order: Order }): ReactNode {
       <ListCard>
         <DetailRow
           icon="calendar-outline"
-          label={t('orderForm.pickupDate')}
+          label={t(order.module === 'upholstery' ? 'plant.appointment' : 'orderForm.pickupDate')}
           value={[formatDay(order.pickupDate), order.appointmentTime].filter(Boolean).join(', ')}
         />
         <DetailRow

@@ -7,15 +7,16 @@ import { DateChips } from '../../../containers/DateChips';
 import { useToday } from '../../../store/session/sessionHooks';
 import { type OrderFieldProps, setOrderValues } from './orderForm';
 
-export function PickupDateField({ form, values: { pickupDate } }: OrderFieldProps): ReactNode {
+export function PickupDateField({ form, values: { pickupDate, module } }: OrderFieldProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const label = t(module === 'upholstery' ? 'plant.appointment' : 'orderForm.pickupDate');
 
   return (
     <View className="mt-1 gap-1">
-      <SectionLabel label={t('orderForm.pickupDate')} />
+      <SectionLabel label={label} />
       <DateChips
-        title={t('orderForm.pickupDate')}
+        title={label}
         firstDate={today}
         value={pickupDate}
         onChange={(date) => setOrderValues(form, { pickupDate: date })}
