@@ -36,7 +36,7 @@ def add_backup_commands(commands: "argparse._SubParsersAction[argparse.ArgumentP
     backup = commands.add_parser("backup", help="write a backup to BACKUP_DIRECTORY now")
     backup.set_defaults(run=lambda _: asyncio.run(run_with_runtime(run_backup)))
     restore = commands.add_parser("restore", help="restore a backup into the empty database at DATABASE_URL")
-    restore.add_argument("path", type=Path, help="a directory in BACKUP_DIRECTORY")
+    restore.add_argument("path", type=lambda text: Path(text).resolve(), help="a directory in BACKUP_DIRECTORY")
     restore.set_defaults(
         run=lambda options: asyncio.run(run_with_runtime(partial(run_restore, backup_path=options.path)))
     )

@@ -24,7 +24,7 @@ async def run_restore(runtime: Runtime, backup_path: Path) -> None:
     except RestoreError as error:
         sys.exit(str(error))
     migrate_database(runtime.settings.database_url)
-    await reset_after_restore(runtime, backup_path.absolute().parent)
+    await reset_after_restore(runtime, backup_path.parent)
     print(f"Restored {backup_path}")
 
 
