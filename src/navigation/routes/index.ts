@@ -2,6 +2,7 @@ import type { RouteDefinition } from '../routeDefinition';
 import { authRoutes } from './auth';
 import { customerRoutes } from './customers';
 import { mediaRoutes } from './media';
+import { messagingRoutes } from './messaging';
 import { orderRoutes } from './orders';
 import { plantRoutes } from './plant';
 import { printingRoutes } from './printing';
@@ -16,6 +17,7 @@ const ROUTES: RouteDefinition[] = [
   ...customerRoutes,
   ...mediaRoutes,
   ...plantRoutes,
+  ...messagingRoutes,
   ...printingRoutes,
   ...routePlanningRoutes,
   ...settingsRoutes,
