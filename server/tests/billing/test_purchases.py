@@ -23,7 +23,7 @@ def buyer(app, admin_client):
 
 @pytest.fixture
 def run_command(settings, monkeypatch, capsys):
-    monkeypatch.setenv("DATABASE_URL", settings.database_url)
+    monkeypatch.setattr("kirkit.cli.Settings", lambda: settings)
 
     async def run_in_thread(*words):
         arguments = build_parser().parse_args(words)

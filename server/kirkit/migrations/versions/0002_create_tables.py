@@ -43,6 +43,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
     )
     op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "callcenter", "field", "plant", "accounting", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("code_seed", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("is_emailed", sa.Boolean(), nullable=False),
+        sa.Column("is_accepted", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_invitations_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invitations_code_hash")),
+    )
+    op.create_index(op.f("ix_invitations_business_id"), "invitations", ["business_id"], unique=False)
+    op.create_table(
         "logos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -95,6 +124,30 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_price_items_business_id_version_id"), "price_items", ["business_id", "version", "id"], unique=False
     )
+    op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("plan", "storage", "sms", name="packagekind", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "confirmed", "cancelled", name="purchasestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_purchases_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint("reference", name=op.f("uq_purchases_reference")),
+    )
+    op.create_index(op.f("ix_purchases_business_id"), "purchases", ["business_id"], unique=False)
     op.create_table(
         "sms_credit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -273,6 +326,22 @@ def upgrade() -> None:
         ["business_id", "version", "id"],
         unique=False,
     )
+    op.create_table(
+        "password_resets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_password_resets_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_password_resets_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_password_resets")),
+    )
+    op.create_index(op.f("ix_password_resets_business_id"), "password_resets", ["business_id"], unique=False)
+    op.create_index(op.f("ix_password_resets_user_id"), "password_resets", ["user_id"], unique=False)
     op.create_table(
         "processed_mutations",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -904,6 +973,9 @@ def downgrade() -> None:
     op.drop_table("rejected_payments")
     op.drop_index(op.f("ix_processed_mutations_business_id"), table_name="processed_mutations")
     op.drop_table("processed_mutations")
+    op.drop_index(op.f("ix_password_resets_user_id"), table_name="password_resets")
+    op.drop_index(op.f("ix_password_resets_business_id"), table_name="password_resets")
+    op.drop_table("password_resets")
     op.drop_index(op.f("ix_ledger_balances_business_id_version_id"), table_name="ledger_balances")
     op.drop_table("ledger_balances")
     op.drop_index(
@@ -928,10 +1000,15 @@ def downgrade() -> None:
     op.drop_table("sms_templates")
     op.drop_index(op.f("ix_sms_credit_entries_business_id_sequence_number"), table_name="sms_credit_entries")
     op.drop_table("sms_credit_entries")
+    op.drop_index(op.f("ix_purchases_business_id"), table_name="purchases")
+    op.drop_table("purchases")
     op.drop_index(op.f("ix_price_items_business_id_version_id"), table_name="price_items")
     op.drop_table("price_items")
     op.drop_index(op.f("ix_pending_emails_business_id"), table_name="pending_emails")
     op.drop_table("pending_emails")
     op.drop_index(op.f("ix_logos_business_id_version_id"), table_name="logos")
     op.drop_table("logos")
+    op.drop_index(op.f("ix_invitations_business_id"), table_name="invitations")
+    op.drop_table("invitations")
+    op.drop_table("rate_limit_counters")
     op.drop_table("businesses")
