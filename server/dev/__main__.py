@@ -13,6 +13,7 @@ from sqlalchemy import make_url
 from dev.adapters import build_development_adapters
 from dev.databases import create_missing_database, get_database_url
 from dev.jobs import run_job_schedule
+from dev.sample_billing import SAMPLE_BILLING_SETTINGS
 from dev.sample_loader import load_sample_once
 from kirkit.application import create_app
 from kirkit.core.response_headers import allow_origins
@@ -37,6 +38,7 @@ def build_settings(port: int) -> Settings:
         secret_key=os.environ.get("SECRET_KEY") or "development-secret-key-not-for-production",
         backup_directory=None,
         public_url=os.environ.get("PUBLIC_URL") or f"http://localhost:{port}",
+        **SAMPLE_BILLING_SETTINGS,
     )
 
 

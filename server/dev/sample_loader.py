@@ -3,6 +3,7 @@ from sqlalchemy import delete
 from dev.databases import connect_database
 from dev.sample_accounts import load_sample_accounts
 from dev.sample_business import SAMPLE_BUSINESS_ID, create_sample_business
+from dev.sample_invitations import load_sample_invitations
 from dev.sample_logo import load_sample_logo
 from dev.sample_media import load_sample_media
 from dev.sample_orders import load_sample_orders
@@ -15,6 +16,7 @@ SAMPLE_LOADERS = [
     load_sample_orders,
     load_sample_routes,
     load_sample_media,
+    load_sample_invitations,
     load_sample_logo,
     load_sample_accounts,
 ]

@@ -18,37 +18,45 @@ from kirkit.core.response_headers import WEB_APP_PATH, ResponseHeadersMiddleware
 from kirkit.core.settings import Settings
 from kirkit.domain.permissions import Permission
 from kirkit.features.auth.router import router as auth_router
+from kirkit.features.billing.router import router as billing_router
 from kirkit.features.business.router import router as business_router
 from kirkit.features.common.runtime import Runtime, build_runtime
 from kirkit.features.customers.router import router as customers_router
+from kirkit.features.deletion.router import router as deletion_router
 from kirkit.features.health.router import router as health_router
 from kirkit.features.ledger.router import router as ledger_router
 from kirkit.features.media.router import router as media_router
 from kirkit.features.messaging.router import router as messaging_router
 from kirkit.features.orders.router import router as orders_router
+from kirkit.features.passwords.router import router as passwords_router
 from kirkit.features.payments.router import router as payments_router
 from kirkit.features.price_list.router import router as price_list_router
 from kirkit.features.printing.router import router as printing_router
 from kirkit.features.reports.router import router as reports_router
 from kirkit.features.routes.router import router as routes_router
+from kirkit.features.staff.router import router as staff_router
 from kirkit.features.sync.registry import build_payloads_schema
 from kirkit.features.sync.router import router as sync_router
 from kirkit.features.tracking.router import router as tracking_router
 
 ROUTERS = [
     auth_router,
+    billing_router,
     business_router,
     customers_router,
+    deletion_router,
     health_router,
     ledger_router,
     media_router,
     messaging_router,
     orders_router,
+    passwords_router,
     payments_router,
     price_list_router,
     printing_router,
     reports_router,
     routes_router,
+    staff_router,
     sync_router,
     tracking_router,
 ]

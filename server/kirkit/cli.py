@@ -11,6 +11,7 @@ from kirkit.adapters.registry import build_production_adapters
 from kirkit.application import build_openapi_document
 from kirkit.core.settings import DatabaseSettings, Settings
 from kirkit.features.backups.commands import run_backup, run_reset, run_restore
+from kirkit.features.billing.commands import print_pending_purchases, run_purchase_confirmation
 from kirkit.features.common.runtime import Runtime, build_runtime
 from kirkit.migrations.runner import migrate_database
 
@@ -50,6 +51,15 @@ def build_parser() -> argparse.ArgumentParser:
     add_backup_commands(commands)
     commands.add_parser("migrate", help="bring DATABASE_URL to the latest schema").set_defaults(run=run_migrations)
     commands.add_parser("openapi", help="print the OpenAPI document").set_defaults(run=print_openapi)
+    purchases = commands.add_parser("purchases", help="list the purchases that wait for a bank transfer")
+    purchases.set_defaults(run=lambda _: asyncio.run(run_with_runtime(print_pending_purchases)))
+    confirmation = commands.add_parser("confirm-purchase", help="grant a package whose transfer has arrived")
+    confirmation.add_argument("reference", help="the reference in the transfer's description")
+    confirmation.set_defaults(
+        run=lambda options: asyncio.run(
+            run_with_runtime(partial(run_purchase_confirmation, reference=options.reference))
+        )
+    )
     return parser
 
 

@@ -4,6 +4,8 @@ from typing import Annotated, Literal
 from pydantic import DirectoryPath, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from kirkit.core.packages import Iban, Package
+
 
 class DatabaseSettings(BaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
@@ -40,6 +42,9 @@ class Settings(DatabaseSettings):
     # A JSON list. Needed only for a web app that another origin serves.
     cors_origins: list[Annotated[str, Field(pattern=r"^https?://[^\s/*]+$")]] = []
     log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
+    bank_account_holder: str | None = None
+    bank_iban: Iban | None = None
+    packages: list[Package] = []
     database_pool_size: int = Field(default=10, ge=1)
     access_token_lifetime_seconds: int = Field(default=15 * 60, ge=1)
     refresh_token_lifetime_days: int = Field(default=90, ge=1)

@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from kirkit.features.auth import service, sessions
+from kirkit.features.auth.rate_limits import ClientAddress, limit_failures
 from kirkit.features.auth.schemas import AuthTokens, RefreshRequest, RegisterRequest, SignInRequest
 from kirkit.features.common.dependencies import CurrentRuntime
 
@@ -8,13 +9,18 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/register")
-async def register_business(runtime: CurrentRuntime, body: RegisterRequest) -> AuthTokens:
-    return await service.register_business(runtime, body)
+async def register_business(
+    runtime: CurrentRuntime, client_address: ClientAddress, body: RegisterRequest
+) -> AuthTokens:
+    # A retried registration checks the password, so it shares the limits of sign-in.
+    async with limit_failures(runtime, body.email, client_address):
+        return await service.register_business(runtime, body)
 
 
 @router.post("/login")
-async def sign_in(runtime: CurrentRuntime, body: SignInRequest) -> AuthTokens:
-    return await service.sign_in_user(runtime, body.email, body.password)
+async def sign_in(runtime: CurrentRuntime, client_address: ClientAddress, body: SignInRequest) -> AuthTokens:
+    async with limit_failures(runtime, body.email, client_address):
+        return await service.sign_in_user(runtime, body.email, body.password)
 
 
 @router.post("/refresh")
