@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { ActionFooter, Button } from '../../../components';
+import { Button } from '../../../components';
 import type { OrderSelection } from './useOrderSelection';
 
 /** Starts selecting, and then selects or clears every listed order. */
@@ -29,10 +30,12 @@ export function SelectionFooter({
   selection: OrderSelection;
 }): ReactNode {
   return (
-    <ActionFooter>
+    <View className="flex-row flex-wrap items-center gap-2.5">
       {actions.map(({ name, Action }) => (
-        <Action key={name} orders={orders} onDone={end} />
+        <View key={name} className="grow">
+          <Action orders={orders} onDone={end} />
+        </View>
       ))}
-    </ActionFooter>
+    </View>
   );
 }

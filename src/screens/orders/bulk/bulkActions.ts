@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { Permission } from '../../../domain/permissions';
 import { AssignDriverAction } from './AssignDriverAction';
 import type { BulkActionProps } from './bulkAction';
+import { DeliveryDateAction } from './DeliveryDateAction';
+import { MoveStageAction } from './MoveStageAction';
 
 export interface BulkAction {
   name: string;
@@ -13,5 +15,7 @@ export interface BulkAction {
 
 /** What can be done to several orders at once, in the order of the footer's buttons. */
 export const BULK_ACTIONS: BulkAction[] = [
+  { name: 'setDeliveryDate', permission: 'editOrders', Action: DeliveryDateAction },
   { name: 'assignDriver', permission: 'assignDriver', Action: AssignDriverAction },
+  { name: 'moveStage', permission: 'advanceStage', Action: MoveStageAction },
 ];
