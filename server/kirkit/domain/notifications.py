@@ -23,7 +23,7 @@ EVENT_TITLES = {
 STAGE_TITLES = {
     OrderStage.PICKUP: {
         Language.EN: "Order #{number} is back in pickup",
-        Language.TR: "Sipariş #{number} alıma geri döndü",
+        Language.TR: "Sipariş #{number} yeniden alınacaklarda",
     },
     OrderStage.WASHING: {Language.EN: "Order #{number} is in washing", Language.TR: "Sipariş #{number} yıkamada"},
     OrderStage.DISTRIBUTION: {
