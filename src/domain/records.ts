@@ -38,6 +38,7 @@ export interface CollectionRecords {
   customers: Customer;
   orders: Order;
   routes: Schemas['Route'];
+  notifications: Schemas['Notification'];
   cashBalances: Schemas['CashBalance'];
   ledgerEntries: Schemas['LedgerEntry'];
 }
@@ -52,6 +53,7 @@ export const COLLECTIONS: Collection[] = [
   'customers',
   'orders',
   'routes',
+  'notifications',
   'cashBalances',
   'ledgerEntries',
 ];

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { StatusBarArea, useIsWide } from '../components';
+import { NotificationTapHandler } from '../containers/notifications/NotificationTapHandler';
 import { SyncBanner } from '../containers/sync/SyncBanner';
 import { PrintingHost } from '../containers/printing/PrintingHost';
 import { DEFAULT_TIME_ZONE, TimeZoneContext } from '../i18n';
@@ -37,6 +38,7 @@ export function AppFrame({ state, children }: { state: NavigationState; children
           {isSignedIn && isWide && <SideRail activeTabName={getActiveTabName(state)} />}
           <View role="main" className="flex-1">
             {isSignedIn && <PrintingHost />}
+            {isSignedIn && <NotificationTapHandler />}
             {children}
           </View>
         </View>

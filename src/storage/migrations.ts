@@ -69,6 +69,15 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX customer_index_by_neighbourhood ON customer_index (neighbourhood);
   CREATE INDEX customer_index_by_name ON customer_index (is_listed, search_text);
 
+  CREATE TABLE notification_index (
+    id TEXT PRIMARY KEY,
+    order_id TEXT NOT NULL,
+    is_read INTEGER NOT NULL,
+    at_ms INTEGER NOT NULL
+  );
+  CREATE INDEX notification_index_by_time ON notification_index (at_ms);
+  CREATE INDEX notification_index_unread ON notification_index (is_read, order_id);
+
   CREATE TABLE route_index (
     id TEXT PRIMARY KEY,
     state TEXT NOT NULL,

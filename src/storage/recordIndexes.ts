@@ -49,8 +49,18 @@ function buildRouteRow({ id, state, date, tripNumber, startedAt }: Route): Recor
   return { id, state, date, trip_number: tripNumber, was_started: Number(startedAt !== null) };
 }
 
+function buildNotificationRow({
+  id,
+  orderId,
+  isRead,
+  at,
+}: CollectionRecords['notifications']): Record<string, SqlValue> {
+  return { id, order_id: orderId, is_read: Number(isRead), at_ms: Date.parse(at) };
+}
+
 export const RECORD_INDEXES: { [C in Collection]?: RecordIndex<CollectionRecords[C]> } = {
   orders: { table: 'order_index', buildRow: buildOrderRow },
   customers: { table: 'customer_index', buildRow: buildCustomerRow },
   routes: { table: 'route_index', buildRow: buildRouteRow },
+  notifications: { table: 'notification_index', buildRow: buildNotificationRow },
 };

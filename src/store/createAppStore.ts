@@ -4,6 +4,7 @@ import type { Unsubscribe } from '../platform/deviceInterfaces';
 import { localApi, remoteApi } from './baseApi';
 import type { AppDependencies } from './dependencies';
 import { registerMediaListeners } from './media/mediaListeners';
+import { registerNotificationListeners } from './notifications/notificationListeners';
 import { registerPrintingListeners } from './printing/printingListeners';
 import { rootReducer } from './rootReducer';
 import { createStoreServices } from './services';
@@ -16,6 +17,7 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispa
 /** One function for each feature that reacts to actions, such as `mutationsSaved` or `syncFinished`. */
 const LISTENER_REGISTRARS: ((startListening: StartListening) => void)[] = [
   registerMediaListeners,
+  registerNotificationListeners,
   registerPrintingListeners,
 ];
 

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
+import { i18n } from '../i18n/i18n';
 import { deviceEvents } from '../platform/deviceEvents';
 import { mediaDevice } from '../platform/media/mediaDevice';
 import { getPosition } from '../platform/position';
 import { createBluetoothPrinter } from '../platform/printer/bluetoothPrinter';
+import { createPushService } from '../platform/pushService';
 import { secureStorage } from '../platform/secureStorage';
 import type { AppDependencies } from './dependencies';
 
@@ -19,6 +21,7 @@ export function createDeviceDependencies(serverUrl: string): AppDependencies {
     deviceEvents,
     printer: createBluetoothPrinter(),
     mediaDevice,
+    pushService: createPushService(() => i18n.t('notifications.channelName')),
     getPosition,
     mapboxAccessToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '',
   };

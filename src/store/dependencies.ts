@@ -3,6 +3,7 @@ import type { DeviceEvents, SecureStorage } from '../platform/deviceInterfaces';
 import type { MediaDevice } from '../platform/media/types';
 import type { GetPosition } from '../platform/positionResult';
 import type { Printer } from '../platform/printer/printer';
+import type { PushService } from '../platform/pushServiceInterface';
 import type { SqlConnection } from '../storage/sql';
 import type { LiveSocket } from '../sync/LiveConnection';
 
@@ -17,6 +18,7 @@ export interface AppDependencies {
   settingsStorage: Pick<SecureStorage, 'getItem' | 'setItem'>;
   deviceEvents: DeviceEvents;
   printer: Printer;
+  pushService: PushService;
   mediaDevice: MediaDevice;
   getPosition: GetPosition;
   /** Empty to draw maps without Mapbox. */

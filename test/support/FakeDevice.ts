@@ -1,6 +1,7 @@
 import { FakePrinter } from '../../dev/fakePrinter';
 import type { DeviceEvents, SecureStorage } from '../../src/platform/deviceInterfaces';
 import type { AppDependencies } from '../../src/store/dependencies';
+import { FakePushService } from './FakePushService';
 import type { FakeServer } from './FakeServer';
 import { SqliteFiles } from './sqlite';
 
@@ -8,6 +9,7 @@ import { SqliteFiles } from './sqlite';
 export class FakeDevice {
   readonly sqliteFiles = new SqliteFiles();
   readonly printer = new FakePrinter();
+  readonly pushService = new FakePushService();
   private readonly secureValues = new Map<string, string>();
   private readonly connectivityListeners = new Set<(isConnected: boolean) => void>();
   private readonly foregroundListeners = new Set<() => void>();
@@ -54,6 +56,7 @@ export class FakeDevice {
       settingsStorage: this.secureStorage,
       deviceEvents: this.deviceEvents,
       printer: this.printer,
+      pushService: this.pushService,
       getPosition: async () => ({ status: 'denied' }),
       mapboxAccessToken: '',
       ...overrides,

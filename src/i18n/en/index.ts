@@ -6,6 +6,7 @@ export * from './customers';
 export * from './errors';
 export * from './locations';
 export * from './media';
+export * from './messaging';
 export * from './orders';
 export * from './plant';
 export * from './printing';

@@ -31,6 +31,13 @@ export const SETTINGS_ENTRIES: SettingsEntry[] = [
   },
   { group: 'business', icon: 'pricetags-outline', labelKey: 'priceList.title', routeName: 'PriceList' },
   {
+    group: 'business',
+    icon: 'chatbubble-outline',
+    labelKey: 'sms.title',
+    routeName: 'SmsSettings',
+    permission: 'sendSms',
+  },
+  {
     group: 'data',
     icon: 'images-outline',
     labelKey: 'media.storage.title',

@@ -9,6 +9,7 @@ import { useOrderEntry } from '../../../containers/orders/useOrderEntry';
 import { PaymentSheet } from '../../../containers/payment/PaymentSheet';
 import { OrderPrintButton } from '../../../containers/printing/OrderPrintButton';
 import { ReadOnlyNotice } from '../../../containers/ReadOnlyNotice';
+import { OrderSmsSection } from '../../../containers/sms/OrderSmsSection';
 import { SyncStateNotice } from '../../../containers/SyncStateNotice';
 import { formatOrderTitle } from '../../../i18n/orderText';
 import type { OrderEntry } from '../../../storage/orderQueries';
@@ -58,6 +59,7 @@ function OrderDetail({ entry, onBack }: { entry: OrderEntry; onBack?: () => void
       <OrderMediaCard order={order} />
       <PaymentsSection order={order} />
       {!order.isOpeningBalance && <DetailsSection order={order} />}
+      <OrderSmsSection order={order} />
       <HistorySection order={order} />
       <PaymentSheet isVisible={isPaying} orderId={order.id} onClose={() => setIsPaying(false)} />
     </Screen>
