@@ -50,6 +50,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
+        "customer_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("processed_count", sa.Integer(), nullable=False),
+        sa.Column("total_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_customer_imports_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customer_imports")),
+    )
+    op.create_index(op.f("ix_customer_imports_business_id"), "customer_imports", ["business_id"], unique=False)
+    op.create_table(
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1010,5 +1022,7 @@ def downgrade() -> None:
     op.drop_table("logos")
     op.drop_index(op.f("ix_invitations_business_id"), table_name="invitations")
     op.drop_table("invitations")
+    op.drop_index(op.f("ix_customer_imports_business_id"), table_name="customer_imports")
+    op.drop_table("customer_imports")
     op.drop_table("rate_limit_counters")
     op.drop_table("businesses")
