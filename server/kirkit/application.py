@@ -23,9 +23,13 @@ from kirkit.features.business.router import router as business_router
 from kirkit.features.common.runtime import Runtime, build_runtime
 from kirkit.features.customers.router import router as customers_router
 from kirkit.features.deletion.router import router as deletion_router
+from kirkit.features.erasure.router import router as erasure_router
+from kirkit.features.exports.router import router as exports_router
 from kirkit.features.health.router import router as health_router
+from kirkit.features.imports.router import router as imports_router
 from kirkit.features.ledger.router import router as ledger_router
 from kirkit.features.media.router import router as media_router
+from kirkit.features.merging.router import router as merging_router
 from kirkit.features.messaging.router import router as messaging_router
 from kirkit.features.orders.router import router as orders_router
 from kirkit.features.passwords.router import router as passwords_router
@@ -45,9 +49,13 @@ ROUTERS = [
     business_router,
     customers_router,
     deletion_router,
+    erasure_router,
+    exports_router,
     health_router,
+    imports_router,
     ledger_router,
     media_router,
+    merging_router,
     messaging_router,
     orders_router,
     passwords_router,

@@ -1,6 +1,6 @@
 """SQL conditions for the records that an actor may read or write. Every order or customer query starts from one."""
 
-from sqlalchemy import ColumnElement, select, union_all
+from sqlalchemy import ColumnElement, func, select, union_all
 
 from kirkit.domain.permissions import Actor, Permission, has_permission
 from kirkit.models.customer import Customer
@@ -25,13 +25,15 @@ def build_order_write_scope(actor: Actor) -> ColumnElement[bool]:
 
 
 def build_customer_scope(actor: Actor) -> ColumnElement[bool]:
-    """A field user sees the customers of their orders, and those that they created."""
+    """A field user sees the customers of their orders with their merged duplicates, and those that they created."""
     in_business = Customer.business_id == actor.business_id
     if has_permission(actor, Permission.SEE_ALL_ORDERS):
         return in_business
     # With the filter outside the union, PostgreSQL can probe per customer instead of reading all the user's orders.
     links = union_all(
-        select(Order.customer_id, Order.driver_id.label("user_id")), select(Customer.id, Customer.created_by_user_id)
+        select(Order.customer_id, Order.driver_id.label("user_id")),
+        select(Customer.id, Customer.created_by_user_id),
+        select(Customer.id, Order.driver_id).join(Order, Order.customer_id == Customer.merged_into_id),
     ).subquery()
     return in_business & Customer.id.in_(select(links.c.customer_id).where(links.c.user_id == actor.user_id))
 
@@ -40,5 +42,6 @@ def build_customer_write_scope(actor: Actor) -> ColumnElement[bool]:
     in_business = Customer.business_id == actor.business_id
     if has_permission(actor, Permission.SEE_ALL_ORDERS):
         return in_business
-    writable_orders = select(Order.id).where(Order.customer_id == Customer.id, build_order_write_scope(actor))
+    remaining_id = func.coalesce(Customer.merged_into_id, Customer.id)
+    writable_orders = select(Order.id).where(Order.customer_id == remaining_id, build_order_write_scope(actor))
     return in_business & ((Customer.created_by_user_id == actor.user_id) | writable_orders.exists())

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from kirkit.core.errors import InvalidDataError, NotFoundError
+from kirkit.core.errors import ApplicationError, ErrorCode, InvalidDataError, NotFoundError
 from kirkit.domain.money import ZERO
 from kirkit.domain.permissions import Permission, require_permission
 from kirkit.domain.search import build_search_text
@@ -11,16 +11,31 @@ from kirkit.features.common.queries import require_unused_ids
 from kirkit.features.common.scopes import build_customer_write_scope
 from kirkit.features.common.writes import WriteContext, apply_latest_edits
 from kirkit.features.customers import schemas
+from kirkit.features.customers.merged_details import add_merged_details
 from kirkit.models.customer import Address, Customer
 from kirkit.models.order import Order
 
 
+async def is_customer_erased(context: WriteContext, customer_id: UUID) -> bool:
+    return (await context.session.get_one(Customer, customer_id)).erased_at is not None
+
+
+async def require_unerased_customer(context: WriteContext, customer_id: UUID) -> None:
+    """Refuse a write that could store personal details again, such as one that waited on an offline device."""
+    if await is_customer_erased(context, customer_id):
+        raise ApplicationError(ErrorCode.CUSTOMER_ERASED, f"Customer {customer_id} is erased")
+
+
 async def get_writable_customer(context: WriteContext, customer_id: UUID) -> Customer:
+    """For a merged customer, return the one that it was merged into."""
     customer = await context.session.scalar(
         select(Customer).where(build_customer_write_scope(context.actor), Customer.id == customer_id)
     )
     if customer is None:
         raise NotFoundError("Customer", customer_id)
+    if customer.merged_into_id is not None:
+        customer = await context.session.get_one(Customer, customer.merged_into_id)
+    await require_unerased_customer(context, customer.id)
     return customer
 
 
@@ -56,7 +71,12 @@ async def create_customer(context: WriteContext, payload: schemas.CustomerCreate
 async def update_customer(context: WriteContext, payload: schemas.CustomerUpdate) -> None:
     require_permission(context.actor, Permission.EDIT_CUSTOMERS)
     customer = await get_writable_customer(context, payload.id)
-    apply_latest_edits(context, customer, payload.get_changes())
+    changes = payload.get_changes()
+    if customer.id != payload.id:
+        # An edit of a merged duplicate must not replace the remaining customer's own numbers and notes.
+        phones = [changes.pop("phone", None), changes.pop("second_phone", None)]
+        add_merged_details(context, customer, phones, changes.pop("notes", ""))
+    apply_latest_edits(context, customer, changes)
     customer.search_text = build_search_text(customer.name, customer.phone, customer.second_phone)
     customer.version = context.version
 

@@ -19,6 +19,7 @@ from kirkit.domain.permissions import Actor, Permission, require_permission
 from kirkit.features.common.runtime import Runtime
 from kirkit.features.common.scopes import build_order_write_scope
 from kirkit.features.common.writes import WriteContext, WriteOrigin, open_write, require_writable
+from kirkit.features.customers.service import require_unerased_customer
 from kirkit.features.media.conversion import ConvertedMedia, convert_media
 from kirkit.features.media.files import create_storage_key, delete_files, save_files
 from kirkit.features.media.schemas import MediaUpload
@@ -66,6 +67,7 @@ async def create_media(
 ) -> None:
     session = context.session
     order = await get_writable_order(context, order_id)
+    await require_unerased_customer(context, order.customer_id)
     if existing_media := await session.get(Media, upload.id):
         if existing_media.order_id != order.id:
             raise AlreadyExistsError("Media", upload.id)

@@ -9,6 +9,7 @@ from kirkit.domain.permissions import Permission, has_permission, require_permis
 from kirkit.domain.pricing import MAX_ITEMS_PER_ORDER, Pricing, calculate_line_total, get_quantity
 from kirkit.features.common.queries import get_record, require_unused_ids
 from kirkit.features.common.writes import WriteContext, apply_latest_edits
+from kirkit.features.customers.service import require_unerased_customer
 from kirkit.features.messaging.order_events import announce_measurement
 from kirkit.features.orders import schemas
 from kirkit.features.orders.aggregate import get_writable_order, update_order_totals
@@ -40,6 +41,7 @@ def update_line_total(item: OrderItem) -> None:
 
 
 async def add_items(context: WriteContext, order: Order, new_items: Sequence[schemas.NewItem]) -> None:
+    await require_unerased_customer(context, order.customer_id)
     if len(await list_items(context, order)) + len(new_items) > MAX_ITEMS_PER_ORDER:
         raise ApplicationError(ErrorCode.TOO_MANY_ITEMS, f"An order may have at most {MAX_ITEMS_PER_ORDER} items")
     await require_unused_ids(context.session, OrderItem, *(new_item.id for new_item in new_items))
@@ -70,6 +72,8 @@ async def update_item(context: WriteContext, payload: schemas.ItemUpdate) -> Non
     item = await context.session.get(OrderItem, payload.id)
     if item is None or item.order_id != order.id:
         raise NotFoundError("OrderItem", payload.id)
+    if payload.note:
+        await require_unerased_customer(context, order.customer_id)
     changes = payload.get_changes("order_id")
     if not has_permission(context.actor, Permission.SET_PRICE):
         # The agreed price stays, unless the item becomes another entry of the price list.

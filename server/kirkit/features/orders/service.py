@@ -9,7 +9,7 @@ from kirkit.domain.plans import ORDER_SMS_ALLOWANCE, ORDER_STORAGE_ALLOWANCE_MB
 from kirkit.domain.sms import CreditReason
 from kirkit.features.common.queries import get_record, require_unused_ids
 from kirkit.features.common.writes import WriteContext, apply_latest_edits
-from kirkit.features.customers.service import get_address, get_writable_customer
+from kirkit.features.customers.service import get_address, get_writable_customer, require_unerased_customer
 from kirkit.features.messaging.credits import add_sms_credits
 from kirkit.features.messaging.order_events import announce_assignment, announce_new_order
 from kirkit.features.orders import schemas
@@ -81,6 +81,7 @@ async def record_previous_assignment(context: WriteContext, order: Order, user_i
 async def update_order(context: WriteContext, payload: schemas.OrderUpdate) -> None:
     require_permission(context.actor, Permission.EDIT_ORDERS)
     order = await get_writable_order(context, payload.id)
+    await require_unerased_customer(context, order.customer_id)
     changes = payload.get_changes()
     if "address_id" in changes:
         await get_address(context, order.customer_id, payload.address_id)
