@@ -7,6 +7,7 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingButton, Screen, SectionLabel } from 
 import { VirtualList } from '../../../components/list/VirtualList';
 import { OrderCard } from '../../../components/OrderCard';
 import { ListPlaceholder } from '../../../containers/ListPlaceholder';
+import { NotificationBell } from '../../../containers/notifications/NotificationBell';
 import { OlderOrdersStatus } from '../../../containers/orders/OlderOrdersStatus';
 import { countDaysLeft, getLocalDate, type LocalDate } from '../../../domain/dates';
 import { useFormat } from '../../../i18n';
@@ -84,7 +85,12 @@ export function OrderListPane({ selectedOrderId, onSelect }: OrderListPaneProps)
     <Screen
       title={t('tabs.orders')}
       subtitle={subtitle}
-      actions={<ScanButton />}
+      actions={
+        <>
+          <ScanButton />
+          <NotificationBell />
+        </>
+      }
       scrolls={false}
       floatingButton={canCreate && <FloatingButton label={t('orders.newOrder')} onPress={handleCreate} />}
       {...(selection.isActive && {
