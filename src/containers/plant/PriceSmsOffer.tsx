@@ -1,24 +1,41 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components';
 import { useFormat } from '../../i18n';
 import { formatOrderTitle } from '../../i18n/orderText';
 import { useGetOrderQuery } from '../../store/orders/orderEndpoints';
+import { useCanWrite } from '../../store/session/sessionHooks';
+import { SmsSheet } from '../SmsSheet';
 
-/** Follows the last measurement of an order. */
+/** Follows the last measurement of an order. It does not offer an SMS that was sent automatically. */
 export function PriceSmsOffer({ orderId, className }: { orderId: string; className?: string }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const order = useGetOrderQuery(orderId).currentData?.order;
+  const canSend = useCanWrite('sendSms');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (!order) return null;
+  const isSent = order.smsLogs.some(
+    ({ templateType, status }) => templateType === 'priceMeasured' && status !== 'failed',
+  );
+  const sendAction = { label: t('measuring.sendPriceSms'), onPress: () => setIsSheetVisible(true) };
 
   return (
-    <Notice
-      icon="resize-outline"
-      title={t('measuring.orderMeasured')}
-      message={`${formatOrderTitle(t, order)} · ${formatMoney(order.total)}`}
-      className={className}
-    />
+    <>
+      <Notice
+        icon="resize-outline"
+        title={t('measuring.orderMeasured')}
+        message={`${formatOrderTitle(t, order)} · ${formatMoney(order.total)}`}
+        action={canSend && !isSent ? sendAction : undefined}
+        className={className}
+      />
+      <SmsSheet
+        isVisible={isSheetVisible}
+        orderId={orderId}
+        templateType="priceMeasured"
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
   );
 }
