@@ -15,7 +15,7 @@ from kirkit.models.order import Order
 from kirkit.models.user import User
 from tests.support.clients import update_business_row, update_row
 from tests.support.mutations import apply_mutations, build_mutation, pull_changes, pull_pages, send_mutations
-from tests.support.orders import build_payment_mutation, build_stage_mutation, create_customer, create_order
+from tests.support.orders import build_item, build_payment_mutation, build_stage_mutation, create_customer, create_order
 
 
 @pytest.fixture
@@ -28,7 +28,7 @@ def get_numbers(changes):
 
 
 async def create_old_order(client, amount_paid, final_move):
-    order = await create_order(client, stage="distribution")
+    order = await create_order(client, stage="distribution", items=[build_item(status="delivered")])
     payments = [build_payment_mutation(order, amount_paid)] if amount_paid else []
     await apply_mutations(client, *payments, build_stage_mutation(order, "distribution", final_move))
     await update_row(client, Order, UUID(order["id"]), updated_at=get_now() - timedelta(days=31))
