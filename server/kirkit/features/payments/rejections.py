@@ -10,6 +10,7 @@ from kirkit.domain.ledger import LedgerKind, Resolution
 from kirkit.domain.permissions import Permission, require_permission
 from kirkit.features.common.queries import get_record
 from kirkit.features.common.writes import WriteContext
+from kirkit.features.customers.service import is_customer_erased
 from kirkit.features.ledger.postings import (
     build_entry,
     get_entry_account,
@@ -34,18 +35,20 @@ async def store_rejected_payment(
 ) -> None:
     if await context.session.get(LedgerEntry, payload.id) is not None:
         return
+    order = await context.session.scalar(
+        select(Order).where(Order.id == payload.order_id, Order.business_id == context.business.id)
+    )
+    order_id = order.id if order else None
     context.session.add(
         RejectedPayment(
-            **payload.model_dump(),
+            **payload.model_dump(exclude={"note"}),
+            note="" if order and await is_customer_erased(context, order.customer_id) else payload.note,
             business_id=context.business.id,
             version=context.version,
             error_code=error.code,
             by_user_id=context.actor.user_id,
             at=context.origin.occurred_at,
         )
-    )
-    order_id = await context.session.scalar(
-        select(Order.id).where(Order.id == payload.order_id, Order.business_id == context.business.id)
     )
     account = get_own_account(context.actor, payload.method)
     await post_entries(

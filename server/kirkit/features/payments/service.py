@@ -8,6 +8,7 @@ from kirkit.domain.pricing import calculate_discount_limit
 from kirkit.domain.stages import OrderStage
 from kirkit.features.common.queries import require_unused_ids
 from kirkit.features.common.writes import WriteContext
+from kirkit.features.customers.service import is_customer_erased
 from kirkit.features.ledger.postings import Account, build_entry, get_own_account, post_entries
 from kirkit.features.orders.aggregate import get_order_sums, get_writable_order, update_order_totals
 from kirkit.features.payments.schemas import DiscountCreate, PaymentCreate
@@ -30,6 +31,8 @@ async def get_payable_order(context: WriteContext, order_id: UUID, amount: Decim
 async def add_payment(context: WriteContext, order: Order, payment: Payment) -> None:
     """The caller posts the payment's ledger entry, with the payment's ID."""
     payment.business_id, payment.order_id, payment.customer_id = order.business_id, order.id, order.customer_id
+    if await is_customer_erased(context, order.customer_id):
+        payment.note = ""
     context.session.add(payment)
     await update_order_totals(context, order)
 
@@ -67,7 +70,8 @@ async def create_discount(context: WriteContext, payload: DiscountCreate) -> Non
         await check_discount_limit(context, order, payload.amount)
     context.session.add(
         Discount(
-            **payload.model_dump(),
+            **payload.model_dump(exclude={"note"}),
+            note="" if await is_customer_erased(context, order.customer_id) else payload.note,
             business_id=order.business_id,
             by_user_id=context.actor.user_id,
             at=context.origin.occurred_at,
