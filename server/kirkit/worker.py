@@ -10,6 +10,7 @@ from celery import Celery
 from kirkit.adapters.job_queue import build_celery_config
 from kirkit.adapters.registry import build_production_adapters
 from kirkit.core.settings import Settings
+from kirkit.features.auth.cleanup import delete_expired_credentials
 from kirkit.features.backups.backup import create_nightly_backup
 from kirkit.features.backups.order_numbers import record_order_numbers
 from kirkit.features.common.jobs import Job
@@ -27,6 +28,7 @@ JOB_SCHEDULE: dict[Job, timedelta] = {
     deliver_pending_emails: OUTBOX_INTERVAL,
     deliver_pending_sms: OUTBOX_INTERVAL,
     delete_old_notifications: timedelta(hours=1),
+    delete_expired_credentials: timedelta(hours=1),
     delete_orphan_files: timedelta(hours=6),
     create_nightly_backup: timedelta(minutes=10),
     record_order_numbers: timedelta(minutes=1),
