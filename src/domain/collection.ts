@@ -1,0 +1,85 @@
+import Big from 'big.js';
+
+import {
+  clampMoneyToZero,
+  compareMoney,
+  getMinimumMoney,
+  isPositiveMoney,
+  type Money,
+  roundMoney,
+  subtractMoney,
+  sumMoney,
+} from './money';
+import type { MutationDraft } from './mutations/applyMutation';
+import { getAmountDue } from './orderSummary';
+import type { Order, Payment, PaymentMethod } from './records';
+
+/** What one order receives of a collected amount, and what then remains due on it. */
+export interface Allocation {
+  order: Order;
+  amount: Money;
+  rest: Money;
+}
+
+export interface CollectionOptions {
+  method: PaymentMethod;
+  note: string;
+  discountsRest: boolean;
+}
+
+export function sumAmountsDue(orders: readonly Order[]): Money {
+  return sumMoney(orders.map(getAmountDue));
+}
+
+/** Spreads `amount` over the orders with an amount due, oldest first. */
+export function allocateAmount(orders: readonly Order[], amount: Money): Allocation[] {
+  const openOrders = orders
+    .filter((order) => isPositiveMoney(getAmountDue(order)))
+    .sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
+  let unallocatedAmount = amount;
+  return openOrders.map((order) => {
+    const share = getMinimumMoney(unallocatedAmount, getAmountDue(order));
+    unallocatedAmount = subtractMoney(unallocatedAmount, share);
+    return { order, amount: share, rest: subtractMoney(getAmountDue(order), share) };
+  });
+}
+
+/** The limit is a share of the order's items, and covers all of its discounts together. */
+export function calculateDiscountAllowance(order: Order, limitPercent: number): Money {
+  const subtotal = sumMoney(order.items.map((item) => item.lineTotal));
+  const limit = roundMoney(new Big(subtotal).times(limitPercent).div(100));
+  return clampMoneyToZero(subtractMoney(limit, sumMoney(order.discounts.map(({ amount }) => amount))));
+}
+
+export function isRestWithinLimit(allocations: readonly Allocation[], limitPercent: number): boolean {
+  return allocations.every(
+    ({ order, rest }) => compareMoney(rest, calculateDiscountAllowance(order, limitPercent)) <= 0,
+  );
+}
+
+/** One payment for each order that receives money, and then the discounts. */
+export function buildCollectionDrafts(
+  allocations: readonly Allocation[],
+  { method, note, discountsRest }: CollectionOptions,
+  createId: () => string,
+): MutationDraft[] {
+  const payments = allocations
+    .filter(({ amount }) => isPositiveMoney(amount))
+    .map(({ order, amount }): MutationDraft => ({
+      type: 'payment.create',
+      payload: { id: createId(), orderId: order.id, amount, method, note },
+    }));
+  const discounts = allocations
+    .filter(({ rest }) => discountsRest && isPositiveMoney(rest))
+    .map(({ order, rest }): MutationDraft => ({
+      type: 'discount.create',
+      payload: { id: createId(), orderId: order.id, amount: rest, note },
+    }));
+  return [...payments, ...discounts];
+}
+
+/** What earlier reversals and refunds have left of `payment`. */
+export function getReversibleAmount(order: Pick<Order, 'payments'>, payment: Payment): Money {
+  const reversals = order.payments.filter(({ reversedPaymentId }) => reversedPaymentId === payment.id);
+  return clampMoneyToZero(sumMoney([payment, ...reversals].map(({ amount }) => amount)));
+}
