@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 
 import type { Unsubscribe } from '../platform/deviceInterfaces';
+import { registerCardChargeListeners } from './accounts/cardCharges';
 import { localApi, remoteApi } from './baseApi';
 import type { AppDependencies } from './dependencies';
 import { registerMediaListeners } from './media/mediaListeners';
@@ -16,6 +17,7 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispa
 
 /** One function for each feature that reacts to actions, such as `mutationsSaved` or `syncFinished`. */
 const LISTENER_REGISTRARS: ((startListening: StartListening) => void)[] = [
+  registerCardChargeListeners,
   registerMediaListeners,
   registerNotificationListeners,
   registerPrintingListeners,

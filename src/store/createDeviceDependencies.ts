@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { i18n } from '../i18n/i18n';
+import { createBankPosTerminal } from '../platform/cardTerminal';
 import { deviceEvents } from '../platform/deviceEvents';
 import { mediaDevice } from '../platform/media/mediaDevice';
 import { getPosition } from '../platform/position';
@@ -22,6 +23,7 @@ export function createDeviceDependencies(serverUrl: string): AppDependencies {
     printer: createBluetoothPrinter(),
     mediaDevice,
     pushService: createPushService(() => i18n.t('notifications.channelName')),
+    createCardTerminal: createBankPosTerminal,
     getPosition,
     mapboxAccessToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '',
   };

@@ -1,4 +1,5 @@
 import type { ServerOptions } from '../api/httpClient';
+import type { AskForApprovalCode, CardTerminal } from '../platform/cardTerminal';
 import type { DeviceEvents, SecureStorage } from '../platform/deviceInterfaces';
 import type { MediaDevice } from '../platform/media/types';
 import type { GetPosition } from '../platform/positionResult';
@@ -18,6 +19,7 @@ export interface AppDependencies {
   settingsStorage: Pick<SecureStorage, 'getItem' | 'setItem'>;
   deviceEvents: DeviceEvents;
   printer: Printer;
+  createCardTerminal(askForApprovalCode: AskForApprovalCode): CardTerminal;
   pushService: PushService;
   mediaDevice: MediaDevice;
   getPosition: GetPosition;

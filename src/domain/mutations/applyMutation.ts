@@ -2,6 +2,7 @@ import { AppError } from '../errors';
 import type { Collection, CollectionRecords, User } from '../records';
 import { CUSTOMER_RULES } from './customerRules';
 import { ITEM_RULES } from './itemRules';
+import { LEDGER_RULES } from './ledgerRules';
 import type { MutationPayloads, MutationRule } from './mutationRule';
 import { ORDER_RULES } from './orderRules';
 import { PAYMENT_RULES } from './paymentRules';
@@ -12,6 +13,7 @@ const MUTATION_RULES = {
   ...ORDER_RULES,
   ...ITEM_RULES,
   ...PAYMENT_RULES,
+  ...LEDGER_RULES,
   ...ROUTE_RULES,
 };
 

@@ -1,4 +1,5 @@
 // Each export of a file below is a top-level key: `export const orders = { title }` is `t('orders.title')`.
+export * from './accounts';
 export * from './assignment';
 export * from './auth';
 export * from './common';

@@ -100,6 +100,13 @@ const DESCRIBERS: { [Type in MutationType]: Describer<MutationPayloads[Type]> } 
       t('changes.discountGiven', { amount: format.formatMoney(amount) }),
       note,
     ),
+  'expense.create': ({ amount, category, note }, t, format) =>
+    buildDescription(
+      'receipt-outline',
+      `${t('ledgerKinds.expense')} ${format.formatMoney(amount)}`,
+      t(`expenseCategories.${category}`),
+      note,
+    ),
   'route.create': ({ date, stops }, t, format) =>
     buildDescription(
       'navigate-outline',
