@@ -3,10 +3,12 @@ import { parseLabelReference } from '../../domain/labels';
 
 const MAX_KEY_INTERVAL_MS = 500;
 
-function setFieldValue(field: HTMLInputElement, value: string): void {
+function restoreField(field: HTMLInputElement, value: string): void {
   // React ignores an input event after an assignment to `field.value`, whose setter it wraps.
   Reflect.set(HTMLInputElement.prototype, 'value', value, field);
   field.dispatchEvent(new Event('input', { bubbles: true }));
+  // Otherwise the next link is in the field while this scan is being saved with the field's value.
+  field.blur();
 }
 
 /** Reports a label that arrives as keystrokes ending in Enter, and takes a link back out of a focused field. */
@@ -35,7 +37,7 @@ export function subscribeToKeyboardScanner(onRead: (text: string) => void): () =
     if (text === null || (field && parseLabelReference(text)?.kind !== 'trackingLink')) return;
     event.preventDefault();
     event.stopPropagation();
-    if (field) setFieldValue(field, initialFieldValue);
+    if (field) restoreField(field, initialFieldValue);
     onRead(text);
   }
 

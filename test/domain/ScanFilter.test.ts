@@ -1,0 +1,54 @@
+import { ScanFilter } from '../../src/domain/ScanFilter';
+
+function recordSightings(sightings: [text: string, nowMs: number, isPaused?: boolean][]) {
+  const filter = new ScanFilter();
+  return sightings.map((sighting) => filter.recordSighting(...sighting));
+}
+
+test('a label held in view counts once, however long it stays', () => {
+  expect(recordSightings([0, 1500, 3000, 4500].map((nowMs) => ['A', nowMs]))).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
+});
+
+test('a label counts again after two seconds out of view', () => {
+  expect(
+    recordSightings([
+      ['A', 0],
+      ['A', 2000],
+    ]),
+  ).toEqual([true, true]);
+});
+
+test('two labels in view together count once each', () => {
+  expect(
+    recordSightings([
+      ['A', 0],
+      ['B', 100],
+      ['A', 200],
+      ['B', 300],
+    ]),
+  ).toEqual([true, true, false, false]);
+});
+
+test('a label that stays in view during a pause does not count again', () => {
+  expect(
+    recordSightings([
+      ['A', 0],
+      ['A', 1500, true],
+      ['A', 3000],
+    ]),
+  ).toEqual([true, false, false]);
+});
+
+test('a label that appears during a pause counts after it', () => {
+  expect(
+    recordSightings([
+      ['A', 0, true],
+      ['A', 100],
+    ]),
+  ).toEqual([false, true]);
+});
