@@ -70,7 +70,7 @@ async def run_case(case, callers, caller_name):
     return outcome
 
 
-@pytest.mark.parametrize("case", CASES, ids=lambda case: case.prepare.__name__)
+@pytest.mark.parametrize("case", CASES, ids=lambda case: f"{case.prepare.__name__}: {case.operation}")
 async def test_operation_is_open_to_its_roles_only(case, callers):
     outcomes = {name: await run_case(case, callers, name) for name in callers}
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  Button,
   Card,
   ErrorNotice,
   ListCard,
@@ -19,7 +20,7 @@ import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
 import { MEDIA_POLICIES, type MediaPolicy } from '../../domain/media';
 import { useUpdateBusinessMutation } from '../../store/business/businessEndpoints';
 import { useAppDispatch } from '../../store/hooks';
-import { useBusiness, useCanWrite } from '../../store/session/sessionHooks';
+import { useBusiness, useCanWrite, usePermission } from '../../store/session/sessionHooks';
 import { synchronize } from '../../store/sync/syncThunks';
 import { WaitingUploads } from './WaitingUploads';
 
@@ -68,6 +69,7 @@ export function StorageScreen(): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { mediaPolicy } = useBusiness();
+  const canBuyStorage = usePermission('manageBusiness');
   const canChangePolicy = useCanWrite('manageBusiness');
 
   return (
@@ -83,6 +85,15 @@ export function StorageScreen(): ReactNode {
         <Text variant="small" color="secondary">
           {t('media.storage.allowance')}
         </Text>
+        {canBuyStorage && (
+          <Button
+            variant="tint"
+            size="small"
+            icon="add"
+            label={t('media.storage.getMore')}
+            onPress={() => navigation.navigate('Plan')}
+          />
+        )}
       </Card>
       <SectionLabel label={t('media.storage.policyLabel')} className="mt-2" />
       {canChangePolicy ? (

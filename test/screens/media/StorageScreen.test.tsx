@@ -18,6 +18,14 @@ async function renderWithWaitingPhoto(Component) {
   return app;
 }
 
+test('an administrator is led to the storage packages', async () => {
+  const { navigations } = await renderMediaScreen(StorageScreen, ORDER);
+
+  await pressButton('Get more storage');
+
+  expect(navigations).toMatchObject([{ name: 'Plan' }]);
+});
+
 test('automatic deletion is saved after a confirmation', async () => {
   const { server } = await renderMediaScreen(StorageScreen, ORDER);
 

@@ -1,0 +1,45 @@
+export const staff = {
+  title: 'Staff',
+  team: 'Team',
+  invited: 'Invited, not joined yet',
+  deactivated: 'Switched off',
+  you: 'You',
+  emptyTitle: 'Bring your team in',
+  emptyMessage: 'Everyone signs in on their own phone and sees only what their job needs.',
+  invitationsFailed: 'Invitations could not be loaded.',
+  invite: 'Invite someone',
+  sendInvitation: 'Send invitation',
+  emailHint: 'They will sign in with this address',
+  emailTaken: 'This address already has a Kirkit account. Use another one.',
+  role: 'Role',
+  roleDescriptions: {
+    field: 'Own orders and routes; takes payment',
+    plant: 'Measures, racks and moves stages',
+    callcenter: 'All orders, customers and routes; no reports',
+    accounting: 'Payments, cash and reports; no stage changes',
+    admin: 'Everything, with staff, prices and the plan',
+  },
+  invitation: 'Invitation',
+  emailed: 'The code is e-mailed to {{email}}. You can also share it yourself.',
+  notEmailed: 'This server cannot send e-mail, so nothing went to {{email}}. Share the code yourself.',
+  codeHint: 'Works once. Expires: {{time}}',
+  shareByWhatsApp: 'Share by WhatsApp',
+  shareMessage:
+    '{{businessName}} has invited you to Kirkit. Open the app, tap "I have an invitation code" and enter: {{code}}',
+  revoke: 'Withdraw invitation',
+  revokeTitle: 'Withdraw this invitation?',
+  revokeMessage: 'The code for {{email}} will stop working.',
+  saveRole: 'Save role',
+  stepDownTitle: 'Give up your administrator role?',
+  stepDownMessage: 'Only another administrator can give it back to you.',
+  deactivate: 'Switch off account',
+  deactivateTitle: 'Switch off {{name}}?',
+  deactivateMessage:
+    'They are signed out at once and their history stays. Let their phone sync first, and give their open orders to someone else.',
+  reactivate: 'Switch account on',
+};
+
+export const clipboard = {
+  copy: 'Copy: {{label}}',
+  copied: 'Copied: {{label}}',
+};
