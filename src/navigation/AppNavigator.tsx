@@ -30,11 +30,14 @@ export function AppNavigator(): ReactNode {
     role ? route.kind === 'signedIn' && isRouteAllowed(route, role) : route.kind === 'signedOut',
   );
   const signedOutRouteName = hasExpired ? 'SignIn' : 'Welcome';
+  // The first screen opens when the session ends: React Navigation reads initialRouteName only once.
+  routes.sort(
+    (left, right) => Number(right.name === signedOutRouteName) - Number(left.name === signedOutRouteName),
+  );
 
   return (
     <NavigationContainer linking={linking} theme={THEME} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator
-        initialRouteName={role ? 'Tabs' : signedOutRouteName}
         screenOptions={{ headerShown: false }}
         layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
         // Opens a link that needed a session once the user has signed in.

@@ -1,4 +1,5 @@
 // Each export of a file below is a top-level key: `export const orders = { title }` is `t('orders.title')`.
+export * from './account';
 export * from './accounts';
 export * from './assignment';
 export * from './auth';
@@ -9,8 +10,11 @@ export * from './locations';
 export * from './media';
 export * from './messaging';
 export * from './orders';
+export * from './plan';
 export * from './plant';
 export * from './printing';
 export * from './routes';
 export * from './settings';
+export * from './setup';
+export * from './staff';
 export * from './sync';

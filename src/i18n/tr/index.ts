@@ -1,3 +1,4 @@
+export * from './account';
 export * from './accounts';
 export * from './assignment';
 export * from './auth';
@@ -8,8 +9,11 @@ export * from './locations';
 export * from './media';
 export * from './messaging';
 export * from './orders';
+export * from './plan';
 export * from './plant';
 export * from './printing';
 export * from './routes';
 export * from './settings';
+export * from './setup';
+export * from './staff';
 export * from './sync';

@@ -1,4 +1,5 @@
 import type { RouteDefinition } from '../routeDefinition';
+import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { customerRoutes } from './customers';
 import { mediaRoutes } from './media';
@@ -13,6 +14,7 @@ import { syncRoutes } from './sync';
 const ROUTES: RouteDefinition[] = [
   // One list for each feature.
   ...authRoutes,
+  ...accountRoutes,
   ...orderRoutes,
   ...customerRoutes,
   ...mediaRoutes,

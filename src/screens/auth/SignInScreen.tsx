@@ -69,6 +69,13 @@ export function SignInScreen(): ReactNode {
           {...PASSWORD_INPUT_PROPS}
         />
         <Button
+          label={t('passwordReset.link')}
+          variant="text"
+          size="small"
+          className="-mb-3"
+          onPress={() => navigation.navigate('PasswordReset')}
+        />
+        <Button
           label={t('auth.goToRegister')}
           variant="text"
           size="small"

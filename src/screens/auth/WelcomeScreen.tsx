@@ -63,6 +63,13 @@ export function WelcomeScreen(): ReactNode {
       <View style={{ marginBottom: insets.bottom }} className="gap-2.5 px-5 py-4">
         <Button label={t('auth.startTrial')} onPress={() => navigation.navigate('Register')} />
         <Button label={t('auth.signIn')} variant="secondary" onPress={() => navigation.navigate('SignIn')} />
+        <Button
+          label={t('join.link')}
+          variant="text"
+          size="small"
+          className="-my-1.5"
+          onPress={() => navigation.navigate('Join')}
+        />
       </View>
       <LanguageSheet isVisible={isChoosingLanguage} onClose={() => setIsChoosingLanguage(false)} />
     </AuthLayout>

@@ -32,6 +32,13 @@ export const SETTINGS_ENTRIES: SettingsEntry[] = [
   { group: 'business', icon: 'pricetags-outline', labelKey: 'priceList.title', routeName: 'PriceList' },
   {
     group: 'business',
+    icon: 'people-outline',
+    labelKey: 'staff.title',
+    routeName: 'Staff',
+    permission: 'manageBusiness',
+  },
+  {
+    group: 'business',
     icon: 'chatbubble-outline',
     labelKey: 'sms.title',
     routeName: 'SmsSettings',
@@ -45,4 +52,19 @@ export const SETTINGS_ENTRIES: SettingsEntry[] = [
     permission: 'addMedia',
   },
   { group: 'device', icon: 'print-outline', labelKey: 'printing.title', routeName: 'Printing' },
+  { group: 'account', icon: 'person-outline', labelKey: 'profile.title', routeName: 'Profile' },
+  {
+    group: 'account',
+    icon: 'ribbon-outline',
+    labelKey: 'plan.title',
+    routeName: 'Plan',
+    permission: 'manageBusiness',
+  },
+  {
+    group: 'account',
+    icon: 'checkbox-outline',
+    labelKey: 'setup.title',
+    routeName: 'Setup',
+    permission: 'manageBusiness',
+  },
 ];

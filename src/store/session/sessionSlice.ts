@@ -4,7 +4,7 @@ import type { ErrorDetails } from '../../domain/errors';
 import type { Business, User } from '../../domain/records';
 import type { LocalSummary } from '../../sync/UserSession';
 
-export type SessionEndReason = 'signedOut' | 'expired';
+export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
 
 export interface SessionState {
   /** "failed" means that the stored session could not be opened; `error` has the cause. */

@@ -97,7 +97,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Removes the tokens and the cached records. The queue stays for the user's next sign-in. */
+/** Removes the tokens and the cached records. The queue stays, unless the business was deleted. */
 export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     const { session, dependencies } = services;
@@ -110,7 +110,7 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
     const uploads = await session.database.read(listUploads);
     await session.database.close();
     // In a browser expo-sqlite holds six files, which the users of a shared computer would otherwise fill.
-    if (waitingCount + attentionCount + uploads.length === 0)
+    if (reason === 'deleted' || waitingCount + attentionCount + uploads.length === 0)
       await dependencies.deleteDatabase(getDatabaseName(session.user.id));
     dispatch(sessionEnded(reason));
     dispatch(localApi.util.resetApiState());

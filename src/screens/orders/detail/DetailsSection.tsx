@@ -55,10 +55,7 @@ function DriverRow({ order }: { order: Order }) {
 
   return (
     <>
-      <Touchable
-        aria-label={`${t('assignment.assignDriver')}, ${driverName ?? t('orderDetail.notAssigned')}`}
-        onPress={() => setIsSheetVisible(true)}
-      >
+      <Touchable accessibilityHint={t('assignment.assignDriver')} onPress={() => setIsSheetVisible(true)}>
         {row}
       </Touchable>
       <AssignDriverSheet
