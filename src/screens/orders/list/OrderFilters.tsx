@@ -6,6 +6,8 @@ import { ChipRow, FilterChip, Notice, SearchField, SegmentedControl, StatTile } 
 import { ReadOnlyNotice } from '../../../containers/ReadOnlyNotice';
 import { ORDER_STAGES } from '../../../domain/stages';
 import type { OrderGroup } from '../../../storage/orderQueries';
+import { PlanEndingNotice } from '../../plan/PlanEndingNotice';
+import { SetupCard } from '../../setup/SetupCard';
 import type { OrderList } from './useOrderList';
 
 const MODULES = ['carpet', 'upholstery'] as const;
@@ -20,6 +22,8 @@ export function OrderFilters({ list }: { list: OrderList }): ReactNode {
   return (
     <View className="gap-3 pb-1 pt-3">
       <ReadOnlyNotice />
+      <PlanEndingNotice />
+      <SetupCard />
       <SegmentedControl
         options={MODULES.map((module) => ({
           value: module,
