@@ -35,11 +35,11 @@ test('scanning', async ({ page, t, api, openApp, captureScreen }) => {
   await page.getByRole('textbox', { name: t('plant.rack') }).fill('B4');
   await scanWithKeyboard(page, labelUrls[0]);
   await showToCamera(page, labelUrls[2]);
-  await expect(page.getByText(t('scanning.applied.ready', { code: '' }))).toBeVisible();
+  await expect(page.getByText(t('scanning.applied.ready', { code: order.items[2].labelCode }))).toBeVisible();
   await captureScreen('rack');
 
   await page.getByRole('button', { name: order.items[0].labelCode }).click();
-  await expect(page.getByText(t('plant.otherItems'), { exact: false })).toBeVisible();
+  await expect(page.getByRole('heading', { name: order.items[0].labelCode })).toBeVisible();
   await captureScreen('carpet');
 
   await page.getByRole('button', { name: t('plant.statusAndRack') }).click();

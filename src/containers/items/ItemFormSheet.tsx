@@ -167,9 +167,7 @@ export function ItemFormSheet({
           max={MAX_PIECE_COUNT}
         />
       )}
-      {canSetPrice && !isMeasuring && (
-        <FormMoneyField form={form} name="unitPrice" label={t('orderItems.unitPrice')} />
-      )}
+      {canSetPrice && <FormMoneyField form={form} name="unitPrice" label={t('orderItems.unitPrice')} />}
       <FormTextField
         form={form}
         name="note"

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Notice } from '../../components';
+import { Button, Notice } from '../../components';
 import { useFormat } from '../../i18n';
 import { formatOrderTitle } from '../../i18n/orderText';
 import { useGetOrderQuery } from '../../store/orders/orderEndpoints';
@@ -9,7 +10,13 @@ import { useCanWrite } from '../../store/session/sessionHooks';
 import { SmsSheet } from '../SmsSheet';
 
 /** Follows the last measurement of an order. It does not offer an SMS that was sent automatically. */
-export function PriceSmsOffer({ orderId, className }: { orderId: string; className?: string }): ReactNode {
+export function PriceSmsOffer({
+  orderId,
+  className = '',
+}: {
+  orderId: string;
+  className?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const order = useGetOrderQuery(orderId).currentData?.order;
@@ -19,23 +26,29 @@ export function PriceSmsOffer({ orderId, className }: { orderId: string; classNa
   const isSent = order.smsLogs.some(
     ({ templateType, status }) => templateType === 'priceMeasured' && status !== 'failed',
   );
-  const sendAction = { label: t('measuring.sendPriceSms'), onPress: () => setIsSheetVisible(true) };
 
   return (
-    <>
+    <View className={`gap-2 ${className}`}>
       <Notice
         icon="resize-outline"
         title={t('measuring.orderMeasured')}
         message={`${formatOrderTitle(t, order)} · ${formatMoney(order.total)}`}
-        action={canSend && !isSent ? sendAction : undefined}
-        className={className}
       />
+      {canSend && !isSent && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon="chatbubble-outline"
+          label={t('measuring.sendPriceSms')}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      )}
       <SmsSheet
         isVisible={isSheetVisible}
         orderId={orderId}
         templateType="priceMeasured"
         onClose={() => setIsSheetVisible(false)}
       />
-    </>
+    </View>
   );
 }
