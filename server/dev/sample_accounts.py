@@ -22,6 +22,7 @@ from kirkit.models.customer import Address
 from kirkit.models.ledger import LedgerEntry
 
 FIRST_DAY = -32
+FUEL_AMOUNT = 450
 DRIVER_LOGINS = ["driver", "driver2"]
 # The last days have no handover, so that the drivers still hold cash.
 LAST_HANDOVER_DAY = -4
@@ -71,6 +72,15 @@ async def sum_cash_until(context: WriteContext, condition: ColumnElement[bool]) 
     return await context.session.scalar(statement.where(condition)) or ZERO
 
 
+async def buy_fuel(sample: SampleBusiness, login: str, day: int) -> None:
+    """In cash if the driver holds enough, and otherwise with the company card."""
+    async with open_office_write(sample, day, 16) as context:
+        held_amount = await sum_cash_until(context, LedgerEntry.user_id == sample.actors[login].user_id)
+    method = "cash" if held_amount > FUEL_AMOUNT else "card"
+    expense = {"id": uuid4(), "category": "fuel", "amount": FUEL_AMOUNT, "method": method}
+    await sample.apply_mutation(login, "expense.create", sample.get_moment(day, 16), **expense)
+
+
 async def hand_over_cash(sample: SampleBusiness, login: str, day: int) -> None:
     user_id = sample.actors[login].user_id
     async with open_office_write(sample, day, 18.3) as context:
@@ -95,9 +105,8 @@ async def load_sample_accounts(sample: SampleBusiness) -> None:
         await sample.apply_mutation("accounting", "expense.create", sample.get_moment(day, 14), **expense)
     for day in range(FIRST_DAY, 0):
         login = DRIVER_LOGINS[day % 2]
-        if day % 7 == 5:
-            fuel = {"id": uuid4(), "category": "fuel", "amount": "450"}
-            await sample.apply_mutation(login, "expense.create", sample.get_moment(day, 16), **fuel)
+        if day % 3 == 0:
+            await buy_fuel(sample, login, day)
         if day <= LAST_HANDOVER_DAY:
             await hand_over_cash(sample, login, day)
         if day % 10 == 4:

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { Icon, type IconName, Text, Touchable } from '../../components';
 import type { PaymentMethod } from '../../domain/records';
 
+export const PAYMENT_METHODS: PaymentMethod[] = ['cash', 'card', 'transfer'];
+
 export const PAYMENT_METHOD_ICONS: Record<PaymentMethod, IconName> = {
   cash: 'cash-outline',
   card: 'card-outline',
@@ -12,16 +14,15 @@ export const PAYMENT_METHOD_ICONS: Record<PaymentMethod, IconName> = {
 };
 
 interface PaymentMethodPickerProps {
-  methods: readonly PaymentMethod[];
   value: PaymentMethod;
   onChange: (method: PaymentMethod) => void;
 }
 
-export function PaymentMethodPicker({ methods, value, onChange }: PaymentMethodPickerProps): ReactNode {
+export function PaymentMethodPicker({ value, onChange }: PaymentMethodPickerProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('paymentSheet.method')} className="flex-row gap-2.5">
-      {methods.map((method) => {
+      {PAYMENT_METHODS.map((method) => {
         const isSelected = method === value;
         const color = isSelected ? 'info' : 'secondary';
         return (

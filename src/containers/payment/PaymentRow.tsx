@@ -12,26 +12,29 @@ interface PaymentRowProps {
   payment: Payment;
   /** The text under the amount, such as the order's number. */
   caption?: string;
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
-export function PaymentRow({ payment, caption, onPress }: PaymentRowProps): ReactNode {
+export function PaymentRow({ payment, caption, hasChevron, onPress }: PaymentRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const describeEvent = useDescribeEvent();
   const isReversal = isNegativeMoney(payment.amount);
   const methodName = t(`paymentMethods.${payment.method}`);
+  const approvalText = payment.cardRef && `${t('cardCharge.approvalCode')} ${payment.cardRef}`;
 
   return (
     <ListRow
       title={isReversal ? `${t('orderDetail.reversal')} · ${methodName}` : methodName}
-      subtitle={[describeEvent(payment), payment.note].filter(Boolean).join('\n')}
+      subtitle={[describeEvent(payment), approvalText, payment.note].filter(Boolean).join('\n')}
       leading={
         <IconTile icon={PAYMENT_METHOD_ICONS[payment.method]} tone={isReversal ? 'danger' : 'success'} />
       }
       value={formatMoney(payment.amount)}
       valueColor={isReversal ? 'danger' : 'main'}
       valueCaption={caption}
+      hasChevron={hasChevron}
       onPress={onPress}
     />
   );

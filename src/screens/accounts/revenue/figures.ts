@@ -1,0 +1,19 @@
+import type { Figure } from '../../../domain/accounts';
+import type { Schemas } from '../../../domain/records';
+import type { Formatter } from '../../../i18n';
+import type { StackParams } from '../../../types/navigation';
+
+/** The dates default to the report's. */
+export type OpenFigure = (selection: Partial<StackParams['FigureRows']> & { figure: Figure }) => void;
+
+export const FIGURE_FIELDS: Record<Figure, keyof Schemas['RevenueTotals']> = {
+  collected: 'collectedAmount',
+  billed: 'billedAmount',
+  expenses: 'expenseAmount',
+  discounts: 'discountAmount',
+  area: 'areaM2',
+};
+
+export function formatFigure(format: Formatter, figure: Figure, value: string): string {
+  return figure === 'area' ? format.formatArea(value) : format.formatMoney(value);
+}
