@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { StatusBarArea, useIsWide } from '../components';
 import { NotificationTapHandler } from '../containers/notifications/NotificationTapHandler';
 import { SyncBanner } from '../containers/sync/SyncBanner';
+import { InterruptedChargeHost } from '../containers/payment/InterruptedChargeHost';
 import { PrintingHost } from '../containers/printing/PrintingHost';
 import { DEFAULT_TIME_ZONE, TimeZoneContext } from '../i18n';
 import { useSession } from '../store/session/sessionHooks';
@@ -37,6 +38,7 @@ export function AppFrame({ state, children }: { state: NavigationState; children
         <View className="flex-1 flex-row">
           {isSignedIn && isWide && <SideRail activeTabName={getActiveTabName(state)} />}
           <View role="main" className="flex-1">
+            {isSignedIn && <InterruptedChargeHost />}
             {isSignedIn && <PrintingHost />}
             {isSignedIn && <NotificationTapHandler />}
             {children}

@@ -1,5 +1,6 @@
 import type { RouteDefinition } from '../routeDefinition';
 import { accountRoutes } from './account';
+import { accountRoutes as accountingRoutes } from './accounts';
 import { authRoutes } from './auth';
 import { customerRoutes } from './customers';
 import { mediaRoutes } from './media';
@@ -14,7 +15,6 @@ import { syncRoutes } from './sync';
 const ROUTES: RouteDefinition[] = [
   // One list for each feature.
   ...authRoutes,
-  ...accountRoutes,
   ...orderRoutes,
   ...customerRoutes,
   ...mediaRoutes,
@@ -22,7 +22,9 @@ const ROUTES: RouteDefinition[] = [
   ...messagingRoutes,
   ...printingRoutes,
   ...routePlanningRoutes,
+  ...accountingRoutes,
   ...settingsRoutes,
+  ...accountRoutes,
   ...syncRoutes,
 ];
 

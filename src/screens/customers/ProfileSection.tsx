@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Avatar, Card, Text } from '../../components';
 import { ContactButtons } from '../../containers/customers/ContactButtons';
+import { CustomerCollection } from '../../containers/payment/CustomerCollection';
 import { listActiveAddresses } from '../../domain/addresses';
 import { isNegativeMoney, isPositiveMoney, type Money, negateMoney } from '../../domain/money';
 import { formatPhoneNumber } from '../../domain/phone';
@@ -68,6 +69,7 @@ export function ProfileSection({ customer }: { customer: Customer }): ReactNode 
           <Text variant="title">{customer.orderCount}</Text>
         </View>
       </View>
+      <CustomerCollection customer={customer} />
     </Card>
   );
 }
