@@ -1,6 +1,7 @@
 """Runs the production entry in a separate process, for the tests and the benchmarks."""
 
 import os
+import re
 import socket
 import subprocess
 import sys
@@ -20,6 +21,11 @@ class ApiProcess:
     base_url: str
     process: subprocess.Popen[bytes]
 
+    def get_peak_memory_mb(self) -> float:
+        """Reads Linux's /proc."""
+        status = Path(f"/proc/{self.process.pid}/status").read_text()
+        return int(re.findall(r"VmHWM:\s+(\d+) kB", status)[0]) / 1024
+
 
 @contextmanager
 def run_api_process(environment: dict[str, str]) -> Iterator[str]:
@@ -29,14 +35,14 @@ def run_api_process(environment: dict[str, str]) -> Iterator[str]:
 
 
 @contextmanager
-def start_api_process(environment: dict[str, str]) -> Iterator[ApiProcess]:
+def start_api_process(environment: dict[str, str], entry: str = "kirkit.main:app") -> Iterator[ApiProcess]:
     # Binding here reserves the port, and makes the first request wait until the server accepts it.
     with socket.create_server(("127.0.0.1", 0)) as listener:
         # Accepted connections inherit it. uvicorn does not set it on a socket passed with --fd.
         listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         process = subprocess.Popen(
-            [sys.executable, "-m", "uvicorn", "kirkit.main:app", f"--fd={listener.fileno()}", "--log-level=warning"],
+            [sys.executable, "-m", "uvicorn", entry, f"--fd={listener.fileno()}", "--log-level=warning"],
             cwd=SERVER_DIRECTORY,
             env=os.environ | {"PUBLIC_URL": base_url, "LOG_LEVEL": "WARNING"} | environment,
             pass_fds=[listener.fileno()],

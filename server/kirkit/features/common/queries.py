@@ -3,7 +3,7 @@ from collections.abc import Collection, Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, Enum, Select, String, Uuid, any_, bindparam, cast, select, type_coerce
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -38,14 +38,20 @@ def build_row_select(schema: type[Schema], key: InstrumentedAttribute[UUID]) -> 
 
     Plain rows load several times faster than ORM entities. Build the statement once, at import.
     """
-    columns = [column for column in key.table.columns if column.name in schema.model_fields]
-    return select(*columns).where(key.table.columns[key.key] == any_(bindparam("ids", type_=ARRAY(Uuid))))
+    columns = [
+        # Pydantic converts a string to its enum faster than SQLAlchemy does.
+        type_coerce(column, String) if isinstance(column.type, Enum) else column
+        for column in key.table.columns
+        if column.name in schema.model_fields
+    ]
+    return select(*columns).where(key.table.columns[key.key] == any_(cast(bindparam("ids", type_=String), ARRAY(Uuid))))
 
 
 async def fetch_rows(session: AsyncSession, statement: Select[*tuple[Any, ...]], ids: Collection[UUID]) -> list[Row]:
     if not ids:
         return []
-    result = await session.execute(statement, {"ids": list(ids)})
+    # An array literal, because psycopg encodes a list in Python, one element at a time.
+    result = await session.execute(statement, {"ids": "{" + ",".join(record_id.hex for record_id in ids) + "}"})
     column_names = list(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
