@@ -1,6 +1,9 @@
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, nullcontext
+from uuid import UUID
+from weakref import WeakValueDictionary
 
 from sqlalchemy import URL, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
@@ -8,6 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
 logger = logging.getLogger(__name__)
 
 LOCK_TIMEOUT_SECONDS = 10
+# One transaction holds the row lock, and the next one is ready to take it.
+MAX_CONNECTIONS_PER_LOCK = 2
 AFTER_COMMIT_KEY = "after_commit"
 # A lost connection, a lock timeout or an exhausted pool: the same request may succeed later.
 DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.TimeoutError)
@@ -37,11 +42,31 @@ class Database:
         self._snapshot_engine = self.engine.execution_options(
             isolation_level="REPEATABLE READ", postgresql_readonly=True
         )
+        self._semaphores_by_row: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
 
     @asynccontextmanager
-    async def open_transaction(self) -> AsyncIterator[AsyncSession]:
-        """Commit when the block ends, or roll back if it raises."""
-        async with AsyncSession(self.engine, expire_on_commit=False) as session:
+    async def _limit_lock_waiters(self, row_id: UUID) -> AsyncIterator[None]:
+        semaphore = self._semaphores_by_row.setdefault(row_id, asyncio.Semaphore(MAX_CONNECTIONS_PER_LOCK))
+        try:
+            async with asyncio.timeout(LOCK_TIMEOUT_SECONDS):
+                await semaphore.acquire()
+        except TimeoutError as error:
+            raise exc.TimeoutError(f"Waited {LOCK_TIMEOUT_SECONDS} s for the lock on row {row_id}") from error
+        try:
+            yield
+        finally:
+            semaphore.release()
+
+    @asynccontextmanager
+    async def open_transaction(self, locked_row_id: UUID | None = None) -> AsyncIterator[AsyncSession]:
+        """Commit when the block ends, or roll back if it raises.
+
+        Transactions that will lock `locked_row_id` queue without a connection, so they cannot exhaust the pool.
+        """
+        async with (
+            self._limit_lock_waiters(locked_row_id) if locked_row_id else nullcontext(),
+            AsyncSession(self.engine, expire_on_commit=False) as session,
+        ):
             yield session
             await session.commit()
         for callback in session.info.get(AFTER_COMMIT_KEY, []):

@@ -73,7 +73,7 @@ async def lock_business(session: AsyncSession, business_id: UUID) -> Business:
 @asynccontextmanager
 async def open_write(runtime: Runtime, actor: Actor, origin: WriteOrigin | None = None) -> AsyncIterator[WriteContext]:
     """Commit when the block ends. The lock serialises the business's writes, so do no slow work inside."""
-    async with runtime.database.open_transaction() as session:
+    async with runtime.database.open_transaction(locked_row_id=actor.business_id) as session:
         business = await lock_business(session, actor.business_id)
         yield WriteContext(runtime, session, actor, business, origin or WriteOrigin())
 
