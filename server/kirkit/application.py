@@ -12,7 +12,7 @@ from pydantic import TypeAdapter
 from kirkit.adapters.registry import Adapters
 from kirkit.core.body_limit import BodyLimitMiddleware
 from kirkit.core.error_handlers import add_error_handlers
-from kirkit.core.errors import ApiError
+from kirkit.core.errors import ERROR_RESPONSE
 from kirkit.core.logs import RequestLogMiddleware
 from kirkit.core.response_headers import WEB_APP_PATH, ResponseHeadersMiddleware, allow_origins
 from kirkit.core.settings import Settings
@@ -89,7 +89,7 @@ def build_api() -> FastAPI:
         lifespan=run_lifespan,
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: route.name,
-        responses={"4XX": {"model": ApiError}, "5XX": {"model": ApiError}},
+        responses={"4XX": ERROR_RESPONSE, "5XX": ERROR_RESPONSE},
         docs=None,
     )
     for router in ROUTERS:

@@ -65,6 +65,12 @@ class ApiError(Schema):
     message: str
 
 
+# For OpenAPI. With `model`, FastAPI would document an error in the media type of the route's success.
+ERROR_RESPONSE: dict[str, Any] = {
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ApiError"}}}
+}
+
+
 class ApplicationError(Exception):
     """An expected refusal: an HTTP error in an endpoint, a rejection in a mutation."""
 

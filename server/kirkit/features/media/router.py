@@ -56,7 +56,11 @@ async def delete_media(context: Write, order_id: UUID, media_id: UUID) -> None:
     await service.delete_media(context, order_id, media_id)
 
 
-@router.get("/media/{media_id}/{variant}", response_class=Response)
+@router.get(
+    "/media/{media_id}/{variant}",
+    response_class=Response,
+    responses={200: {"content": {"*/*": {}}}, 206: {"content": {"*/*": {}}}, 416: {}},
+)
 async def download_media(
     runtime: CurrentRuntime,
     media_id: UUID,

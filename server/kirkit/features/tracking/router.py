@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Header, Response
 from fastapi.responses import JSONResponse
 
-from kirkit.core.errors import NotFoundError
+from kirkit.core.errors import ERROR_RESPONSE, NotFoundError
 from kirkit.features.business.service import TRACKING_PATH
 from kirkit.features.common.dependencies import ReadSession
 from kirkit.features.tracking import page, service
@@ -13,7 +13,9 @@ router = APIRouter(tags=["tracking"])
 
 
 @router.get(
-    TRACKING_PATH + "{tracking_token}", response_model=Tracking, responses={200: {"content": {"text/html": {}}}}
+    TRACKING_PATH + "{tracking_token}",
+    response_model=Tracking,
+    responses={200: {"content": {"text/html": {}}}, 404: {"content": {"text/html": {}, **ERROR_RESPONSE["content"]}}},
 )
 async def track_order(
     session: ReadSession,
