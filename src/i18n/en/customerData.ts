@@ -1,0 +1,147 @@
+export const customerImport = {
+  title: 'Import customers',
+  listActions: 'Customer list',
+  headline: 'Bring your list from Excel',
+  limits: 'XLSX or CSV, up to 50,000 rows and 20 MB. You see a preview before anything is saved.',
+  tips: {
+    columns: {
+      title: 'A name and a phone are enough',
+      message: 'Address, notes and debt are read too, in any order.',
+    },
+    debts: { title: 'Debts come along', message: 'Each becomes a previous balance. No SMS is sent.' },
+    repeat: { title: 'Safe to repeat', message: 'A number that is already in Kirkit is skipped.' },
+  },
+  chooseFile: 'Choose a file',
+  chooseAnotherFile: 'Choose another file',
+  sheet: 'Sheet',
+  columns: 'Columns',
+  column: 'Column {{number}}',
+  fields: {
+    name: 'Name',
+    surname: 'Surname',
+    phone: 'Phone',
+    secondPhone: 'Second phone',
+    address: 'Address',
+    neighbourhood: 'Neighbourhood',
+    addressLabel: 'Address label',
+    directions: 'Directions',
+    location: 'Coordinates',
+    balance: 'Debt',
+    notes: 'Notes',
+    ignored: 'Not imported',
+  },
+  missingFields: 'Tap a column below to say which one holds: {{names}}.',
+  repeatedFields: 'More than one column is set to {{names}}. Tap the wrong one and change it.',
+  newCount: 'New',
+  skippedCount: 'Skipped',
+  errorCount: 'Refused',
+  totalDebt: 'Debts add up to {{amount}}',
+  debtHint: 'Compare this with your own list before you import.',
+  skippedHint: 'Customers who are already in Kirkit are skipped. Their details and debts stay as they are.',
+  firstCustomers: 'First customers',
+  refusedRows: 'Rows left out',
+  moreErrors: 'Every refused row is listed after the import.',
+  start_one: 'Import {{formattedCount}} customer',
+  start_other: 'Import {{formattedCount}} customers',
+  checking: 'Checking the file',
+  importing: 'Importing',
+  progressHint:
+    'Your team can keep working. If this is interrupted, import the same file again: nobody is added twice.',
+  finished: 'Import finished',
+  finishedMessage: 'Your customers are now on every device.',
+  finishedWithErrors: 'Correct the rows below in your file and import it again. Nobody is added twice.',
+  showCustomers: 'Show customers',
+  row: 'Row {{row}}',
+  causes: {
+    ambiguousBalance: 'The debt “{{value}}” can be read in two ways. Write it with two decimals.',
+    extraCells: '“{{value}}” is past the last column. Look for a stray comma or semicolon.',
+    invalidBalance: 'The debt “{{value}}” is not an amount in lira.',
+    invalidLocation: '“{{value}}” is not a latitude and a longitude.',
+    invalidPhone: '“{{value}}” is not a phone number with its area code.',
+    knownPhone: 'This number already belongs to {{value}}, whose name and debt were not changed.',
+    missingName: 'The name is empty.',
+    missingPhone: 'The phone number is empty.',
+    negativeBalance: 'The debt “{{value}}” is below zero. Only money owed to you can be imported.',
+    repeatedPhone: 'Row {{value}} has the same number with other details. Combine the two rows.',
+    shortenedPhone: 'Excel shortened the number to “{{value}}”. Import the XLSX file instead.',
+    textTooLong: '“{{value}}…” is too long. A name holds 120 characters, an address or note 2,000.',
+    tooManyAddresses: 'A customer can have at most 100 addresses.',
+  },
+};
+
+export const dataExport = {
+  title: 'Export to Excel',
+  headline: 'Your data is yours',
+  message: 'Take a copy at any time, also after your trial or plan has ended.',
+  everything: {
+    label: 'Everything',
+    description:
+      'Customers, orders, payments, the ledger, SMS, prices and staff. Photos and videos are listed, without their files.',
+    fileName: 'kirkit',
+  },
+  customers: {
+    label: 'Customers only',
+    description: 'Addresses, notes and debts, in a form that can be imported again.',
+    fileName: 'kirkit-customers',
+  },
+  privacy: 'The file holds personal data. Keep it somewhere safe.',
+  start: 'Export',
+};
+
+export const merging = {
+  title: 'Merge customers',
+  action: 'Merge with another customer',
+  duplicates: 'Duplicate customers',
+  notice_one: '{{count}} number is saved more than once.',
+  notice_other: '{{count}} numbers are saved more than once.',
+  show: 'Review',
+  listHint: 'These customers share a phone number. Merge them if they are the same person.',
+  review: 'Compare and merge',
+  emptyTitle: 'No duplicates',
+  emptyMessage: 'When someone adds a customer whose number is already saved, both appear here.',
+  mergeWith: 'Merge with',
+  searchTitle: 'Find the other record',
+  searchMessage: 'Search by a part of the name or the last digits of the number.',
+  keepWhich: 'Keep the name of',
+  afterwards: 'After merging',
+  keepsEverything:
+    'Every order, address, note, payment and phone number is kept, also changes that still wait on a device.',
+  merge: 'Merge',
+  confirmTitle: 'Merge these customers?',
+  confirmMessage: 'Everything of {{duplicateName}} moves to {{name}}. This cannot be undone.',
+  merged: 'Customers merged',
+};
+
+export const erasure = {
+  action: 'Erase personal data',
+  hint: 'At the customer’s request (KVKK)',
+  confirmTitle: 'Erase the data of {{name}}?',
+  confirmMessage:
+    'The name, numbers, addresses, notes, photos, videos and SMS texts are deleted, from every device too. The amounts stay in the accounts. This cannot be undone.',
+  balanceWarning: 'The balance of {{amount}} stays open, without a name.',
+  confirm: 'Erase',
+  erased: 'Personal data erased',
+};
+
+export const contacts = {
+  save: 'Save to contacts',
+  saved: 'Saved to contacts',
+  alreadySaved: 'Already in your contacts',
+  saveAll: 'Save all to contacts',
+  saveAllHint: 'See who is calling',
+  saveAllMessage:
+    'Kirkit adds every customer to this phone’s contacts and keeps them up to date. Your own contacts are not changed.',
+  savingAll: 'Saving to contacts. You can keep working.',
+  savedAll: 'Your contacts are up to date',
+  stop: 'Stop updating contacts',
+  stopHint: 'Those already saved stay on the phone',
+  stopped: 'Contacts are no longer updated',
+  denied: 'To save contacts, allow access in the phone’s settings.',
+  failed: 'The phone’s contacts could not be changed. Try again.',
+};
+
+export const orderRepeat = {
+  action: 'Repeat this order',
+  hint: 'Books a pickup for today, at today’s prices',
+  created: 'New order booked for today',
+};

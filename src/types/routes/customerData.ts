@@ -1,0 +1,10 @@
+export {};
+
+declare module '../navigation' {
+  interface StackParams {
+    ImportCustomers: undefined;
+    ExportData: undefined;
+    Duplicates: undefined;
+    MergeCustomers: { customerId: string; duplicateId?: string };
+  }
+}
