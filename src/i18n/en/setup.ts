@@ -15,6 +15,10 @@ export const setup = {
       title: 'Set your prices',
       description: 'Replace the starter prices with yours',
     },
+    customers: {
+      title: 'Import your customers',
+      description: 'From Excel, with their debts',
+    },
     staff: {
       title: 'Invite your staff',
       description: 'Ticked when the first one joins',

@@ -18,6 +18,10 @@ export const setup: Translation<typeof english.setup> = {
       title: 'Fiyatlarınızı girin',
       description: 'Hazır fiyatları kendinize göre düzenleyin',
     },
+    customers: {
+      title: 'Müşterilerinizi aktarın',
+      description: 'Excel’den, borçlarıyla birlikte',
+    },
     staff: {
       title: 'Personelinizi davet edin',
       description: 'İlk kişi katılınca tamamlanır',

@@ -78,7 +78,9 @@ export function ImportScreen(): ReactNode {
       );
     if (!draft)
       return (
-        <Button key="choose" label={t('customerImport.chooseFile')}
+        <Button
+          key="choose"
+          label={t('customerImport.chooseFile')}
           icon="folder-open-outline"
           isDisabled={isOffline}
           onPress={chooseFile}

@@ -1,5 +1,6 @@
 import type { IconName } from '../../components';
 import { useListPriceItemsQuery, useListUsersQuery } from '../../store/business/businessEndpoints';
+import { useListCustomersQuery } from '../../store/customers/customerEndpoints';
 import { usePrinterSettings } from '../../store/printing/printingHooks';
 import { useBusiness } from '../../store/session/sessionHooks';
 import { useGetDeviceSetupQuery } from '../../store/setup/setupEndpoints';
@@ -8,9 +9,9 @@ import { useGetDeviceSetupQuery } from '../../store/setup/setupEndpoints';
 const INITIAL_VERSION = 1;
 
 interface SetupStep {
-  name: 'logo' | 'prices' | 'staff' | 'printer';
+  name: 'logo' | 'prices' | 'customers' | 'staff' | 'printer';
   icon: IconName;
-  routeName: 'Printing' | 'PriceList' | 'Staff' | 'PairPrinter';
+  routeName: 'Printing' | 'PriceList' | 'ImportCustomers' | 'Staff' | 'PairPrinter';
   isDone: boolean;
 }
 
@@ -19,6 +20,7 @@ export function useSetupSteps(): { steps: SetupStep[]; doneCount: number } {
   const { logoUrl } = useBusiness();
   const { pairedPrinter } = usePrinterSettings();
   const { data: priceItems = [] } = useListPriceItemsQuery(undefined);
+  const { data: customers = [] } = useListCustomersQuery({ query: '', limit: 1 });
   const { data: users = [] } = useListUsersQuery(undefined);
   const { data: device } = useGetDeviceSetupQuery(undefined);
   const hasOwnPrices = priceItems.some(({ version }) => version > INITIAL_VERSION);
@@ -26,6 +28,12 @@ export function useSetupSteps(): { steps: SetupStep[]; doneCount: number } {
   const allSteps: SetupStep[] = [
     { name: 'logo', icon: 'image-outline', routeName: 'Printing', isDone: logoUrl !== null },
     { name: 'prices', icon: 'pricetags-outline', routeName: 'PriceList', isDone: hasOwnPrices },
+    {
+      name: 'customers',
+      icon: 'cloud-upload-outline',
+      routeName: 'ImportCustomers',
+      isDone: customers.length > 0,
+    },
     { name: 'staff', icon: 'people-outline', routeName: 'Staff', isDone: users.length > 1 },
     { name: 'printer', icon: 'print-outline', routeName: 'PairPrinter', isDone: pairedPrinter !== null },
   ];

@@ -22,7 +22,10 @@ function buildRepeatedItem(item: OrderItem, priceList: PriceItem[]): ItemDraft {
 }
 
 /** Books a finished order again, for pickup today. */
-export function useRepeatAction({ order, customer }: Pick<OrderEntry, 'order' | 'customer'>): SheetAction | false {
+export function useRepeatAction({
+  order,
+  customer,
+}: Pick<OrderEntry, 'order' | 'customer'>): SheetAction | false {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showError, showSuccess } = useToast();
