@@ -46,8 +46,9 @@ export async function openLocalDatabase(
 ): Promise<LocalDatabase> {
   // The 32 MB cache holds the search index of 50,000 customers.
   // In a browser, a temporary file would use one of the six files that expo-sqlite can hold.
+  // Without secure_delete, an erased customer's details would stay in the file's free space.
   await connection.execAsync(
-    'PRAGMA journal_mode = WAL; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY',
+    'PRAGMA journal_mode = WAL; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON',
   );
   const database = new LocalDatabase(connection);
   await database.write(async () => {

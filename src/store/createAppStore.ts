@@ -3,6 +3,7 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import type { Unsubscribe } from '../platform/deviceInterfaces';
 import { registerCardChargeListeners } from './accounts/cardCharges';
 import { localApi, remoteApi } from './baseApi';
+import { registerCustomerDataListeners } from './customerData/customerDataListeners';
 import type { AppDependencies } from './dependencies';
 import { registerMediaListeners } from './media/mediaListeners';
 import { registerNotificationListeners } from './notifications/notificationListeners';
@@ -18,6 +19,7 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispa
 /** One function for each feature that reacts to actions, such as `mutationsSaved` or `syncFinished`. */
 const LISTENER_REGISTRARS: ((startListening: StartListening) => void)[] = [
   registerCardChargeListeners,
+  registerCustomerDataListeners,
   registerMediaListeners,
   registerNotificationListeners,
   registerPrintingListeners,

@@ -3,6 +3,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { i18n } from '../i18n/i18n';
 import { createBankPosTerminal } from '../platform/cardTerminal';
+import { deviceContactBook } from '../platform/contacts/deviceContactBook';
 import { deviceEvents } from '../platform/deviceEvents';
 import { mediaDevice } from '../platform/media/mediaDevice';
 import { getPosition } from '../platform/position';
@@ -20,6 +21,7 @@ export function createDeviceDependencies(serverUrl: string): AppDependencies {
     secureStorage,
     settingsStorage: AsyncStorage,
     deviceEvents,
+    contactBook: deviceContactBook,
     printer: createBluetoothPrinter(),
     mediaDevice,
     pushService: createPushService(() => i18n.t('notifications.channelName')),

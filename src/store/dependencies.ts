@@ -1,5 +1,6 @@
 import type { ServerOptions } from '../api/httpClient';
 import type { AskForApprovalCode, CardTerminal } from '../platform/cardTerminal';
+import type { ContactBook } from '../platform/contacts/contactBook';
 import type { DeviceEvents, SecureStorage } from '../platform/deviceInterfaces';
 import type { MediaDevice } from '../platform/media/types';
 import type { GetPosition } from '../platform/positionResult';
@@ -18,6 +19,7 @@ export interface AppDependencies {
   /** Holds the device's settings, which are not secret and stay after signing out. */
   settingsStorage: Pick<SecureStorage, 'getItem' | 'setItem'>;
   deviceEvents: DeviceEvents;
+  contactBook: ContactBook;
   printer: Printer;
   createCardTerminal(askForApprovalCode: AskForApprovalCode): CardTerminal;
   pushService: PushService;

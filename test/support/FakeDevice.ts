@@ -2,6 +2,7 @@ import { FakePrinter } from '../../dev/fakePrinter';
 import type { DeviceEvents, SecureStorage } from '../../src/platform/deviceInterfaces';
 import type { AppDependencies } from '../../src/store/dependencies';
 import { FakePushService } from './FakePushService';
+import { FakeContactBook } from './FakeContactBook';
 import type { FakeServer } from './FakeServer';
 import { SqliteFiles } from './sqlite';
 
@@ -55,6 +56,7 @@ export class FakeDevice {
       secureStorage: this.secureStorage,
       settingsStorage: this.secureStorage,
       deviceEvents: this.deviceEvents,
+      contactBook: new FakeContactBook(),
       printer: this.printer,
       pushService: this.pushService,
       getPosition: async () => ({ status: 'denied' }),

@@ -3,6 +3,7 @@ export * from './accounts';
 export * from './assignment';
 export * from './auth';
 export * from './common';
+export * from './customerData';
 export * from './customers';
 export * from './errors';
 export * from './locations';

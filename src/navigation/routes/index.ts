@@ -2,6 +2,7 @@ import type { RouteDefinition } from '../routeDefinition';
 import { accountRoutes } from './account';
 import { accountRoutes as accountingRoutes } from './accounts';
 import { authRoutes } from './auth';
+import { customerDataRoutes } from './customerData';
 import { customerRoutes } from './customers';
 import { mediaRoutes } from './media';
 import { messagingRoutes } from './messaging';
@@ -17,6 +18,7 @@ const ROUTES: RouteDefinition[] = [
   ...authRoutes,
   ...orderRoutes,
   ...customerRoutes,
+  ...customerDataRoutes,
   ...mediaRoutes,
   ...plantRoutes,
   ...messagingRoutes,

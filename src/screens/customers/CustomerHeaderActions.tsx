@@ -12,6 +12,7 @@ import { getChangedFields, hasFields } from '../../domain/changedFields';
 import type { Customer } from '../../domain/records';
 import { useCanWrite } from '../../store/session/sessionHooks';
 import { useSaveMutations } from '../../store/sync/syncHooks';
+import { useCustomerDataActions } from '../customerData/useCustomerDataActions';
 
 export function CustomerHeaderActions({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export function CustomerHeaderActions({ customer }: { customer: Customer }): Rea
   const closeSheet = () => setOpenSheet(null);
   const actions: (SheetAction | false)[] = [
     canEdit && { label: t('customers.edit'), icon: 'create-outline', onPress: () => setOpenSheet('edit') },
+    ...useCustomerDataActions(customer),
   ];
 
   async function updateCustomer(values: CustomerFormValues, initialValues: CustomerFormValues) {

@@ -26,6 +26,8 @@ import { useListCustomersQuery } from '../../store/customers/customerEndpoints';
 import { useCanWrite } from '../../store/session/sessionHooks';
 import { usePullToRefresh, useSaveMutations } from '../../store/sync/syncHooks';
 import { layout } from '../../theme';
+import { CustomerListActions } from '../customerData/CustomerListActions';
+import { DuplicatesNotice } from '../customerData/DuplicatesNotice';
 
 const PAGE_SIZE = 50;
 
@@ -93,6 +95,7 @@ export function CustomerListPane({ selectedCustomerId, onSelect }: CustomerListP
   return (
     <Screen
       title={t('tabs.customers')}
+      actions={<CustomerListActions />}
       scrolls={false}
       floatingButton={
         canCreate && (
@@ -102,6 +105,7 @@ export function CustomerListPane({ selectedCustomerId, onSelect }: CustomerListP
     >
       <View className="gap-3 px-5 py-3">
         <ReadOnlyNotice />
+        <DuplicatesNotice />
         <SearchField
           placeholder={t('customers.searchPlaceholder')}
           value={filter.query}

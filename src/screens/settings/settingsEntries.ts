@@ -46,6 +46,27 @@ export const SETTINGS_ENTRIES: SettingsEntry[] = [
   },
   {
     group: 'data',
+    icon: 'cloud-upload-outline',
+    labelKey: 'customerImport.title',
+    routeName: 'ImportCustomers',
+    permission: 'manageBusiness',
+  },
+  {
+    group: 'data',
+    icon: 'cloud-download-outline',
+    labelKey: 'dataExport.title',
+    routeName: 'ExportData',
+    permission: 'manageBusiness',
+  },
+  {
+    group: 'data',
+    icon: 'git-merge-outline',
+    labelKey: 'merging.duplicates',
+    routeName: 'Duplicates',
+    permission: 'manageBusiness',
+  },
+  {
+    group: 'data',
     icon: 'images-outline',
     labelKey: 'media.storage.title',
     routeName: 'Storage',

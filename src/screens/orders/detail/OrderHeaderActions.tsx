@@ -12,6 +12,7 @@ import { getPreviousStage, isStageFinished } from '../../../domain/stages';
 import { formatOrderTitle } from '../../../i18n/orderText';
 import type { OrderEntry } from '../../../storage/orderQueries';
 import { useBusiness, useCanWrite } from '../../../store/session/sessionHooks';
+import { useRepeatAction } from './useRepeatAction';
 
 function useEditAction(order: Order): SheetAction | false {
   const { t } = useTranslation();
@@ -67,7 +68,12 @@ function useStageActions(order: Order): (SheetAction | false)[] {
 export function OrderHeaderActions({ entry: { order, customer } }: { entry: OrderEntry }): ReactNode {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const actions = [useEditAction(order), ...useTrackingActions(order), ...useStageActions(order)];
+  const actions = [
+    useRepeatAction({ order, customer }),
+    useEditAction(order),
+    ...useTrackingActions(order),
+    ...useStageActions(order),
+  ];
   if (order.isOpeningBalance) return null;
 
   return (
