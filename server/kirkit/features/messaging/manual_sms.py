@@ -2,7 +2,6 @@
 
 from uuid import UUID, uuid5
 
-from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kirkit.core.errors import ApplicationError, ErrorCode, InvalidDataError
@@ -91,9 +90,3 @@ async def resend_sms(context: WriteContext, message_id: UUID) -> SmsLog:
     )
     original.is_resent = True
     return await send_sms(context, original.order_id, copy)
-
-
-async def erase_customer_sms(context: WriteContext, customer_id: UUID) -> None:
-    """Clear the numbers and texts in the log of a customer who is being erased."""
-    order_ids = select(Order.id).where(Order.customer_id == customer_id)
-    await context.session.execute(update(SmsLog).where(SmsLog.order_id.in_(order_ids)).values(to="", body=""))
