@@ -7,7 +7,12 @@ function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
-test('acceptance check 3: the driver receives a push for each of two advances', async ({ page, api, openApp, openOtherDevice }) => {
+test('acceptance check 3: the driver receives a push for each of two advances', async ({
+  page,
+  api,
+  openApp,
+  openOtherDevice,
+}) => {
   const driver = await addStaffMember(api, 'field');
   const order = await api.createOrder({ driverId: driver.id });
   const driverPage = await openOtherDevice('orders', driver.credentials);
@@ -22,12 +27,19 @@ test('acceptance check 3: the driver receives a push for each of two advances', 
 
   await getButton(driverPage, 'Notifications, 3 unread').click();
   await driverPage.getByRole('button', { name: /^Unread, Order #1 is in distribution/ }).click();
-  await expect(driverPage.getByRole('progressbar', { name: 'Stage' })).toHaveAttribute('aria-valuetext', 'Distribution');
+  await expect(driverPage.getByRole('progressbar', { name: 'Stage' })).toHaveAttribute(
+    'aria-valuetext',
+    'Distribution',
+  );
   await driverPage.goto('/app/orders');
   await expect(getButton(driverPage, 'Notifications')).toBeVisible();
 });
 
-test('a browser alert appears for a live change, and a click on it opens the order', async ({ page, api, openApp }) => {
+test('a browser alert appears for a live change, and a click on it opens the order', async ({
+  page,
+  api,
+  openApp,
+}) => {
   // A headless browser shows no system alerts, so the page gets a class that draws each one as a button.
   await page.addInitScript(`window.Notification = class {
     static permission = 'granted';
@@ -48,7 +60,11 @@ test('a browser alert appears for a live change, and a click on it opens the ord
   await expect(page.getByRole('heading', { name: 'Order #2' })).toBeVisible();
 });
 
-test('a manual SMS uses the last credit, and the next is blocked with "No SMS credits"', async ({ page, api, openApp }) => {
+test('a manual SMS uses the last credit, and the next is blocked with "No SMS credits"', async ({
+  page,
+  api,
+  openApp,
+}) => {
   const order = await api.createOrder();
   await openApp(`orders/${order.id}`);
 
@@ -62,7 +78,11 @@ test('a manual SMS uses the last credit, and the next is blocked with "No SMS cr
   await expect(getButton(page, 'Send')).toBeDisabled();
 });
 
-test('a message that failed for lack of credits is resent once there are some', async ({ page, api, openApp }) => {
+test('a message that failed for lack of credits is resent once there are some', async ({
+  page,
+  api,
+  openApp,
+}) => {
   const order = await api.createOrder();
   await api.call('POST', `/orders/${order.id}/sms`, { data: { id: crypto.randomUUID(), body: 'Hello' } });
   await api.changeStages(order.id, 'washing', 'distribution', 'delivered');

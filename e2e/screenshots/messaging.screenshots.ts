@@ -16,7 +16,9 @@ test('SMS settings', async ({ page, t, openApp, captureScreen }) => {
 });
 
 test('SMS on an order', async ({ page, t, api, openApp, captureScreen }) => {
-  const order = (await api.listOrders()).find(({ smsLogs }) => smsLogs.some(({ status }) => status === 'failed'));
+  const order = (await api.listOrders()).find(({ smsLogs }) =>
+    smsLogs.some(({ status }) => status === 'failed'),
+  );
   await openApp(`orders/${order?.id}`);
   const sendRow = page.getByRole('button', { name: t('sms.sendTitle') });
   await sendRow.scrollIntoViewIfNeeded();

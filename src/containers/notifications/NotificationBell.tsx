@@ -12,7 +12,11 @@ export function NotificationBell(): ReactNode {
   return (
     <IconButton
       icon="notifications-outline"
-      label={count > 0 ? t('notifications.titleWithUnread', { count }) : t('notifications.title')}
+      label={
+        count > 0
+          ? t('notifications.titleWithUnread', { badge: count > 99 ? '99+' : count })
+          : t('notifications.title')
+      }
       badgeCount={count}
       onPress={() => navigation.navigate('Notifications')}
     />

@@ -14,6 +14,7 @@ export const sms = {
   credits_other: '{{count}} credits',
   creditsLeft_one: '{{count}} credit left',
   creditsLeft_other: '{{count}} credits left',
+  buy: 'Buy SMS credits',
   creditsTitle: 'SMS credits',
   lowCredits_one: 'Only {{count}} SMS credit is left.',
   lowCredits_other: 'Only {{count}} SMS credits are left.',
@@ -79,8 +80,7 @@ export const sms = {
 
 export const notifications = {
   title: 'Notifications',
-  titleWithUnread_one: 'Notifications, {{count}} unread',
-  titleWithUnread_other: 'Notifications, {{count}} unread',
+  titleWithUnread: 'Notifications, {{badge}} unread',
   unread: 'Unread',
   emptyTitle: 'No notifications',
   emptyMessage: 'Administrators and an order’s driver see its news here: booking, assignment and each stage.',

@@ -17,6 +17,7 @@ export const sms: Translation<typeof english.sms> = {
   credits_other: '{{count}} kredi',
   creditsLeft_one: '{{count}} kredi kaldı',
   creditsLeft_other: '{{count}} kredi kaldı',
+  buy: 'SMS kredisi satın al',
   creditsTitle: 'SMS kredisi',
   lowCredits_one: 'Yalnızca {{count}} SMS krediniz kaldı.',
   lowCredits_other: 'Yalnızca {{count}} SMS krediniz kaldı.',
@@ -82,8 +83,7 @@ export const sms: Translation<typeof english.sms> = {
 
 export const notifications: Translation<typeof english.notifications> = {
   title: 'Bildirimler',
-  titleWithUnread_one: 'Bildirimler, {{count}} okunmamış',
-  titleWithUnread_other: 'Bildirimler, {{count}} okunmamış',
+  titleWithUnread: 'Bildirimler, {{badge}} okunmamış',
   unread: 'Okunmamış',
   emptyTitle: 'Bildirim yok',
   emptyMessage: 'Yöneticiler ve siparişin şoförü yeni siparişleri, atamaları ve her aşamayı burada görür.',

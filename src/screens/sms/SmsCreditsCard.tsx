@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { ListCard, Pill, SettingsRow, Text } from '../../components';
 import { countCreditsPerOrder, type SmsSettings } from '../../domain/sms';
 import { useFormat } from '../../i18n';
-import { useBusiness } from '../../store/session/sessionHooks';
+import { useBusiness, usePermission } from '../../store/session/sessionHooks';
 
 /** The balance is synced, so it shows before `settings` load, and offline. */
 export function SmsCreditsCard({ settings }: { settings: SmsSettings | undefined }): ReactNode {
@@ -14,6 +14,7 @@ export function SmsCreditsCard({ settings }: { settings: SmsSettings | undefined
   const { formatNumber } = useFormat();
   const navigation = useNavigation();
   const { smsCredits } = useBusiness();
+  const canBuy = usePermission('manageBusiness');
   const usedCount = settings ? countCreditsPerOrder(settings) : 0;
 
   return (
@@ -40,6 +41,13 @@ export function SmsCreditsCard({ settings }: { settings: SmsSettings | undefined
         label={t('sms.historyTitle')}
         onPress={() => navigation.navigate('SmsCredits')}
       />
+      {canBuy && (
+        <SettingsRow
+          icon="bag-add-outline"
+          label={t('sms.buy')}
+          onPress={() => navigation.navigate('Plan')}
+        />
+      )}
     </ListCard>
   );
 }

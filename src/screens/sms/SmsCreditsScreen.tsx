@@ -35,7 +35,8 @@ function CreditRow({
   const { formatDateTime, formatNumber } = useFormat();
   const isGain = change > 0;
   return (
-    <View className="pb-2">
+    // A keyboard can scroll the list only through focusable rows.
+    <View accessible tabIndex={0} className="pb-2">
       <Card padding="rows">
         <ListRow
           leading={<IconTile icon={REASON_ICONS[reason]} tone={isGain ? 'success' : 'neutral'} />}

@@ -45,6 +45,14 @@ describe('settings', () => {
     expect(await screen.findByText('Its messages use 2')).toBeOnTheScreen();
   });
 
+  test('an administrator can go on to buy credits', async () => {
+    const { navigations } = await renderSmsScreen(SmsSettingsScreen);
+
+    await pressControl(/Buy SMS credits/);
+
+    expect(navigations).toMatchObject([{ name: 'Plan' }]);
+  });
+
   test('low credits are warned of', async () => {
     await renderSmsScreen(SmsSettingsScreen, { business: { smsCredits: 9 } });
 

@@ -34,6 +34,8 @@ from kirkit.models.customer import Customer
 from kirkit.models.order import Order, OrderItem
 from kirkit.models.sms import SmsTemplate
 
+PREVIEW_TRACKING_TOKEN = "k7Qm2ZpX9aB4cRt8WnL3vD"
+
 
 async def load_templates(session: AsyncSession, business: Business) -> dict[SmsTemplateType, schemas.SmsTemplate]:
     rows = await session.scalars(select(SmsTemplate).where(SmsTemplate.business_id == business.id))
@@ -86,7 +88,7 @@ def build_preview_values(settings: Settings, business: Business) -> dict[Placeho
         total=Decimal(1250),
         balance=Decimal(750),
         customer_balance=Decimal(1750),
-        tracking_url=settings.build_public_url(TRACKING_PATH + "x" * 22),
+        tracking_url=settings.build_public_url(TRACKING_PATH + PREVIEW_TRACKING_TOKEN),
     )
     return build_placeholder_values(facts, business.language)
 
