@@ -13,7 +13,7 @@ async function submitPayment(page: Page, amount: string) {
   await page.getByRole('button', { name: /^Record / }).click();
 }
 
-test('acceptance check 2: a carpet of 200 x 300 cm at 50 per m² totals 300.00, in Pickup', async ({
+test('acceptance check 2: a carpet of 200 x 300 cm at 50 per m² totals 300.00, in Pickup, with 1 of 2 credits used', async ({
   page,
   api,
   openApp,
@@ -38,6 +38,9 @@ test('acceptance check 2: a carpet of 200 x 300 cm at 50 per m² totals 300.00, 
   await expect(page.getByText('Total ₺300.00 · Paid ₺0.00')).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Stage' })).toHaveAttribute('aria-valuetext', 'Pickup');
   expect(await api.listOrders()).toMatchObject([{ total: '300.00', stage: 'pickup' }]);
+  await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+  await page.goto('/app/settings/sms/credits');
+  await expect(page.getByRole('main')).toContainText(/SMS.*−11 left.*New order.*\+22 left/);
 });
 
 test('acceptance check 3: advancing twice gives Distribution and two stage events', async ({

@@ -6,6 +6,7 @@ from dev.sample_business import SAMPLE_BUSINESS_ID, create_sample_business
 from dev.sample_invitations import load_sample_invitations
 from dev.sample_logo import load_sample_logo
 from dev.sample_media import load_sample_media
+from dev.sample_messaging import load_sample_messaging
 from dev.sample_orders import load_sample_orders
 from dev.sample_routes import load_sample_routes
 from kirkit.features.common.runtime import Runtime
@@ -19,6 +20,7 @@ SAMPLE_LOADERS = [
     load_sample_invitations,
     load_sample_logo,
     load_sample_accounts,
+    load_sample_messaging,
 ]
 
 
