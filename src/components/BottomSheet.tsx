@@ -7,6 +7,7 @@ import { IconButton } from './IconButton';
 import { ConfirmOutlet } from './modal/ConfirmProvider';
 import { Overlay } from './modal/Overlay';
 import { Text } from './Text';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { useIsWide } from './useIsWide';
 
 const BOTTOM_PADDING = 16;
@@ -43,6 +44,7 @@ export function BottomSheet({
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const swipeStartY = useRef(0);
+  const focusedInputScrollProps = useFocusedInputScroll();
 
   return (
     <Overlay
@@ -88,6 +90,7 @@ export function BottomSheet({
         </View>
         {scrolls ? (
           <ScrollView
+            {...focusedInputScrollProps}
             keyboardShouldPersistTaps="handled"
             className="grow-0"
             contentContainerClassName="gap-3 px-5 pb-1 pt-2"

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { Toast } from 'react-native-toast-notifications';
 
 import { getErrorMessage } from '../i18n/errors';
+import { replaceToast } from './ToastHost';
 
 const ERROR_DURATION_MS = 6000;
 const DEFAULT_DURATION_MS = 2500;
@@ -15,8 +15,7 @@ interface ToastActions {
 }
 
 function showToast(message: string, type: 'success' | 'normal' | 'danger'): void {
-  Toast.hideAll();
-  Toast.show(message, { type, duration: type === 'danger' ? ERROR_DURATION_MS : DEFAULT_DURATION_MS });
+  replaceToast(message, { type, duration: type === 'danger' ? ERROR_DURATION_MS : DEFAULT_DURATION_MS });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -2,7 +2,7 @@ import { useNavigation, type NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { StatusBarArea, useIsWide } from '../components';
+import { StatusBarArea, ToastAnchor, useIsWide } from '../components';
 import { NotificationTapHandler } from '../containers/notifications/NotificationTapHandler';
 import { SyncBanner } from '../containers/sync/SyncBanner';
 import { InterruptedChargeHost } from '../containers/payment/InterruptedChargeHost';
@@ -41,7 +41,7 @@ export function AppFrame({ state, children }: { state: NavigationState; children
             {isSignedIn && <InterruptedChargeHost />}
             {isSignedIn && <PrintingHost />}
             {isSignedIn && <NotificationTapHandler />}
-            {children}
+            <ToastAnchor>{children}</ToastAnchor>
           </View>
         </View>
       </View>

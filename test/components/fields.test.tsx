@@ -63,6 +63,20 @@ test('the date field reports the picked day', () => {
   expect(onChange.mock.calls).toEqual([['2027-01-12']]);
 });
 
+test.each([
+  [{ minimumDate: '2027-01-12' }, '2027-01-12'],
+  [{ maximumDate: '2027-01-08' }, '2027-01-08'],
+])('confirming the date picker untouched within %j reports %s', (limits, expected) => {
+  const onChange = jest.fn();
+  renderComponent(<DateField label="Pickup" value="2027-01-10" onChange={onChange} {...limits} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Pickup, Sun 10 Jan 2027' }));
+  if (Platform.OS === 'android') pickDate(DateTimePickerAndroid.open.mock.lastCall[0].value);
+  else fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(onChange.mock.calls).toEqual([[expected]]);
+});
+
 test("the calendar's weeks start on Monday", () => {
   renderComponent(<Calendar value={null} today="2027-01-10" onSelect={jest.fn()} />);
 

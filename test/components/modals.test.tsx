@@ -32,7 +32,12 @@ function OrderActions({ onAnswer = jest.fn() }) {
       <BottomSheet isVisible={sheetName === 'second'} title="Second" onClose={closeSheet}>
         <Text>Content</Text>
       </BottomSheet>
-      <ActionSheet isVisible={sheetName === 'menu'} title="Menu" onClose={closeSheet} actions={[false, { label: 'Cancel order', icon: 'close', onPress: askQuestion }]} />
+      <ActionSheet
+        isVisible={sheetName === 'menu'}
+        title="Menu"
+        onClose={closeSheet}
+        actions={[false, { label: 'Cancel order', icon: 'close', onPress: askQuestion }]}
+      />
     </>
   );
 }
@@ -91,6 +96,38 @@ test('a sheet opened while another closes follows it', () => {
   expect(screen.getByText('Second')).toBeOnTheScreen();
 });
 
+test('a sheet is dismissed after the sheet on top of it', () => {
+  const dismissedTitles = [];
+  const buildSheetProps = (title) => ({
+    title,
+    onClose: jest.fn(),
+    onHidden: () => dismissedTitles.push(title),
+  });
+  const buildSheets = (isVisible) => (
+    <BottomSheet isVisible={isVisible} {...buildSheetProps('Lower')}>
+      <BottomSheet isVisible={isVisible} {...buildSheetProps('Upper')} />
+    </BottomSheet>
+  );
+  renderComponent(buildSheets(true));
+
+  screen.rerender(buildSheets(false));
+
+  expect(dismissedTitles).toEqual(['Upper', 'Lower']);
+});
+
+test('closing a sheet dismisses a sheet that is still open on top of it', () => {
+  const buildSheets = (isVisible) => (
+    <BottomSheet isVisible={isVisible} title="Lower" onClose={jest.fn()}>
+      <BottomSheet isVisible title="Upper" onClose={jest.fn()} />
+    </BottomSheet>
+  );
+  renderComponent(buildSheets(true));
+
+  screen.rerender(buildSheets(false));
+
+  expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
+});
+
 test('an action runs after its sheet has closed', () => {
   renderComponent(<OrderActions />);
 
@@ -103,8 +140,20 @@ test('an action runs after its sheet has closed', () => {
 
 test('an option sheet reports the chosen value', () => {
   const onSelect = jest.fn();
-  const options = [{ value: 58, label: '58 mm' }, { value: 80, label: '80 mm' }];
-  renderComponent(<OptionSheet isVisible title="Paper" options={options} value={58} onSelect={onSelect} onClose={jest.fn()} />);
+  const options = [
+    { value: 58, label: '58 mm' },
+    { value: 80, label: '80 mm' },
+  ];
+  renderComponent(
+    <OptionSheet
+      isVisible
+      title="Paper"
+      options={options}
+      value={58}
+      onSelect={onSelect}
+      onClose={jest.fn()}
+    />,
+  );
 
   fireEvent.press(screen.getByRole('radio', { name: '80 mm', checked: false }));
 

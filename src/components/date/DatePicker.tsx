@@ -13,9 +13,13 @@ import { type DatePickerProps, PICKER_FORMATS } from './types';
 const parseLimit = (date: string | undefined) => (date === undefined ? undefined : moment(date).toDate());
 
 function getPickerOptions({ mode = 'date', value, minimumDate, maximumDate }: DatePickerProps) {
+  let initialValue = value ? moment(value, PICKER_FORMATS[mode]) : moment();
+  // iOS shows the nearest allowed day without a change event, so Done would select a day out of range.
+  if (minimumDate) initialValue = moment.max(initialValue, moment(minimumDate));
+  if (maximumDate) initialValue = moment.min(initialValue, moment(maximumDate));
   return {
     mode,
-    value: (value ? moment(value, PICKER_FORMATS[mode]) : moment()).toDate(),
+    value: initialValue.toDate(),
     minimumDate: parseLimit(minimumDate),
     maximumDate: parseLimit(maximumDate),
   };

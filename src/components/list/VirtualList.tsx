@@ -7,5 +7,8 @@ import type { VirtualListProps } from './types';
 const POSITION_OPTIONS = { disabled: true };
 
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
-  return <FlashList maintainVisibleContentPosition={POSITION_OPTIONS} {...props} />;
+  // The keyboard does not shrink the list, so the last results of a search would stay under it.
+  return (
+    <FlashList maintainVisibleContentPosition={POSITION_OPTIONS} keyboardDismissMode="on-drag" {...props} />
+  );
 }

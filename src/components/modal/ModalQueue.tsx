@@ -11,7 +11,16 @@ import {
   useState,
 } from 'react';
 
+interface ModalQueueProps {
+  /** False dismisses the presented modal, and presents no other. */
+  isEnabled?: boolean;
+  /** Reports whether a modal of this queue is on the screen. */
+  onBusyChange?: (isBusy: boolean) => void;
+  children: ReactNode;
+}
+
 interface ModalQueueState {
+  isEnabled: boolean;
   /** The modals that ask to be visible, oldest first. */
   requestedIds: string[];
   setRequestedIds: Dispatch<SetStateAction<string[]>>;
@@ -27,13 +36,18 @@ const ModalQueueContext = createContext<ModalQueueState | null>(null);
  * root and each modal's content therefore have a queue, in which the newest request is presented
  * once the previous modal has been dismissed.
  */
-export function ModalQueue({ children }: { children: ReactNode }): ReactNode {
+export function ModalQueue({ isEnabled = true, onBusyChange, children }: ModalQueueProps): ReactNode {
   const [requestedIds, setRequestedIds] = useState<string[]>([]);
   const [presentedId, setPresentedId] = useState<string | null>(null);
   const state = useMemo(
-    () => ({ requestedIds, setRequestedIds, presentedId, setPresentedId }),
-    [requestedIds, presentedId],
+    () => ({ isEnabled, requestedIds, setRequestedIds, presentedId, setPresentedId }),
+    [isEnabled, requestedIds, presentedId],
   );
+
+  useLayoutEffect(() => {
+    onBusyChange?.(presentedId !== null);
+  }, [presentedId, onBusyChange]);
+
   return <ModalQueueContext value={state}>{children}</ModalQueueContext>;
 }
 
@@ -54,9 +68,9 @@ export function useRegistration(
 export function useModalQueue(isVisible: boolean): { isPresented: boolean; releaseQueue: () => void } {
   const queue = useContext(ModalQueueContext);
   if (!queue) throw new Error('useModalQueue must be called inside UiProvider');
-  const { requestedIds, setRequestedIds, presentedId, setPresentedId } = queue;
+  const { isEnabled, requestedIds, setRequestedIds, presentedId, setPresentedId } = queue;
   const id = useId();
-  const isPresented = isVisible && requestedIds.at(-1) === id && (presentedId ?? id) === id;
+  const isPresented = isEnabled && isVisible && requestedIds.at(-1) === id && (presentedId ?? id) === id;
   const releaseQueue = useCallback(
     () => setPresentedId((currentId) => (currentId === id ? null : currentId)),
     [id, setPresentedId],

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -33,6 +33,9 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const { isPresented, releaseQueue } = useModalQueue(isVisible);
+  // Dismissing an iOS view controller that presents another one dismisses only the other, and the
+  // first then blocks every touch. So this modal stays until the one on top of it has left.
+  const [hasNestedModal, setHasNestedModal] = useState(false);
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const isCentered = placement === 'center';
@@ -47,7 +50,7 @@ export function Overlay({
 
   return (
     <Modal
-      isVisible={isPresented}
+      isVisible={isPresented || hasNestedModal}
       aria-label={label}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
@@ -78,7 +81,9 @@ export function Overlay({
           style={{ paddingTop: insets.top + layout.gutter }}
           className={`flex-1 items-center ${isCentered ? 'justify-center px-5 pb-5' : 'justify-end'}`}
         >
-          <ModalQueue>{children}</ModalQueue>
+          <ModalQueue isEnabled={isPresented} onBusyChange={setHasNestedModal}>
+            {children}
+          </ModalQueue>
         </View>
       </KeyboardAvoidingView>
     </Modal>
