@@ -34,6 +34,9 @@ test('scanning', async ({ page, t, api, openApp, captureScreen }) => {
   await page.getByRole('radio', { name: t('scanning.modes.ready'), exact: true }).click();
   await page.getByRole('textbox', { name: t('plant.rack') }).fill('B4');
   await scanWithKeyboard(page, labelUrls[0]);
+  // A wide screen starts with the camera off.
+  const cameraButton = page.getByRole('button', { name: t('scanner.useCamera') });
+  if (await cameraButton.isVisible()) await cameraButton.click();
   await showToCamera(page, labelUrls[2]);
   await expect(page.getByText(t('scanning.applied.ready', { code: order.items[2].labelCode }))).toBeVisible();
   await captureScreen('rack');
