@@ -1,7 +1,7 @@
 from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import ColumnElement, Subquery, func, select, tuple_, union_all
+from sqlalchemy import ColumnElement, Subquery, func, select, text, tuple_, union_all
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
@@ -62,6 +62,9 @@ def select_accounts(business: Business) -> Subquery:
 
 
 async def sum_open_accounts(session: AsyncSession, business: Business) -> dict[DebtKind, Decimal]:
+    # The planner assumes that total <> paid holds for nearly every order. In a large business it would start
+    # parallel workers for a few hundred rows, which takes 30 times as long as the query itself.
+    await session.execute(text("SET LOCAL max_parallel_workers_per_gather = 0"))
     accounts = select_accounts(business)
     sums = [sum_where(accounts.c[field], accounts.c[field] > 0) for field in AMOUNT_FIELDS.values()]
     return dict(zip(AMOUNT_FIELDS, (await session.execute(select(*sums))).one(), strict=True))

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,7 @@ import { ListPlaceholder } from '../../../containers/ListPlaceholder';
 import { ReadOnlyNotice } from '../../../containers/ReadOnlyNotice';
 import { isNegativeMoney, negateMoney } from '../../../domain/money';
 import { useFormat } from '../../../i18n';
-import type { OwnCash } from '../../../storage/cashQueries';
+import type { CashEntry, OwnCash } from '../../../storage/cashQueries';
 import { useGetOwnCashQuery } from '../../../store/accounts/accountEndpoints';
 import { useAppDispatch } from '../../../store/hooks';
 import { useCanWrite } from '../../../store/session/sessionHooks';
@@ -34,12 +35,19 @@ function HeldCashCard({ cash: { amount, lastHandoverAt } }: { cash: OwnCash }) {
 /** The Accounts tab of staff who may not read the accounts. It works offline. */
 export function OwnCashPane(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const canAddExpense = useCanWrite('recordExpense');
   const hasCaughtUp = useHasCaughtUp();
   const [isAddingExpense, setIsAddingExpense] = useState(false);
   const query = useGetOwnCashQuery(undefined);
   const entries = query.data?.entries ?? [];
+
+  /** `orderNumber` is undefined for an order that this device no longer has. */
+  function getPressHandler({ orderId, orderNumber }: CashEntry) {
+    if (!orderId || orderNumber === undefined) return undefined;
+    return () => navigation.navigate('OrderDetail', { orderId });
+  }
 
   return (
     <Screen
@@ -58,7 +66,7 @@ export function OwnCashPane(): ReactNode {
           <SectionLabel label={t('cash.recent')} className="-mb-1 mt-1" />
           <ListCard>
             {entries.map((entry) => (
-              <LedgerEntryRow key={entry.id} entry={entry} />
+              <LedgerEntryRow key={entry.id} entry={entry} onPress={getPressHandler(entry)} />
             ))}
           </ListCard>
         </>
