@@ -2,15 +2,25 @@
 
 import asyncio
 import json
+from io import BytesIO
+from zipfile import ZipFile
 
 from tests.support.mutations import build_sync_request
+
+
+def read_text(response):
+    """A spreadsheet is unpacked, so that its cells can be searched too."""
+    if "spreadsheetml" not in response.headers.get("Content-Type", ""):
+        return response.text
+    with ZipFile(BytesIO(response.content)) as archive:
+        return "".join(archive.read(name).decode() for name in archive.namelist())
 
 
 async def send_request(client, method, path, request):
     url = path.format(**request.path)
     options = {"params": request.params, "json": request.json, "data": request.data, "files": request.files}
     response = await client.request(method, url, **options)
-    return "allowed" if response.is_success else response.json()["code"], response.text
+    return "allowed" if response.is_success else response.json()["code"], read_text(response)
 
 
 async def send_mutation(client, mutation):
