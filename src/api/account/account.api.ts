@@ -5,6 +5,9 @@ import type { HttpClient } from '../httpClient';
 export type PasswordResetConfirmation = Schemas['PasswordResetConfirmation'];
 export type BusinessDeletion = Schemas['BusinessDeletion'];
 
+// The server's time grows with the number of orders, and a retry would find the user deleted.
+const DELETION_TIMEOUT_MS = 300_000;
+
 export function patchProfile(httpClient: HttpClient, data: Schemas['ProfileUpdate']): Promise<User> {
   return httpClient.request({ method: 'PATCH', url: '/profile', data });
 }
@@ -25,5 +28,10 @@ export function postPasswordReset(
 }
 
 export function postBusinessDeletion(httpClient: HttpClient, data: BusinessDeletion): Promise<void> {
-  return httpClient.request({ method: 'POST', url: '/business/deletion', data });
+  return httpClient.request({
+    method: 'POST',
+    url: '/business/deletion',
+    data,
+    timeout: DELETION_TIMEOUT_MS,
+  });
 }

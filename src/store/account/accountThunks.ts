@@ -38,7 +38,8 @@ export function resetPassword(request: PasswordResetConfirmation): AppThunk<Prom
 export function deleteBusiness(request: BusinessDeletion): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     const session = requireSession(services);
-    // Otherwise the WebSocket reports the deletion first, as an expired session.
+    // A sync in flight or the WebSocket would otherwise report the deletion first, as an expired session.
+    await session.synchronize();
     session.pause();
     try {
       await postBusinessDeletion(session.httpClient, request);
