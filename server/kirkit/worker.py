@@ -1,14 +1,17 @@
 """The production entry of background jobs: celery --app kirkit.worker worker --beat."""
 
 import asyncio
+import logging
 from datetime import timedelta
 from functools import cache
 from typing import Any
 
 from celery import Celery
+from celery.signals import setup_logging
 
 from kirkit.adapters.job_queue import build_celery_config
 from kirkit.adapters.registry import build_production_adapters
+from kirkit.core.logs import configure_logging
 from kirkit.core.settings import Settings
 from kirkit.features.auth.cleanup import delete_expired_credentials
 from kirkit.features.backups.backup import create_nightly_backup
@@ -40,6 +43,13 @@ def get_process_runtime() -> tuple[asyncio.AbstractEventLoop, Runtime]:
     """Built on the first job, after Celery has forked: a connection pool belongs to one process and one loop."""
     settings = Settings()
     return asyncio.new_event_loop(), build_runtime(settings, build_production_adapters(settings))
+
+
+@setup_logging.connect
+def configure_worker_logging(loglevel: int, **_: object) -> None:
+    """`loglevel` is Celery's --loglevel option, which applies to its own messages."""
+    configure_logging(Settings().log_level)
+    logging.getLogger("celery").setLevel(loglevel)
 
 
 def register_job(celery: Celery, job: Job) -> None:
