@@ -48,6 +48,7 @@ test('driving', async ({ page, request, t, openApp, captureScreen }) => {
 
   await pressButton(t('routes.start'));
   await page.getByRole('checkbox', { name: VISITS.murat.name }).first().click();
+  await expect(page.getByText(t('loadCheck.loaded'), { exact: true })).toBeVisible();
   await captureScreen('load-check');
   await pressButton(t('routes.start'));
   await captureScreen('leave-behind');
@@ -76,5 +77,6 @@ test('driving', async ({ page, request, t, openApp, captureScreen }) => {
   await pressButton(t('common.close'));
 
   await pressButton(t('driving.allStops'));
+  await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen('progress');
 });
