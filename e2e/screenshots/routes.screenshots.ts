@@ -55,6 +55,9 @@ test('driving', async ({ page, request, t, openApp, captureScreen }) => {
   await pressButton(t('loadCheck.startAnyway'));
 
   await pressButton(t('driving.done'));
+  await captureScreen('missing-carpet');
+  await pressButton(t('driving.handOverLoaded'));
+  await expect(page.getByText(t('driving.deliverUnpaid'))).toBeVisible();
   await captureScreen('payment');
   await pressButton(t('driving.deliverUnpaid'));
   await expect(page.getByText('Eczanenin üstü')).toBeVisible();

@@ -51,7 +51,7 @@ export function PinMap({ value, onChange, initialPoints, centres, plant }: PinMa
         captions={referenceCentres}
         zoomTarget={value}
         onPick={onChange}
-        className="h-64 rounded-field"
+        className="h-56 rounded-field"
       />
       <Text variant="small" color="muted">
         {t(hasStreetMap ? 'locations.pinHint' : 'locations.pinHintWithoutStreets')}

@@ -1,8 +1,9 @@
 import type { LocalDate } from '../dates';
 import type { AddressLocation } from '../geography';
 import type { MutationDraft } from '../mutations/applyMutation';
+import { buildStageMutations } from '../plant/stageAdvance';
 import { isItemCollected } from '../pricing';
-import type { Address, Order, OrderItem, OrderStage } from '../records';
+import type { Address, Order, OrderItem } from '../records';
 import { getRouteType } from './planning';
 import type { Route } from './route';
 import {
@@ -57,43 +58,12 @@ export function buildStateMutation(routeId: string, state: 'running' | 'done'): 
   return { type: 'route.change_state', payload: { id: routeId, state } };
 }
 
-function buildStageMutation({ id }: Order, from: OrderStage, to: OrderStage): MutationDraft {
-  return { type: 'order.change_stage', payload: { orderId: id, from, to } };
-}
-
-/** Returns nothing for an order that has left the plant already, or that is cancelled. */
-function buildDistributionMutations({ order }: Stop): MutationDraft[] {
-  return order.stage === 'washing' ? [buildStageMutation(order, 'washing', 'distribution')] : [];
-}
-
-export function listUndeliveredItems({ items }: Order): OrderItem[] {
-  return items.filter((item) => isItemCollected(item) && item.status !== 'delivered');
-}
-
 export function isItemLoaded(item: OrderItem): boolean {
   return item.status === 'loaded';
 }
 
-function buildVisitMutations(stop: Stop, isLoadedOnly: boolean): MutationDraft[] {
-  const { order } = stop;
-  if (stop.kind === 'pickup') return [buildStageMutation(order, 'pickup', 'washing')];
-  // A delivery that joined the route after its start is still in washing.
-  const distributionMutations = buildDistributionMutations(stop);
-  if (order.stage !== 'cancelled' && !isLoadedOnly) {
-    return [...distributionMutations, buildStageMutation(order, 'distribution', 'delivered')];
-  }
-  const itemMutations = listUndeliveredItems(order)
-    .filter((item) => !isLoadedOnly || isItemLoaded(item))
-    .map(({ id }): MutationDraft => ({
-      type: 'item.update',
-      payload: { id, orderId: order.id, status: 'delivered' },
-    }));
-  return [...distributionMutations, ...itemMutations];
-}
-
-/** `isLoadedOnly` hands over the items that are in the van. The order then stays in Distribution with the rest. */
-export function buildCompletionMutations(routeId: string, stop: Stop, isLoadedOnly = false): MutationDraft[] {
-  return [...buildVisitMutations(stop, isLoadedOnly), buildResolveMutation(routeId, stop.orderId, 'done')];
+export function listUndeliveredItems({ items }: Order): OrderItem[] {
+  return items.filter((item) => isItemCollected(item) && item.status !== 'delivered');
 }
 
 export function listPendingDeliveries(stops: readonly Stop[]): Stop[] {
@@ -105,11 +75,10 @@ export function buildStartMutations(
   stops: readonly Stop[],
   leftBehindOrderIds: readonly string[] = [],
 ): MutationDraft[] {
-  const deliveryMutations = listPendingDeliveries(stops).flatMap((stop) =>
-    leftBehindOrderIds.includes(stop.orderId)
-      ? [buildResolveMutation(routeId, stop.orderId, 'removed')]
-      : buildDistributionMutations(stop),
-  );
+  const deliveryMutations = listPendingDeliveries(stops).flatMap(({ order }) => {
+    if (leftBehindOrderIds.includes(order.id)) return [buildResolveMutation(routeId, order.id, 'removed')];
+    return order.stage === 'washing' ? buildStageMutations(order, 'distribution') : [];
+  });
   return [...deliveryMutations, buildStateMutation(routeId, 'running')];
 }
 

@@ -166,6 +166,22 @@ describe('Done', () => {
     ]);
   });
 
+  it('completes upholstery that is cleaned on site in one visit', async () => {
+    const { server } = await renderDriving([buildPickup('Elif', 41.03, { module: 'upholstery' })]);
+
+    await pressControl('Done');
+    await pressControl('Cleaned on site');
+    await pressControl('Record ₺300.00');
+
+    expect(listAppliedDrafts(server)).toMatchObject([
+      { type: 'payment.create' },
+      { payload: { to: 'washing' } },
+      { payload: { to: 'distribution' } },
+      { payload: { to: 'delivered' } },
+      { type: 'route.resolve_stop' },
+    ]);
+  });
+
   it('hands back the carpets of a cancelled order', async () => {
     const { server } = await renderDriving([buildReturn('Elif', 41.03)]);
 

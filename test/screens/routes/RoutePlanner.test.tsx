@@ -69,7 +69,9 @@ describe('the plan', () => {
   it('shows only the chosen neighbourhood', async () => {
     await renderPlanner();
 
-    await pressControl('Göztepe 1', 'radio');
+    await pressControl('Neighbourhoods');
+    await pressControl('Göztepe · 1 stop', 'checkbox');
+    await pressControl('Done');
 
     expect(listStopNames()).toEqual(['Murat']);
   });

@@ -7,6 +7,7 @@ import { ItemRow } from '../../../components/ItemRow';
 import { OrderItemSheet } from '../../../containers/items/OrderItemSheet';
 import { useSheetTarget } from '../../../containers/useSheetTarget';
 import { hasUnmeasuredItems } from '../../../domain/orderSummary';
+import { isCompletedOnSite } from '../../../domain/plant/stageAdvance';
 import type { Stop } from '../../../domain/routes/stops';
 import { formatItemCount, getStopName } from '../stops/routeText';
 import { DoorPositionPrompt } from './DoorPositionPrompt';
@@ -14,16 +15,28 @@ import { DoorPositionPrompt } from './DoorPositionPrompt';
 interface StopItemsSheetProps {
   isVisible: boolean;
   stop: Stop;
-  onConfirm: () => unknown;
+  onPickUp: () => unknown;
+  onHandOver: () => unknown;
   onClose: () => void;
 }
 
-/** At a pickup the driver confirms the items. At a delivery they measure those that have no size. */
-export function StopItemsSheet({ isVisible, stop, onConfirm, onClose }: StopItemsSheetProps): ReactNode {
+/**
+ * At a pickup the driver confirms the items. At a delivery they measure those that have no size.
+ * Upholstery is either cleaned on site or picked up.
+ */
+export function StopItemsSheet({
+  isVisible,
+  stop,
+  onPickUp,
+  onHandOver,
+  onClose,
+}: StopItemsSheetProps): ReactNode {
   const { t } = useTranslation();
   const itemSheet = useSheetTarget<string>();
   const { order, address } = stop;
   const isPickup = stop.kind === 'pickup';
+  const canHandOver = !isPickup || isCompletedOnSite(order);
+  const needsMeasuring = canHandOver && hasUnmeasuredItems(order);
   const itemCount = formatItemCount(t, stop);
   const pickupLabel = itemCount
     ? t('driving.confirmPickup', { items: itemCount })
@@ -36,15 +49,27 @@ export function StopItemsSheet({ isVisible, stop, onConfirm, onClose }: StopItem
       subtitle={getStopName(t, stop)}
       onClose={onClose}
       footer={
-        <Button
-          variant="dark"
-          label={isPickup ? pickupLabel : t('common.continue')}
-          isDisabled={!isVisible || (!isPickup && hasUnmeasuredItems(order))}
-          onPress={onConfirm}
-        />
+        <>
+          {canHandOver && (
+            <Button
+              variant="dark"
+              label={t(isPickup ? 'driving.cleanedOnSite' : 'common.continue')}
+              isDisabled={needsMeasuring}
+              onPress={onHandOver}
+            />
+          )}
+          {isPickup && (
+            <Button
+              variant={canHandOver ? 'secondary' : 'dark'}
+              label={pickupLabel}
+              isDisabled={!isVisible}
+              onPress={onPickUp}
+            />
+          )}
+        </>
       }
     >
-      {!isPickup && <Notice tone="warning" message={t('stageMoves.unmeasuredMessage')} />}
+      {needsMeasuring && <Notice tone="warning" message={t('stageMoves.unmeasuredMessage')} />}
       {isPickup && !itemCount && <Notice tone="warning" message={t('driving.noItemsMessage')} />}
       <View>
         {order.items.map((item) => (

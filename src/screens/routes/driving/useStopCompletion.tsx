@@ -7,7 +7,7 @@ import { getDisplayCode } from '../../../domain/labels';
 import { isPositiveMoney } from '../../../domain/money';
 import { getAmountDue, hasUnmeasuredItems } from '../../../domain/orderSummary';
 import { listItemsLeftAtPlant } from '../../../domain/routes/loadCheck';
-import { buildCompletionMutations } from '../../../domain/routes/routeMutations';
+import { buildCompletionMutations, type VisitOutcome } from '../../../domain/routes/completion';
 import { isStopPending, type RouteEntry, type Stop } from '../../../domain/routes/stops';
 import { getStopName } from '../stops/routeText';
 import { useRouteCommands } from '../useRouteCommands';
@@ -22,7 +22,7 @@ interface StopCompletion {
 interface CompletionState {
   orderId?: string;
   openSheet?: 'items' | 'missingItems' | 'payment';
-  isLoadedOnly?: boolean;
+  outcome?: VisitOutcome;
 }
 
 export function useStopCompletion({ route, stops }: RouteEntry): StopCompletion {
@@ -33,19 +33,19 @@ export function useStopCompletion({ route, stops }: RouteEntry): StopCompletion 
   const [state, setState] = useState<CompletionState>({});
   const closeSheet = (): void => setState((previous) => ({ ...previous, openSheet: undefined }));
 
-  async function saveCompletion(stop: Stop, isLoadedOnly = false): Promise<void> {
+  async function saveCompletion(stop: Stop, outcome: VisitOutcome): Promise<void> {
     closeSheet();
-    const isSaved = await trySave(buildCompletionMutations(route.id, stop, isLoadedOnly));
+    const isSaved = await trySave(buildCompletionMutations(route.id, stop, outcome));
     if (isSaved) showSuccess(t('driving.stopDone', { name: getStopName(t, stop) }));
   }
 
-  async function handOver(stop: Stop, isLoadedOnly: boolean): Promise<void> {
+  async function handOver(stop: Stop, outcome: VisitOutcome): Promise<void> {
     const { orderId, order } = stop;
+    const isLoadedOnly = outcome === 'loadedItemsDelivered';
     const isReturn = order.stage === 'cancelled';
     if (!isReturn && !isLoadedOnly && hasUnmeasuredItems(order))
       return setState({ orderId, openSheet: 'items' });
-    if (isPositiveMoney(getAmountDue(order)))
-      return setState({ orderId, openSheet: 'payment', isLoadedOnly });
+    if (isPositiveMoney(getAmountDue(order))) return setState({ orderId, openSheet: 'payment', outcome });
     closeSheet();
     const isConfirmed =
       isLoadedOnly ||
@@ -54,25 +54,27 @@ export function useStopCompletion({ route, stops }: RouteEntry): StopCompletion 
         message: t('stageMoves.deliverMessage'),
         confirmLabel: t(isReturn ? 'driving.returnConfirm' : 'stageMoves.deliverConfirm'),
       }));
-    if (isConfirmed) await saveCompletion(stop, isLoadedOnly);
+    if (isConfirmed) await saveCompletion(stop, outcome);
   }
 
   function completeStop(stop: Stop): unknown {
     const { orderId } = stop;
     if (stop.kind === 'pickup') return setState({ orderId, openSheet: 'items' });
     if (listItemsLeftAtPlant(stop).length > 0) return setState({ orderId, openSheet: 'missingItems' });
-    return handOver(stop, false);
+    return handOver(stop, 'delivered');
   }
 
   function renderSheets(stop: Stop): ReactNode {
     const name = getStopName(t, stop);
+    const { outcome = 'delivered' } = state;
     return (
       <>
         <StopItemsSheet
           // The office can cancel or complete the order while the sheet is open.
           isVisible={state.openSheet === 'items' && isStopPending(stop)}
           stop={stop}
-          onConfirm={() => (stop.kind === 'pickup' ? saveCompletion(stop) : handOver(stop, false))}
+          onPickUp={() => saveCompletion(stop, 'pickedUp')}
+          onHandOver={() => handOver(stop, 'delivered')}
           onClose={closeSheet}
         />
         <ActionSheet
@@ -85,22 +87,29 @@ export function useStopCompletion({ route, stops }: RouteEntry): StopCompletion 
             {
               label: t('driving.handOverLoaded'),
               icon: 'remove-circle-outline',
-              onPress: () => handOver(stop, true),
+              onPress: () => handOver(stop, 'loadedItemsDelivered'),
             },
-            { label: t('driving.handOverAll'), icon: 'checkmark-done', onPress: () => handOver(stop, false) },
+            {
+              label: t('driving.handOverAll'),
+              icon: 'checkmark-done',
+              onPress: () => handOver(stop, 'delivered'),
+            },
           ]}
           onClose={closeSheet}
         />
         <PaymentSheet
           isVisible={state.openSheet === 'payment'}
           orderId={stop.orderId}
-          subtitle={t(state.isLoadedOnly ? 'driving.partialPaymentSubtitle' : 'driving.paymentSubtitle', {
-            name,
-          })}
-          followingMutations={buildCompletionMutations(route.id, stop, state.isLoadedOnly)}
+          subtitle={t(
+            outcome === 'loadedItemsDelivered' ? 'driving.partialPaymentSubtitle' : 'driving.paymentSubtitle',
+            {
+              name,
+            },
+          )}
+          followingMutations={buildCompletionMutations(route.id, stop, outcome)}
           secondaryAction={{
             label: t('driving.deliverUnpaid'),
-            onPress: () => saveCompletion(stop, state.isLoadedOnly),
+            onPress: () => saveCompletion(stop, outcome),
           }}
           onClose={closeSheet}
         />

@@ -6,6 +6,7 @@ import { Icon, Pill, Text, Touchable } from '../../../components';
 import { getDisplayCode } from '../../../domain/labels';
 import type { LoadEntry } from '../../../domain/routes/loadCheck';
 import { isItemLoaded } from '../../../domain/routes/routeMutations';
+import { formatItemSize } from '../../../i18n/itemText';
 import { getStopName, joinDetails } from '../stops/routeText';
 
 interface LoadRowProps extends LoadEntry {
@@ -16,10 +17,8 @@ interface LoadRowProps extends LoadEntry {
 export function LoadRow({ stop, item, isDisabled, onToggle }: LoadRowProps): ReactNode {
   const { t } = useTranslation();
   const isLoaded = isItemLoaded(item);
-  const size = item.widthCm
-    ? t('orderItems.size', { width: item.widthCm, length: item.lengthCm })
-    : item.kind;
-  const pieceCount = (item.pieces ?? 1) > 1 && t('orderItems.pieceCount', { count: item.pieces ?? 1 });
+  // No-break spaces keep the size on one line.
+  const size = formatItemSize(t, item).replace(/ /g, '\u00a0');
 
   return (
     <Touchable
@@ -40,7 +39,7 @@ export function LoadRow({ stop, item, isDisabled, onToggle }: LoadRowProps): Rea
           {getDisplayCode(item)}
         </Text>
         <Text variant="small" color="muted">
-          {joinDetails(getStopName(t, stop), size, pieceCount)}
+          {joinDetails(getStopName(t, stop), item.pricing === 'perPiece' && item.kind, size)}
         </Text>
       </View>
       {isLoaded ? (

@@ -1,12 +1,21 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChipRow, FilterChip, SegmentedControl } from '../../../components';
+import {
+  ActionFooter,
+  BottomSheet,
+  Button,
+  ChipRow,
+  FilterChip,
+  OptionRow,
+  SegmentedControl,
+} from '../../../components';
 import { DateChips } from '../../../containers/DateChips';
 import { getStopNeighbourhood } from '../../../domain/routes/trips';
 import { groupByNeighbourhood } from '../../../domain/savedAddresses';
 import { usePermission, useToday } from '../../../store/session/sessionHooks';
+import { joinDetails } from '../stops/routeText';
 import { useDriverName } from '../useDriverName';
 import { CLEARED_SELECTION, type RoutePlan } from './useRoutePlan';
 
@@ -22,9 +31,11 @@ function OfficeFilters({ plan, onChooseDriver }: PlanFiltersProps): ReactNode {
   const { t } = useTranslation();
   const driverName = useDriverName(plan.driverId);
   const { neighbourhoodKeys } = plan;
-  const neighbourhoods = groupByNeighbourhood(plan.candidates, getStopNeighbourhood)
-    .filter(({ key }, _index, groups) => groups.length > 1 || neighbourhoodKeys.includes(key))
-    .sort((left, right) => right.members.length - left.members.length);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const neighbourhoods = groupByNeighbourhood(plan.candidates, getStopNeighbourhood).sort((left, right) =>
+    left.key.localeCompare(right.key),
+  );
+  const closeSheet = () => setIsSheetOpen(false);
 
   function toggleNeighbourhood(key: string): void {
     const otherKeys = neighbourhoodKeys.filter((selectedKey) => selectedKey !== key);
@@ -34,24 +45,60 @@ function OfficeFilters({ plan, onChooseDriver }: PlanFiltersProps): ReactNode {
   }
 
   return (
-    <ChipRow>
-      <FilterChip
-        variant="tint"
-        icon="person-outline"
-        label={driverName || t('planning.chooseDriver')}
-        accessibilityLabel={driverName ? t('planning.driver', { name: driverName }) : undefined}
-        onPress={onChooseDriver}
-      />
-      {neighbourhoods.map(({ key, name, members }) => (
+    <>
+      <ChipRow>
         <FilterChip
-          key={key}
-          label={name || t('stops.noNeighbourhood')}
-          count={members.length}
-          isSelected={neighbourhoodKeys.includes(key)}
-          onPress={() => toggleNeighbourhood(key)}
+          variant="tint"
+          icon="person-outline"
+          label={driverName || t('planning.chooseDriver')}
+          accessibilityLabel={driverName ? t('planning.driver', { name: driverName }) : undefined}
+          onPress={onChooseDriver}
         />
-      ))}
-    </ChipRow>
+        {(neighbourhoods.length > 1 || neighbourhoodKeys.length > 0) && (
+          <FilterChip
+            icon="map-outline"
+            variant={neighbourhoodKeys.length > 0 ? 'tint' : 'default'}
+            label={t('planning.neighbourhoods')}
+            count={neighbourhoodKeys.length || undefined}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      </ChipRow>
+      <BottomSheet
+        isVisible={isSheetOpen}
+        title={t('planning.neighbourhoods')}
+        subtitle={t('planning.neighbourhoodsHint')}
+        onClose={closeSheet}
+        footer={
+          <ActionFooter>
+            <Button
+              variant="secondary"
+              label={t('planning.showAll')}
+              onPress={() => {
+                plan.updateChoices({ neighbourhoodKeys: [] });
+                closeSheet();
+              }}
+            />
+            <Button label={t('common.done')} onPress={closeSheet} />
+          </ActionFooter>
+        }
+      >
+        <View>
+          {neighbourhoods.map(({ key, name, members }) => (
+            <OptionRow
+              key={key}
+              role="checkbox"
+              label={joinDetails(
+                name || t('stops.noNeighbourhood'),
+                t('routes.stopCount', { count: members.length }),
+              )}
+              isSelected={neighbourhoodKeys.includes(key)}
+              onPress={() => toggleNeighbourhood(key)}
+            />
+          ))}
+        </View>
+      </BottomSheet>
+    </>
   );
 }
 

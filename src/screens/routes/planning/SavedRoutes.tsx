@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, ChipRow, Pill, SectionLabel, Text } from '../../../components';
+import { Card, ChipRow, Pill, SectionLabel, Text, useIsWide } from '../../../components';
 import { isStopPending, type RouteEntry } from '../../../domain/routes/stops';
 import { useFormat } from '../../../i18n';
 import { useCurrentUser } from '../../../store/session/sessionHooks';
@@ -58,20 +58,15 @@ function RouteCard({
 /** Renders nothing without `entries`. */
 export function SavedRoutes({ entries }: { entries: RouteEntry[] }): ReactNode {
   const { t } = useTranslation();
-  const [firstEntry] = entries;
-  if (!firstEntry) return null;
+  const isStacked = useIsWide() || entries.length === 1;
+  if (entries.length === 0) return null;
 
+  const cards = entries.map((entry) => (
+    <RouteCard key={entry.route.id} entry={entry} className={isStacked ? '' : 'w-72'} />
+  ));
   return (
     <>
-      {entries.length === 1 ? (
-        <RouteCard entry={firstEntry} className="" />
-      ) : (
-        <ChipRow>
-          {entries.map((entry) => (
-            <RouteCard key={entry.route.id} entry={entry} className="w-72" />
-          ))}
-        </ChipRow>
-      )}
+      {isStacked ? cards : <ChipRow>{cards}</ChipRow>}
       <SectionLabel label={t('planning.title')} className="mt-1" />
     </>
   );

@@ -1,11 +1,15 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { EmptyState, Screen, SplitView, useIsWide } from '../../../components';
 import { isStopPlaced, listNumberedStops } from '../../../domain/routes/stops';
 import { useAppDispatch } from '../../../store/hooks';
 import { synchronize } from '../../../store/sync/syncThunks';
 import { RouteMap, type RouteMapProps } from './RouteMap';
+
+// Below this height, a tall map would push the current stop's buttons off the screen.
+const MIN_HEIGHT_FOR_TALL_MAP = 740;
 
 interface RouteLayoutProps extends ComponentProps<typeof Screen> {
   map: RouteMapProps;
@@ -18,6 +22,7 @@ export function RouteLayout({ map, aboveMap, children, ...screenProps }: RouteLa
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isWide = useIsWide();
+  const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_TALL_MAP;
   const hasPlacedStops = listNumberedStops(map.stops).some(isStopPlaced);
 
   return (
@@ -26,7 +31,10 @@ export function RouteLayout({ map, aboveMap, children, ...screenProps }: RouteLa
         <Screen {...screenProps} onRefresh={() => dispatch(synchronize())}>
           {aboveMap}
           {!isWide && hasPlacedStops && (
-            <RouteMap {...map} className={aboveMap ? 'h-56 rounded-card' : '-mx-5 -mb-6 -mt-4 h-60'} />
+            <RouteMap
+              {...map}
+              className={aboveMap ? 'h-56 rounded-card' : `-mx-5 -mb-6 -mt-4 ${isShort ? 'h-40' : 'h-60'}`}
+            />
           )}
           {children}
         </Screen>

@@ -43,10 +43,10 @@ export function StopFlags({ stop }: { stop: Stop }): ReactNode {
 export function StopRow({ stop, leading, trailing, subtitle, onPress }: StopRowProps): ReactNode {
   const { t } = useTranslation();
   const task = describeTask(t, useFormat(), stop);
-  const place = (isStopPlaced(stop) && stop.address?.neighbourhood) || stop.address?.text;
+  const addressSummary = (isStopPlaced(stop) && stop.address?.neighbourhood) || stop.address?.text;
   const details =
     stop.status === 'pending'
-      ? joinDetails(place, formatItemCount(t, stop))
+      ? joinDetails(addressSummary, formatItemCount(t, stop))
       : joinDetails(t(`stops.statuses.${stop.status}`), stop.skipReason);
 
   return (
