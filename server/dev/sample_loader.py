@@ -15,12 +15,13 @@ from kirkit.models.business import Business
 # Each is awaited in turn with the SampleBusiness.
 SAMPLE_LOADERS = [
     load_sample_orders,
-    load_sample_routes,
     load_sample_media,
     load_sample_invitations,
     load_sample_logo,
     load_sample_accounts,
     load_sample_messaging,
+    # Last, because an order that is assigned to its driver later would join the route.
+    load_sample_routes,
 ]
 
 
