@@ -106,6 +106,12 @@ def test_phone_is_read_as_spreadsheets_spell_it(cell):
     assert parse_phones(cell) == ["+905320000001"]
 
 
+def test_short_utf8_file_with_a_lira_sign_is_not_read_as_windows_1254():
+    [customer] = parse_file(build_csv("ad;tel;borc", "Gül;5320000001;₺35")).customers
+
+    assert (customer.name, str(customer.balance)) == ("Gül", "35.00")
+
+
 def test_two_numbers_in_one_cell_are_both_kept():
     assert parse_phones("0532 000 00 01 / 0216 345 00 00") == ["+905320000001", "+902163450000"]
 

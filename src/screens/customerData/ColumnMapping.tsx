@@ -55,7 +55,6 @@ export function ColumnMapping({
               key={index}
               title={getTitle(index)}
               subtitle={examples[0]}
-              accessibilityLabel={`${getTitle(index)}: ${t(`customerImport.fields.${field}`)}`}
               trailing={
                 <Pill
                   label={t(`customerImport.fields.${field}`)}

@@ -19,7 +19,7 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactNod
       data={issues}
       keyExtractor={({ row }) => String(row)}
       ListHeaderComponent={
-        <View className="gap-3 px-5 pb-3">
+        <View tabIndex={0} className="gap-3 px-5 pb-3">
           <EmptyState
             icon={hasErrors ? 'alert-circle-outline' : 'checkmark-circle-outline'}
             tone={hasErrors ? 'warning' : 'success'}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   Button,
@@ -33,7 +34,8 @@ const TIPS = [
 function ImportIntroduction() {
   const { t } = useTranslation();
   return (
-    <>
+    // Focusable, so that a keyboard can scroll it in a browser.
+    <View tabIndex={0} className="grow">
       <EmptyState
         icon="document-attach-outline"
         title={t('customerImport.headline')}
@@ -49,7 +51,7 @@ function ImportIntroduction() {
           />
         ))}
       </ListCard>
-    </>
+    </View>
   );
 }
 

@@ -3,8 +3,9 @@
 import csv
 import re
 import unicodedata
+from codecs import BOM_UTF16_BE, BOM_UTF16_LE
 from collections.abc import Iterable, Iterator, Sequence
-from contextlib import closing
+from contextlib import closing, suppress
 from dataclasses import dataclass
 from decimal import Decimal
 from io import BytesIO, StringIO
@@ -12,7 +13,6 @@ from itertools import islice
 from typing import Any, NamedTuple
 from zipfile import ZipFile
 
-from charset_normalizer import from_bytes
 from openpyxl import load_workbook
 from openpyxl.utils.escape import unescape
 
@@ -25,7 +25,6 @@ MAX_FILE_BYTES = 20 * 1024**2
 MAX_EXPANDED_BYTES = 60 * 1024**2
 MAX_ROW_COUNT = 50_000
 MAX_SHEET_ROW_COUNT = 1_048_576
-ENCODINGS = ["utf_8", "utf_16", "cp1254"]
 DELIMITERS = ";\t,|"
 DELIMITER_SAMPLE_LENGTH = 32_000
 # Control characters other than tab and line feed, surrogates, and zero-width and direction marks.
@@ -89,9 +88,17 @@ def choose_delimiter(text: str) -> str:
     return max(DELIMITERS, key=score_delimiter)
 
 
+def decode_text(content: bytes) -> str:
+    """Turkish Windows-1254 text is not valid UTF-8. A statistical detector misreads short UTF-8 files with ₺."""
+    for encoding in ["utf-16"] if content.startswith((BOM_UTF16_LE, BOM_UTF16_BE)) else ["utf-8-sig", "cp1254"]:
+        with suppress(UnicodeDecodeError):
+            return content.decode(encoding)
+    raise build_unsupported_error()
+
+
 def iterate_csv_records(content: bytes) -> Iterator[list[Cell]]:
-    decoded = from_bytes(content, cp_isolation=ENCODINGS, threshold=1, preemptive_behaviour=False).best()
-    if decoded is None or "\x00" in (text := str(decoded)) or text.lstrip().startswith(("%PDF", "<", "{")):
+    text = decode_text(content)
+    if "\x00" in text or text.lstrip().startswith(("%PDF", "<", "{")):
         raise build_unsupported_error()
     # Strict, because an unclosed quote would otherwise turn the rest of the file into one cell.
     reader = csv.reader(StringIO(text, None), delimiter=choose_delimiter(text), skipinitialspace=True, strict=True)
