@@ -33,8 +33,8 @@ export function createPushService(getChannelName: () => string): PushService {
         name: getChannelName(),
         importance: Notifications.AndroidImportance.HIGH,
       });
-      const { status } = await Notifications.getPermissionsAsync();
-      if (status === Notifications.PermissionStatus.UNDETERMINED)
+      // Before its first prompt Android 13 reports the status "denied", with `canAskAgain`.
+      if (getAlertPermission(await Notifications.getPermissionsAsync()) === 'undetermined')
         await Notifications.requestPermissionsAsync();
     },
     async unregister() {

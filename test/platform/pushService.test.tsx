@@ -4,14 +4,14 @@ import { createPushService } from '../../src/platform/pushService';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: () => ({
     notification: { request: { content: { data: { orderId: 'order-1' } } } },
   }),
-  getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
+  // What Android 13 reports before its first prompt.
+  getPermissionsAsync: jest.fn(async () => ({ status: 'denied', granted: false, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -33,6 +33,14 @@ test('the channel exists before the permission is asked for', async () => {
   expect(native.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
     native.requestPermissionsAsync.mock.invocationCallOrder[0],
   );
+});
+
+test('a permission that was refused for good is not asked for again', async () => {
+  native.getPermissionsAsync.mockResolvedValueOnce({ status: 'denied', granted: false, canAskAgain: false });
+
+  await registerUser();
+
+  expect(native.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('an alert goes to the channel with its order', async () => {
