@@ -39,8 +39,9 @@ export function deleteBusiness(request: BusinessDeletion): AppThunk<Promise<void
   return async (dispatch, _getState, services) => {
     const session = requireSession(services);
     // A sync in flight or the WebSocket would otherwise report the deletion first, as an expired session.
-    await session.synchronize();
+    const lastSync = session.synchronize();
     session.pause();
+    await lastSync;
     try {
       await postBusinessDeletion(session.httpClient, request);
     } catch (error) {
