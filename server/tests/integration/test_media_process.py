@@ -1,10 +1,8 @@
 """Uploads to a real server process. The memory tests read Linux's /proc."""
 
 import asyncio
-import re
 import struct
 from datetime import timedelta
-from pathlib import Path
 
 import httpx
 import pytest
@@ -24,6 +22,7 @@ from tests.support.media import (
     sum_stored_megabytes,
     upload_media,
 )
+from tests.support.messaging_servers import wait_for_value
 from tests.support.orders import create_order
 
 MEMORY_CAP_MB = 32
@@ -48,12 +47,6 @@ async def process_client(api_process, admin_client):
         yield client
 
 
-async def wait_until(predicate):
-    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
-        while not predicate():  # noqa: ASYNC110 - the state is in another process.
-            await asyncio.sleep(0.05)
-
-
 async def stream_half_of_a_form():
     yield b'--x\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n' + bytes(2 * 1024**2)
     await asyncio.Event().wait()
@@ -73,7 +66,7 @@ async def test_server_killed_in_mid_upload_leaves_the_quota_right_and_no_orphan(
     # Holding the business's lock stops three more uploads between storing their files and committing.
     async with open_write(runtime, admin_client.actor):
         uploads = [asyncio.create_task(post_media(process_client, order, build_third_mb_photo())) for _ in range(3)]
-        await wait_until(lambda: len(list_stored_files(admin_client)) == 12)
+        await wait_for_value(lambda: len(list_stored_files(admin_client)) == 12)
         api_process.process.kill()
         half_upload.cancel()
         await asyncio.gather(half_upload, *uploads, return_exceptions=True)
@@ -82,10 +75,6 @@ async def test_server_killed_in_mid_upload_leaves_the_quota_right_and_no_orphan(
     assert await list_media_ids(admin_client, order) == stored_ids
     assert len(list_stored_files(admin_client)) == 6
     assert await get_used_megabytes(admin_client) == sum_stored_megabytes(admin_client) <= 1
-
-
-def get_peak_memory_mb(process):
-    return int(re.search(r"VmHWM:\s+(\d+) kB", Path(f"/proc/{process.pid}/status").read_text())[1]) / 1024
 
 
 def build_padded_video(padding_mb):
@@ -97,7 +86,7 @@ async def test_large_and_refused_files_stay_under_the_memory_cap(api_process, pr
     order = await create_order(admin_client)
     for content in (build_photo((1600, 1200)), build_android_video()):
         await upload_media(process_client, order, content)
-    baseline_mb = get_peak_memory_mb(api_process.process)
+    baseline_mb = api_process.get_peak_memory_mb()
     contents = [
         build_padded_video(190),
         build_padded_video(190)[: 150 * 1024**2],
@@ -115,4 +104,4 @@ async def test_large_and_refused_files_stay_under_the_memory_cap(api_process, pr
         "media_dimensions_too_large",
         "video_too_long",
     ]
-    assert get_peak_memory_mb(api_process.process) - baseline_mb < MEMORY_CAP_MB
+    assert api_process.get_peak_memory_mb() - baseline_mb < MEMORY_CAP_MB

@@ -1,6 +1,6 @@
 """SQL conditions for the records that an actor may read or write. Every order or customer query starts from one."""
 
-from sqlalchemy import ColumnElement, func, select, union_all
+from sqlalchemy import ColumnElement, func, select
 
 from kirkit.domain.permissions import Actor, Permission, has_permission
 from kirkit.models.customer import Customer
@@ -29,13 +29,11 @@ def build_customer_scope(actor: Actor) -> ColumnElement[bool]:
     in_business = Customer.business_id == actor.business_id
     if has_permission(actor, Permission.SEE_ALL_ORDERS):
         return in_business
-    # With the filter outside the union, PostgreSQL can probe per customer instead of reading all the user's orders.
-    links = union_all(
-        select(Order.customer_id, Order.driver_id.label("user_id")),
-        select(Customer.id, Customer.created_by_user_id),
-        select(Customer.id, Order.driver_id).join(Order, Order.customer_id == Customer.merged_into_id),
-    ).subquery()
-    return in_business & Customer.id.in_(select(links.c.customer_id).where(links.c.user_id == actor.user_id))
+    # PostgreSQL probes an index per customer for this form. For a union with a join it reads all the user's orders.
+    assigned_orders = select(Order.id).where(
+        Order.driver_id == actor.user_id, Order.customer_id.in_([Customer.id, Customer.merged_into_id])
+    )
+    return in_business & ((Customer.created_by_user_id == actor.user_id) | assigned_orders.correlate(Customer).exists())
 
 
 def build_customer_write_scope(actor: Actor) -> ColumnElement[bool]:
