@@ -1,6 +1,7 @@
 """Requests generated from openapi.json, valid and invalid, sent to the application in process by an administrator."""
 
 import json
+from functools import partial
 
 import httpx
 import pytest
@@ -11,6 +12,7 @@ from hypothesis import strategies as st
 from schemathesis import GenerationMode, checks
 
 from dev.processes import SERVER_DIRECTORY
+from kirkit.features.routes import optimiser, router
 from tests.support.mutations import apply_mutations, build_mutation, send_mutations
 from tests.support.orders import build_payment_mutation, create_order, get_order
 
@@ -36,6 +38,12 @@ CHECKS = [
 
 # The examples of one test share a business, so a failure may not reproduce while shrinking.
 example_settings = settings(max_examples=12, phases=[Phase.generate], suppress_health_check=list(HealthCheck))
+
+
+@pytest.fixture(autouse=True)
+def _extend_optimiser_timeout(monkeypatch):
+    """On a busy machine, starting the solver's process can exceed the production timeout, which is answered as 503."""
+    monkeypatch.setattr(router, "optimise_stops", partial(optimiser.optimise_stops, timeout_s=120))
 
 
 @pytest.fixture
