@@ -47,7 +47,7 @@ describe('revenue', () => {
   test('tapping a figure opens its rows', async () => {
     const { navigations } = await renderAccounts();
 
-    await pressControl(/₺300 ?Expenses/);
+    await pressControl('₺300');
 
     expect(navigations).toMatchObject([{ name: 'FigureRows', params: { figure: 'expenses', ...THIS_WEEK } }]);
   });
