@@ -1,49 +1,26 @@
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Header, Query, Request, Response
-from pydantic import ValidationError
-from starlette.requests import ClientDisconnect
 
-from kirkit.core.body_limit import MAX_BODY_BYTES_KEY
-from kirkit.core.errors import InvalidDataError, describe_validation_errors
 from kirkit.domain.media_links import MediaVariant
 from kirkit.features.common.dependencies import CurrentActor, CurrentRuntime, ReadSession, Write
+from kirkit.features.common.multipart import describe_form_body, open_form
 from kirkit.features.media import downloads, service, uploads
 from kirkit.features.media.limits import MAX_VIDEO_BYTES
 from kirkit.features.media.schemas import MediaLinkQuery, MediaPage, MediaUpload
 from kirkit.features.orders.records import Media
 
-FORM_OVERHEAD_BYTES = 64 * 1024
 MAX_FORM_FIELD_COUNT = 10
 
 router = APIRouter(tags=["media"])
 
 
-def describe_upload_body() -> dict[str, Any]:
-    schema = MediaUpload.model_json_schema(ref_template="#/components/schemas/{model}")
-    del schema["$defs"]
-    return {
-        MAX_BODY_BYTES_KEY: MAX_VIDEO_BYTES + FORM_OVERHEAD_BYTES,
-        "requestBody": {"required": True, "content": {"multipart/form-data": {"schema": schema}}},
-    }
-
-
-# The form is parsed here, because FastAPI would spool a declared form to disk before it authenticates the request.
-@router.post("/orders/{order_id}/media", openapi_extra=describe_upload_body())
+@router.post("/orders/{order_id}/media", openapi_extra=describe_form_body(MediaUpload, MAX_VIDEO_BYTES))
 async def upload_media(actor: CurrentActor, runtime: CurrentRuntime, order_id: UUID, request: Request) -> Media:
     await uploads.authorize_upload(runtime, actor, order_id)
-    try:
-        form = await request.form(max_files=1, max_fields=MAX_FORM_FIELD_COUNT)
-        upload = MediaUpload.model_validate(dict(form))
-    except ClientDisconnect as error:
-        raise InvalidDataError("The connection closed before the end of the request body") from error
-    except ValidationError as error:
-        raise InvalidDataError(describe_validation_errors(error.errors())) from error
-    else:
+    async with open_form(request, MediaUpload, MAX_FORM_FIELD_COUNT) as upload:
         return await uploads.upload_media(runtime, actor, order_id, upload)
-    finally:
-        await request.close()
 
 
 @router.get("/orders/{order_id}/media")
