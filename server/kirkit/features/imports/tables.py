@@ -3,9 +3,8 @@
 import csv
 import re
 import unicodedata
-from codecs import BOM_UTF16_BE, BOM_UTF16_LE
 from collections.abc import Iterable, Iterator, Sequence
-from contextlib import closing, suppress
+from contextlib import closing
 from dataclasses import dataclass
 from decimal import Decimal
 from io import BytesIO, StringIO
@@ -13,6 +12,7 @@ from itertools import islice
 from typing import Any, NamedTuple
 from zipfile import ZipFile
 
+from bs4 import UnicodeDammit
 from openpyxl import load_workbook
 from openpyxl.utils.escape import unescape
 
@@ -88,16 +88,9 @@ def choose_delimiter(text: str) -> str:
     return max(DELIMITERS, key=score_delimiter)
 
 
-def decode_text(content: bytes) -> str:
-    """Turkish Windows-1254 text is not valid UTF-8. A statistical detector misreads short UTF-8 files with ₺."""
-    for encoding in ["utf-16"] if content.startswith((BOM_UTF16_LE, BOM_UTF16_BE)) else ["utf-8-sig", "cp1254"]:
-        with suppress(UnicodeDecodeError):
-            return content.decode(encoding)
-    raise build_unsupported_error()
-
-
 def iterate_csv_records(content: bytes) -> Iterator[list[Cell]]:
-    text = decode_text(content)
+    # A byte order mark decides first. A statistical detector would misread short UTF-8 files that contain ₺.
+    text = UnicodeDammit(content, user_encodings=["utf-8", "cp1254"]).unicode_markup or ""
     if "\x00" in text or text.lstrip().startswith(("%PDF", "<", "{")):
         raise build_unsupported_error()
     # Strict, because an unclosed quote would otherwise turn the rest of the file into one cell.
