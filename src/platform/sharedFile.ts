@@ -8,3 +8,5 @@ export interface SharedFile {
 
 /** Opens the share sheet on a phone, and downloads the file in a browser. */
 export type ShareFile = (file: SharedFile) => Promise<void>;
+
+export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

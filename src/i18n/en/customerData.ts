@@ -141,7 +141,6 @@ export const contacts = {
 };
 
 export const orderRepeat = {
-  action: 'Repeat this order',
-  hint: 'Books a pickup for today, at today’s prices',
+  action: 'Repeat order',
   created: 'New order booked for today',
 };

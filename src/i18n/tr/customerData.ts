@@ -145,6 +145,5 @@ export const contacts: Translation<typeof english.contacts> = {
 
 export const orderRepeat: Translation<typeof english.orderRepeat> = {
   action: 'Siparişi tekrarla',
-  hint: 'Güncel fiyatlarla bugüne alım oluşturur',
   created: 'Bugün için yeni sipariş oluşturuldu',
 };

@@ -9,10 +9,10 @@ import {
   previewImport,
 } from '../../api/customerData/customerData.api';
 import { shareFile } from '../../platform/fileSharing';
+import { XLSX_MIME_TYPE } from '../../platform/sharedFile';
 import { createRemoteCall, createSyncedWrite, remoteApi } from '../baseApi';
 
 const DUPLICATES_TAG = 'Duplicates';
-const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 export const {
   usePreviewImportMutation,

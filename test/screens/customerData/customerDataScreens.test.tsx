@@ -75,8 +75,7 @@ test('repeating an order books its collected items at the current price', async 
   const { server } = await renderScreen(OrderDetailScreen, { records, params: { orderId: order.id } });
   await flushLocalData();
 
-  await pressControl('More');
-  await pressControl(/Repeat this order/);
+  await pressControl('Repeat order');
 
   expect(server.mutations).toMatchObject([
     {

@@ -34,7 +34,7 @@ function OrderDetail({ entry, onBack }: { entry: OrderEntry; onBack?: () => void
   const dispatch = useAppDispatch();
   const { order, customer } = entry;
   const [isPaying, setIsPaying] = useState(false);
-  const footer = useOrderFooter(order, () => setIsPaying(true));
+  const footer = useOrderFooter(entry, () => setIsPaying(true));
 
   return (
     <Screen

@@ -12,7 +12,6 @@ import { getPreviousStage, isStageFinished } from '../../../domain/stages';
 import { formatOrderTitle } from '../../../i18n/orderText';
 import type { OrderEntry } from '../../../storage/orderQueries';
 import { useBusiness, useCanWrite } from '../../../store/session/sessionHooks';
-import { useRepeatAction } from './useRepeatAction';
 
 function useEditAction(order: Order): SheetAction | false {
   const { t } = useTranslation();
@@ -68,12 +67,7 @@ function useStageActions(order: Order): (SheetAction | false)[] {
 export function OrderHeaderActions({ entry: { order, customer } }: { entry: OrderEntry }): ReactNode {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const actions = [
-    useRepeatAction({ order, customer }),
-    useEditAction(order),
-    ...useTrackingActions(order),
-    ...useStageActions(order),
-  ];
+  const actions = [useEditAction(order), ...useTrackingActions(order), ...useStageActions(order)];
   if (order.isOpeningBalance) return null;
 
   return (

@@ -9,7 +9,9 @@ import { getAmountDue, isOrderToReturn } from '../../../domain/orderSummary';
 import { isCompletedOnSite } from '../../../domain/plant/stageAdvance';
 import type { Order } from '../../../domain/records';
 import { getNextStage } from '../../../domain/stages';
+import type { OrderEntry } from '../../../storage/orderQueries';
 import { useCanWrite } from '../../../store/session/sessionHooks';
+import { useRepeatAction } from './useRepeatAction';
 
 function useNextAction(order: Order): Action | null {
   const { t } = useTranslation();
@@ -32,14 +34,17 @@ function useNextAction(order: Order): Action | null {
 }
 
 /** Returns null when the user has no next action on `order`, so that the screen shows no footer. */
-export function useOrderFooter(order: Order, onTakePayment: () => void): ReactElement | null {
+export function useOrderFooter(entry: OrderEntry, onTakePayment: () => void): ReactElement | null {
+  const { order } = entry;
   const { t } = useTranslation();
   const nextAction = useNextAction(order);
   const canPay = useCanWrite('recordPayment') && isPositiveMoney(getAmountDue(order));
-  if (!nextAction && !canPay) return null;
+  const repeatAction = useRepeatAction(entry);
+  if (!nextAction && !canPay && !repeatAction) return null;
 
   return (
     <ActionFooter>
+      {repeatAction && !nextAction && <Button {...repeatAction} variant="secondary" />}
       {canPay && (
         <Button
           label={t('paymentSheet.title')}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { type SheetAction, useToast } from '../../../components';
+import { type Action, useToast } from '../../../components';
 import { usePriceList } from '../../../containers/items/usePriceList';
 import { listActiveAddresses } from '../../../domain/addresses';
 import { getItemDraft, type ItemDraft } from '../../../domain/itemDrafts';
@@ -22,10 +22,7 @@ function buildRepeatedItem(item: OrderItem, priceList: PriceItem[]): ItemDraft {
 }
 
 /** Books a finished order again, for pickup today. */
-export function useRepeatAction({
-  order,
-  customer,
-}: Pick<OrderEntry, 'order' | 'customer'>): SheetAction | false {
+export function useRepeatAction({ order, customer }: Pick<OrderEntry, 'order' | 'customer'>): Action | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showError, showSuccess } = useToast();
@@ -37,7 +34,7 @@ export function useRepeatAction({
   const canPrice = usePermission('setPrice') || items.every(({ priceItemId }) => priceItemId);
   const addresses = customer ? listActiveAddresses(customer) : [];
   const address = addresses.find(({ id }) => id === order.addressId) ?? addresses[0];
-  if (!canCreate || !canPrice || !address || !isStageFinished(order.stage)) return false;
+  if (!canCreate || !canPrice || !address || !isStageFinished(order.stage)) return null;
 
   async function repeatOrder(addressId: string) {
     const values = {
@@ -53,8 +50,6 @@ export function useRepeatAction({
 
   return {
     label: t('orderRepeat.action'),
-    description: t('orderRepeat.hint'),
-    icon: 'repeat-outline',
     onPress: () => repeatOrder(address.id).catch(showError),
   };
 }
