@@ -5,12 +5,22 @@ import { App } from '../App';
 import { saveTokens } from '../src/store/session/tokenStorage';
 import { FakeDevice } from './support/FakeDevice';
 import { FakeServer } from './support/FakeServer';
-import { fillFields, pressButton } from './support/formActions';
+import { fillFields, pressControl } from './support/interactions';
 import { buildUser } from './support/records';
 
-jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true, useFonts: () => [true, null] }));
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
 
-async function renderApp({ isSignedIn = true, role = 'admin', url = null, width = 390, server = new FakeServer({ user: buildUser({ role }) }) } = {}) {
+async function renderApp({
+  isSignedIn = true,
+  role = 'admin',
+  url = null,
+  width = 390,
+  server = new FakeServer({ user: buildUser({ role }) }),
+} = {}) {
   Dimensions.set({ window: { width, height: 844, scale: 1, fontScale: 1 } });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
   const device = new FakeDevice(server);
@@ -21,9 +31,9 @@ async function renderApp({ isSignedIn = true, role = 'admin', url = null, width 
 test('a link that needs a session opens after signing in', async () => {
   await renderApp({ isSignedIn: false, url: 'kirkit://app/settings/prices' });
 
-  await pressButton('Sign in');
+  await pressControl('Sign in');
   fillFields({ 'E-mail': 'deniz@example.com', Password: 'correct horse' });
-  await pressButton('Sign in');
+  await pressControl('Sign in');
 
   expect(await screen.findByRole('button', { name: 'Add item type' })).toBeOnTheScreen();
 });
@@ -47,8 +57,8 @@ test('the side rail leads out of a stacked screen on a wide display', async () =
 test('signing out returns to the welcome screen', async () => {
   await renderApp({ url: 'kirkit://app/settings' });
 
-  await pressButton('Sign out');
-  await pressButton('Sign out');
+  await pressControl('Sign out');
+  await pressControl('Sign out');
 
   expect(await screen.findByRole('button', { name: 'Start 14-day free trial' })).toBeOnTheScreen();
 });
@@ -60,7 +70,7 @@ test('a start that failed can be retried', async () => {
   await screen.findByText('No connection. Check your internet and try again.');
 
   server.isReachable = true;
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
 });

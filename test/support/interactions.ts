@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import type { FakeServer } from './FakeServer';
 
@@ -12,15 +13,24 @@ export async function flushLocalData() {
   }
 }
 
-/** Presses the last match, which is the one in the topmost sheet or dialog. */
+/** Presses the last match in the topmost sheet or dialog, or else the last match on the screen. */
 export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  const matches = await screen.findAllByRole(role, { name });
+  const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  const modalMatches = modal ? within(modal).queryAllByRole(role, { name }) : [];
+  fireEvent.press(modalMatches.at(-1) ?? matches.at(-1));
   await flushLocalData();
 }
 
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushLocalData();
+}
+
+/** Takes each field's text under its label. */
+export function fillFields(textByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textByLabel))
+    fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 export function listButtonNames(names: string[]) {

@@ -7,8 +7,14 @@ import type { VirtualListProps } from './types';
 const POSITION_OPTIONS = { disabled: true };
 
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
-  // The keyboard does not shrink the list, so the last results of a search would stay under it.
   return (
-    <FlashList maintainVisibleContentPosition={POSITION_OPTIONS} keyboardDismissMode="on-drag" {...props} />
+    <FlashList
+      maintainVisibleContentPosition={POSITION_OPTIONS}
+      // The keyboard does not shrink the list, so the last results of a search would stay under it.
+      keyboardDismissMode="on-drag"
+      // Otherwise the list takes the first tap in a sheet that its header renders, to dismiss the keyboard.
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
   );
 }

@@ -6,7 +6,7 @@ import { Linking } from 'react-native';
 import { OrderPrintButton } from '../../../src/containers/printing/OrderPrintButton';
 import { PrintingHost } from '../../../src/containers/printing/PrintingHost';
 import { saveMutations } from '../../../src/store/sync/syncThunks';
-import { pressButton } from '../../support/formActions';
+import { pressControl } from '../../support/interactions';
 import { getPrintedTitles, pairFakePrinter, waitForPrinting } from '../../support/printing/printedPages';
 import { buildCustomer, buildItem, buildOrder, buildPaymentMutation } from '../../support/records';
 import { renderScreen } from '../../support/renderScreen';
@@ -40,8 +40,8 @@ async function renderOrder({ isPaired }: { isPaired: boolean }) {
 }
 
 async function chooseAction(name: string) {
-  await pressButton('Print and share');
-  await pressButton(name);
+  await pressControl('Print and share');
+  await pressControl(name);
 }
 
 async function renderFailedReceipt() {
@@ -75,7 +75,7 @@ describe('with a printer', () => {
     const app = await renderOrder({ isPaired: true });
 
     await chooseAction('Print one label');
-    await pressButton('1042-2 · Machine-made');
+    await pressControl('1042-2 · Machine-made');
 
     await act(() => waitForPrinting(app));
     expect(getPrintedTitles(app)).toEqual(['1042-2']);
@@ -85,7 +85,7 @@ describe('with a printer', () => {
     const app = await renderFailedReceipt();
     app.device.printer.failure = null;
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     await act(() => waitForPrinting(app));
     expect(getPrintedTitles(app)).toEqual(['Order #1042']);
@@ -94,20 +94,20 @@ describe('with a printer', () => {
 
   test('a failed job can be discarded', async () => {
     const app = await renderFailedReceipt();
-    await pressButton('1 job did not print');
+    await pressControl('1 job did not print');
     expect(screen.getByText('Turn Bluetooth on and try again.')).toBeOnTheScreen();
 
-    await pressButton('Discard: Receipt #1042');
-    await pressButton('Delete');
+    await pressControl('Discard: Receipt #1042');
+    await pressControl('Delete');
 
     expect(await act(() => waitForPrinting(app))).toEqual([]);
   });
 
   test('a failed job can be shared as a PDF', async () => {
     await renderFailedReceipt();
-    await pressButton('1 job did not print');
+    await pressControl('1 job did not print');
 
-    await pressButton('PDF: Receipt #1042');
+    await pressControl('PDF: Receipt #1042');
 
     expect(await screen.findByRole('button', { name: 'Share as PDF' })).toBeOnTheScreen();
   });
@@ -119,7 +119,7 @@ describe('without a printer', () => {
 
     await chooseAction('Print receipt');
     await screen.findByLabelText('Preview');
-    await pressButton('Share as PDF');
+    await pressControl('Share as PDF');
 
     expect(printToFileAsync).toHaveBeenCalledWith(
       expect.objectContaining({ html: expect.stringContaining('Order #1042'), width: 164 }),
@@ -136,7 +136,7 @@ describe('without a printer', () => {
 
     await chooseAction('Print labels');
     await screen.findByLabelText('Preview');
-    await pressButton('Share as PDF');
+    await pressControl('Share as PDF');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Something went wrong. Try again.');
   });
@@ -159,7 +159,7 @@ describe('sharing', () => {
     const { store } = await renderOrder({ isPaired: false });
 
     await act(() => store.dispatch(saveMutations([buildPaymentMutation(ORDER, '100.00')])));
-    await pressButton('Send receipt on WhatsApp');
+    await pressControl('Send receipt on WhatsApp');
 
     await waitFor(() => expect(Linking.openURL).toHaveBeenCalled());
     expect(getWhatsAppDraft().text).toContain('Balance: 500.00 TL');
@@ -169,7 +169,7 @@ describe('sharing', () => {
     const { store } = await renderOrder({ isPaired: false });
     await act(() => store.dispatch(saveMutations([buildPaymentMutation(ORDER, '100.00')])));
 
-    await pressButton('Do not send');
+    await pressControl('Do not send');
 
     expect(screen.queryByText('Send receipt on WhatsApp')).toBeNull();
   });

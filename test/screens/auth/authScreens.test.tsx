@@ -5,7 +5,7 @@ import { SignInScreen } from '../../../src/screens/auth/SignInScreen';
 import { WelcomeScreen } from '../../../src/screens/auth/WelcomeScreen';
 import { sessionEnded } from '../../../src/store/session/sessionSlice';
 import { HttpError } from '../../support/FakeServer';
-import { fillFields, pressButton } from '../../support/formActions';
+import { fillFields, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 
 const CREDENTIALS = { 'E-mail': 'deniz@example.com', Password: 'correct horse' };
@@ -17,7 +17,7 @@ describe('Welcome', () => {
   test('the trial button leads to registration', async () => {
     const { navigations } = await renderSignedOut(WelcomeScreen);
 
-    await pressButton('Start 14-day free trial');
+    await pressControl('Start 14-day free trial');
 
     expect(navigations).toMatchObject([{ name: 'Register' }]);
   });
@@ -25,7 +25,7 @@ describe('Welcome', () => {
   test('the language can be changed before signing in', async () => {
     await renderSignedOut(WelcomeScreen);
 
-    await pressButton('Language, English');
+    await pressControl('Language, English');
     fireEvent.press(screen.getByRole('radio', { name: 'Türkçe' }));
 
     expect(await screen.findByRole('button', { name: 'Giriş yap' })).toBeOnTheScreen();
@@ -37,11 +37,19 @@ describe('Register', () => {
     const { server, store } = await renderSignedOut(RegisterScreen);
 
     fillFields(REGISTRATION);
-    await pressButton('Create account');
+    await pressControl('Create account');
 
     await waitFor(() => expect(store.getState().session.status).toBe('signedIn'));
     expect(server.getRequests('POST /auth/register')).toMatchObject([
-      { body: { businessName: 'Moda Halı', displayName: 'Deniz Aksoy', email: 'deniz@example.com', password: 'correct horse', language: 'en' } },
+      {
+        body: {
+          businessName: 'Moda Halı',
+          displayName: 'Deniz Aksoy',
+          email: 'deniz@example.com',
+          password: 'correct horse',
+          language: 'en',
+        },
+      },
     ]);
   });
 
@@ -49,7 +57,7 @@ describe('Register', () => {
     const { server } = await renderSignedOut(RegisterScreen);
 
     fillFields({ ...REGISTRATION, Password: 'short' });
-    await pressButton('Create account');
+    await pressControl('Create account');
 
     expect(await screen.findByText('Use at least 8 characters')).toBeOnTheScreen();
     expect(server.requests).toEqual([]);
@@ -62,7 +70,7 @@ describe('Register', () => {
     });
 
     fillFields(REGISTRATION);
-    await pressButton('Create account');
+    await pressControl('Create account');
 
     expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Deniz Aksoy');
@@ -86,7 +94,7 @@ describe('Sign in', () => {
     });
 
     fillFields(CREDENTIALS);
-    await pressButton('Sign in');
+    await pressControl('Sign in');
 
     expect(await screen.findByText('The e-mail address or the password is wrong.')).toBeOnTheScreen();
   });

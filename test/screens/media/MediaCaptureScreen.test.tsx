@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { MediaCaptureScreen } from '../../../src/screens/media/MediaCaptureScreen';
 import { uploadProgressed } from '../../../src/store/media/mediaSlice';
 import { HttpError } from '../../support/FakeServer';
-import { pressButton } from '../../support/formActions';
+import { pressControl } from '../../support/interactions';
 import { getUploadRequests, serveMedia, VIDEO } from '../../support/media';
 import { buildItem, buildOrder } from '../../support/records';
 import { renderMediaScreen } from './renderMediaScreen';
@@ -15,7 +15,7 @@ const ORDER = buildOrder({ items: [ITEM], stage: 'pickup' });
 async function renderWithRefusal(code, options = {}) {
   const app = await renderMediaScreen(MediaCaptureScreen, ORDER, options);
   app.server.on('POST /orders/*/media', () => Promise.reject(new HttpError(409, code)));
-  await pressButton('Take photo');
+  await pressControl('Take photo');
   await screen.findByRole('button', { name: 'Photo, Before, Not uploaded' });
   return app;
 }
@@ -25,7 +25,7 @@ test('a photo is uploaded with the chosen phase and item', async () => {
 
   fireEvent.press(screen.getByRole('tab', { name: 'After 0' }));
   fireEvent.press(screen.getByRole('radio', { name: '1042-1 · Wool' }));
-  await pressButton('Take photo');
+  await pressControl('Take photo');
 
   expect(await screen.findByRole('button', { name: 'Photo, After' })).toBeOnTheScreen();
   expect(getUploadRequests(server)[0].body.get('itemId')).toBe(ITEM.id);
@@ -42,7 +42,7 @@ test('an order in distribution starts on After, and shows the quota', async () =
 test('an upload shows its progress', async () => {
   const { server, store } = await renderMediaScreen(MediaCaptureScreen, ORDER);
   server.on('POST /orders/*/media', () => new Promise(() => undefined));
-  await pressButton('Take photo');
+  await pressControl('Take photo');
   await screen.findByRole('button', { name: 'Photo, Before, Uploading 0%' });
 
   act(() => void store.dispatch(uploadProgressed({ ...store.getState().media.progress, ratio: 0.42 })));
@@ -54,7 +54,7 @@ test('an offline video is shown as waiting', async () => {
   const { mediaDevice } = await renderMediaScreen(MediaCaptureScreen, ORDER, { isOffline: true });
   mediaDevice.setCaptures(VIDEO);
 
-  await pressButton('Record video');
+  await pressControl('Record video');
 
   expect(await screen.findByRole('button', { name: 'Video, Before, Waiting' })).toBeOnTheScreen();
   expect(screen.getByText(/1 file is saved on this device/)).toBeOnTheScreen();
@@ -65,8 +65,8 @@ test('a denied camera points to settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   mediaDevice.captureResult = { status: 'cameraDenied' };
 
-  await pressButton('Take photo');
-  await pressButton('Open settings');
+  await pressControl('Take photo');
+  await pressControl('Open settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
@@ -75,7 +75,7 @@ test('a long video names the limit in Turkish', async () => {
   const { mediaDevice } = await renderMediaScreen(MediaCaptureScreen, ORDER, { language: 'tr' });
   mediaDevice.setCaptures({ ...VIDEO, durationSeconds: 45 });
 
-  await pressButton('Galeriden seç');
+  await pressControl('Galeriden seç');
 
   expect(await screen.findByText('Video en fazla 30 saniye olabilir.')).toBeOnTheScreen();
 });
@@ -83,7 +83,7 @@ test('a long video names the limit in Turkish', async () => {
 test('full storage offers the administrator more', async () => {
   const { navigations } = await renderWithRefusal('storage_full');
 
-  await pressButton('Get more storage');
+  await pressControl('Get more storage');
 
   expect(navigations).toMatchObject([{ name: 'Storage' }]);
 });
@@ -99,7 +99,7 @@ test('Retry sends a refused file again', async () => {
   const { server } = await renderWithRefusal('not_allowed');
   serveMedia(server, ORDER);
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByRole('button', { name: 'Photo, Before' })).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { StorageScreen } from '../../../src/screens/media/StorageScreen';
 import { SettingsScreen } from '../../../src/screens/settings/SettingsScreen';
 import { captureMedia } from '../../../src/store/media/mediaThunks';
 import { HttpError } from '../../support/FakeServer';
-import { pressButton } from '../../support/formActions';
+import { pressControl } from '../../support/interactions';
 import { buildOrder } from '../../support/records';
 import { renderMediaScreen } from './renderMediaScreen';
 
@@ -21,7 +21,7 @@ async function renderWithWaitingPhoto(Component) {
 test('an administrator is led to the storage packages', async () => {
   const { navigations } = await renderMediaScreen(StorageScreen, ORDER);
 
-  await pressButton('Get more storage');
+  await pressControl('Get more storage');
 
   expect(navigations).toMatchObject([{ name: 'Plan' }]);
 });
@@ -30,7 +30,7 @@ test('automatic deletion is saved after a confirmation', async () => {
   const { server } = await renderMediaScreen(StorageScreen, ORDER);
 
   fireEvent.press(screen.getByRole('radio', { name: 'Delete the oldest' }));
-  await pressButton('Turn on');
+  await pressControl('Turn on');
 
   await waitFor(() => expect(server.business.mediaPolicy).toBe('autoDeleteOldest'));
   expect(await screen.findByRole('radio', { name: 'Delete the oldest', checked: true })).toBeOnTheScreen();
@@ -59,8 +59,8 @@ test('a waiting capture is listed and can be discarded', async () => {
   const { mediaDevice } = await renderWithWaitingPhoto(StorageScreen);
   await screen.findByText('Order #1042');
 
-  await pressButton('Delete');
-  await pressButton('Delete');
+  await pressControl('Delete');
+  await pressControl('Delete');
 
   await waitFor(() => expect(screen.queryByText('Order #1042')).not.toBeOnTheScreen());
   expect(mediaDevice.contents.size).toBe(0);
@@ -69,7 +69,7 @@ test('a waiting capture is listed and can be discarded', async () => {
 test('signing out warns about a waiting capture', async () => {
   await renderWithWaitingPhoto(SettingsScreen);
 
-  await pressButton('Sign out');
+  await pressControl('Sign out');
 
   expect(await screen.findByText(/1 change has not reached the server/)).toBeOnTheScreen();
 });

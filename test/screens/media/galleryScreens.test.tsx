@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { OrderMediaCard } from '../../../src/containers/media/OrderMediaCard';
 import { MediaGalleryScreen } from '../../../src/screens/media/MediaGalleryScreen';
 import { MediaViewerScreen } from '../../../src/screens/media/MediaViewerScreen';
-import { pressButton } from '../../support/formActions';
+import { pressControl } from '../../support/interactions';
 import { buildMedia } from '../../support/media';
 import { buildItem, buildOrder } from '../../support/records';
 import { renderMediaScreen } from './renderMediaScreen';
@@ -45,7 +45,7 @@ describe('gallery', () => {
   test('without media says what to do', async () => {
     const { navigations } = await renderMediaScreen(MediaGalleryScreen, EMPTY_ORDER);
 
-    await pressButton('Add photo or video');
+    await pressControl('Add photo or video');
 
     expect(screen.getByText('No photos yet')).toBeOnTheScreen();
     expect(navigations).toMatchObject([{ name: 'MediaCapture', params: { orderId: ORDER.id } }]);
@@ -54,7 +54,7 @@ describe('gallery', () => {
   test('groups by item and opens the viewer', async () => {
     const { navigations } = await renderMediaScreen(MediaGalleryScreen, ORDER);
 
-    await pressButton('Video, After');
+    await pressControl('Video, After');
 
     expect(screen.getByRole('heading', { name: '1042-1 · Wool' })).toBeOnTheScreen();
     expect(navigations).toMatchObject([{ name: 'MediaViewer', params: { mediaId: VIDEO.id } }]);
@@ -76,7 +76,7 @@ describe('viewer', () => {
   test('Next moves on to the video and plays it', async () => {
     await renderViewer(PHOTO.id);
 
-    await pressButton('Next');
+    await pressControl('Next');
 
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
     expect(screen.getByLabelText('Video, After').props.player.play).toHaveBeenCalled();
@@ -87,7 +87,7 @@ describe('viewer', () => {
     [true, '1 of 2'],
   ])('a swipe with zoom=%s shows %s', async (isZoomed, expected) => {
     await renderViewer(PHOTO.id);
-    if (isZoomed) await pressButton('Zoom in');
+    if (isZoomed) await pressControl('Zoom in');
 
     await act(async () => fireGestureHandler(getByGestureTestId('photo-pan'), [{ translationX: -200 }]));
 
@@ -105,7 +105,7 @@ describe('viewer', () => {
   test('shares the file under its label code', async () => {
     const { mediaDevice } = await renderViewer(PHOTO.id);
 
-    await pressButton('Share');
+    await pressControl('Share');
 
     expect(mediaDevice.shareMedia).toHaveBeenCalledWith({
       url: 'https://kirkit.test/media/abcdef01/file?expires=1',
@@ -117,8 +117,8 @@ describe('viewer', () => {
   test('deletes after confirmation and shows the next file', async () => {
     await renderViewer(PHOTO.id);
 
-    await pressButton('Delete');
-    await pressButton('Delete');
+    await pressControl('Delete');
+    await pressControl('Delete');
 
     expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { FakePrinter } from '../../../dev/fakePrinter';
 import { PairPrinterScreen } from '../../../src/screens/printing/PairPrinterScreen';
-import { pressButton } from '../../support/formActions';
+import { pressControl } from '../../support/interactions';
 import { PREVIOUS_ROUTE_NAME, renderScreen } from '../../support/renderScreen';
 
 async function renderWithPrinter(settings: Partial<FakePrinter> = {}) {
@@ -14,7 +14,7 @@ async function renderWithPrinter(settings: Partial<FakePrinter> = {}) {
 test('choosing a device pairs it and goes back', async () => {
   const { store, getCurrentRouteName } = await renderWithPrinter();
 
-  await pressButton('Pair MTP-58');
+  await pressControl('Pair MTP-58');
 
   await waitFor(() => expect(getCurrentRouteName()).toBe(PREVIOUS_ROUTE_NAME));
   expect(store.getState().printing.settings.pairedPrinter).toEqual({ id: 'fake-printer', name: 'MTP-58' });
@@ -31,7 +31,7 @@ test('a device that is no printer is not paired', async () => {
   const { printer, store } = await renderWithPrinter();
   printer.failure = 'notPrinter';
 
-  await pressButton('Pair MTP-58');
+  await pressControl('Pair MTP-58');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/not a receipt printer/);
   expect(store.getState().printing.settings.pairedPrinter).toBeNull();
@@ -58,7 +58,7 @@ test('Bluetooth off is named, and a new search finds the printer once it is on',
   expect(screen.getByRole('heading', { name: 'Bluetooth is off' })).toBeOnTheScreen();
   printer.failure = null;
 
-  await pressButton('Search again');
+  await pressControl('Search again');
 
   expect(await screen.findByRole('button', { name: 'Pair MTP-58' })).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ test('a denied permission leads to the settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await renderWithPrinter({ failure: 'permissionDenied' });
 
-  await pressButton('Open settings');
+  await pressControl('Open settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });

@@ -4,7 +4,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { FakePrinter } from '../../../dev/fakePrinter';
 import { PrintingScreen } from '../../../src/screens/printing/PrintingScreen';
 import { HttpError } from '../../support/FakeServer';
-import { pressButton } from '../../support/formActions';
+import { pressControl } from '../../support/interactions';
 import { getPrintedPages, pairFakePrinter, waitForPrinting } from '../../support/printing/printedPages';
 import { renderScreen, type RenderScreenOptions } from '../../support/renderScreen';
 
@@ -33,7 +33,7 @@ describe('printer', () => {
   test('without one, the screen leads to pairing', async () => {
     const { navigations } = await renderScreen(PrintingScreen);
 
-    await pressButton('Pair a printer');
+    await pressControl('Pair a printer');
 
     expect(navigations).toMatchObject([{ name: 'PairPrinter' }]);
   });
@@ -50,7 +50,7 @@ describe('printer', () => {
   test('the test page prints', async () => {
     const app = await renderPaired();
 
-    await pressButton('Print a test page');
+    await pressControl('Print a test page');
 
     await act(() => waitForPrinting(app));
     expect(getPrintedPages(app)[0].lines[0]).toBe('Test page');
@@ -59,10 +59,10 @@ describe('printer', () => {
   test('a lost connection shows the job with its cause, and Retry prints it', async () => {
     const app = await renderPaired();
     app.device.printer.disconnectAtByteCount = 2000;
-    await pressButton('Print a test page');
+    await pressControl('Print a test page');
     expect(await screen.findByText(/The connection was lost/)).toBeOnTheScreen();
 
-    await pressButton('Retry: Test page');
+    await pressControl('Retry: Test page');
 
     await act(() => waitForPrinting(app));
     expect(getPrintedPages(app)).toHaveLength(1);
@@ -70,7 +70,7 @@ describe('printer', () => {
 
   test('the chosen test line and switches survive a restart', async () => {
     const app = await renderPaired();
-    await pressButton('Turkish letters, Line 1');
+    await pressControl('Turkish letters, Line 1');
     await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Line 4' })));
     await act(async () => fireEvent.press(screen.getByRole('switch', { name: 'Receipt after a payment' })));
     screen.unmount();
@@ -84,9 +84,9 @@ describe('printer', () => {
   test('forgetting it asks first', async () => {
     await renderPaired();
 
-    await pressButton('Forget printer');
+    await pressControl('Forget printer');
     expect(screen.getByText('Forget MTP-58?')).toBeOnTheScreen();
-    await pressButton('Forget printer');
+    await pressControl('Forget printer');
 
     expect(await screen.findByText('No printer is paired')).toBeOnTheScreen();
   });
@@ -104,7 +104,7 @@ describe('templates and logo', () => {
     const { server } = await renderScreen(PrintingScreen);
     server.on('PUT /business/logo', () => (server.business = { ...server.business, logoUrl: LOGO_URL }));
 
-    await pressButton('Upload logo');
+    await pressControl('Upload logo');
 
     expect(await screen.findByRole('button', { name: 'Change logo' })).toBeOnTheScreen();
     expect(server.getRequests('PUT /business/logo')).toMatchObject([{ body: { image: 'UE5H' } }]);
@@ -114,7 +114,7 @@ describe('templates and logo', () => {
     const { server } = await renderScreen(PrintingScreen);
     server.on('PUT /business/logo', () => Promise.reject(new HttpError(422, 'invalid_data')));
 
-    await pressButton('Upload logo');
+    await pressControl('Upload logo');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/cannot be used as a logo/);
   });
@@ -123,8 +123,8 @@ describe('templates and logo', () => {
     const { server } = await renderScreen(PrintingScreen, { business: { logoUrl: LOGO_URL } });
     server.on('DELETE /business/logo', () => (server.business = { ...server.business, logoUrl: null }));
 
-    await pressButton('Remove logo');
-    await pressButton('Remove');
+    await pressControl('Remove logo');
+    await pressControl('Remove');
 
     expect(await screen.findByRole('button', { name: 'Upload logo' })).toBeOnTheScreen();
   });

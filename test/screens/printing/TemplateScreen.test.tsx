@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { LabelTemplateScreen, ReceiptTemplateScreen } from '../../../src/screens/printing/TemplateScreen';
 import { HttpError } from '../../support/FakeServer';
-import { fillFields, pressButton } from '../../support/formActions';
+import { fillFields, pressControl } from '../../support/interactions';
 import { PREVIOUS_ROUTE_NAME, renderScreen } from '../../support/renderScreen';
 
 function getPreviewHtml() {
@@ -32,7 +32,7 @@ test('saving sends the edited template and goes back', async () => {
   server.on('PUT /templates/receipt', () => ({}));
   fireEvent.press(screen.getByRole('checkbox', { name: 'Logo' }));
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   await waitFor(() => expect(getCurrentRouteName()).toBe(PREVIOUS_ROUTE_NAME));
   expect(server.getRequests('PUT /templates/receipt')[0].body).toEqual({
@@ -47,7 +47,7 @@ test('a failed save shows its cause and keeps the edits', async () => {
   server.on('PUT /templates/label', () => Promise.reject(new HttpError(403, 'not_allowed')));
   fillFields({ 'Footer text': 'Kuru tutun' });
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Not allowed');
   expect(screen.getByLabelText('Footer text')).toHaveDisplayValue('Kuru tutun');
@@ -57,7 +57,7 @@ test('leaving with an edit asks first', async () => {
   await renderScreen(LabelTemplateScreen);
   fillFields({ 'Footer text': 'Kuru tutun' });
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -2,24 +2,28 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { BusinessDetailsScreen } from '../../../src/screens/settings/BusinessDetailsScreen';
 import { HttpError } from '../../support/FakeServer';
-import { fillFields, pressButton } from '../../support/formActions';
+import { fillFields, pressControl } from '../../support/interactions';
 import { PREVIOUS_ROUTE_NAME, renderScreen } from '../../support/renderScreen';
 
 test('saving sends the parsed values and goes back', async () => {
   const { server, getCurrentRouteName } = await renderScreen(BusinessDetailsScreen);
 
   fillFields({ 'Business name': 'Lale Halı', Phone: '02163330000', 'Staff discount limit': '%15' });
-  await pressButton('Save');
+  await pressControl('Save');
 
   await waitFor(() => expect(getCurrentRouteName()).toBe(PREVIOUS_ROUTE_NAME));
-  expect(server.business).toMatchObject({ name: 'Lale Halı', phone: '+902163330000', discountLimitPercent: 15 });
+  expect(server.business).toMatchObject({
+    name: 'Lale Halı',
+    phone: '+902163330000',
+    discountLimitPercent: 15,
+  });
 });
 
 test('a discount limit above 100 is refused', async () => {
   await renderScreen(BusinessDetailsScreen);
 
   fillFields({ 'Staff discount limit': '101' });
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Enter a whole number from 0 to 100')).toBeOnTheScreen();
 });
@@ -31,7 +35,7 @@ test('a refused save shows the cause and keeps the input', async () => {
   });
 
   fillFields({ 'Business name': 'Lale Halı' });
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
   expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Lale Halı');
@@ -44,8 +48,8 @@ test.each([
   const { getCurrentRouteName } = await renderScreen(BusinessDetailsScreen);
   fillFields({ 'Business name': 'Lale Halı' });
 
-  await pressButton('Back');
-  await pressButton(buttonName);
+  await pressControl('Back');
+  await pressControl(buttonName);
 
   expect(getCurrentRouteName()).toBe(expected);
 });

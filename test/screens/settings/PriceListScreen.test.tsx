@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PriceListScreen } from '../../../src/screens/settings/PriceListScreen';
 import { HttpError } from '../../support/FakeServer';
-import { fillFields, pressButton } from '../../support/formActions';
+import { fillFields, pressControl } from '../../support/interactions';
 import { buildPriceItem } from '../../support/records';
 import { renderScreen } from '../../support/renderScreen';
 
@@ -31,9 +31,9 @@ test('a module without prices says what to do', async () => {
 test('an added item type appears with its price', async () => {
   await renderPriceList();
 
-  await pressButton('Add item type');
+  await pressControl('Add item type');
   fillFields({ Name: 'Silk', Price: '1.250,5' });
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('₺1,250.50')).toBeOnTheScreen();
 });
@@ -43,11 +43,11 @@ test('a second attempt to add reuses the ID of the first', async () => {
   server.on('POST /price-items', () => {
     throw new HttpError(422, 'invalid_data');
   });
-  await pressButton('Add item type');
+  await pressControl('Add item type');
 
   for (const price of ['50', '60']) {
     fillFields({ Name: 'Silk', Price: price });
-    await pressButton('Save');
+    await pressControl('Save');
     await screen.findByText(/were not accepted/);
   }
 
@@ -59,9 +59,9 @@ test('a second attempt to add reuses the ID of the first', async () => {
 test('a changed price replaces the old one', async () => {
   await renderPriceList();
 
-  await pressButton(/Wool/);
+  await pressControl(/Wool/);
   fillFields({ Price: '150' });
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('₺150.00')).toBeOnTheScreen();
 });
@@ -69,9 +69,9 @@ test('a changed price replaces the old one', async () => {
 test('a removed item type leaves the list', async () => {
   await renderPriceList();
 
-  await pressButton(/Wool/);
-  await pressButton('Remove from list');
-  await pressButton('Remove');
+  await pressControl(/Wool/);
+  await pressControl('Remove from list');
+  await pressControl('Remove');
 
   expect(await screen.findByText('No prices yet')).toBeOnTheScreen();
 });

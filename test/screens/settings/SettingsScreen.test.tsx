@@ -2,14 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 
 import { SettingsScreen } from '../../../src/screens/settings/SettingsScreen';
 import { saveMutations } from '../../../src/store/sync/syncThunks';
-import { pressButton } from '../../support/formActions';
+import { pressControl } from '../../support/interactions';
 import { buildCustomer, CUSTOMER_ID } from '../../support/records';
 import { renderScreen } from '../../support/renderScreen';
 
 test('a row opens its screen', async () => {
   const { navigations } = await renderScreen(SettingsScreen);
 
-  await pressButton('Business details');
+  await pressControl('Business details');
 
   expect(navigations).toMatchObject([{ name: 'BusinessDetails' }]);
 });
@@ -28,10 +28,17 @@ test('an ended trial is shown as read-only', async () => {
 });
 
 test('signing out warns of changes that have not been sent', async () => {
-  const { store } = await renderScreen(SettingsScreen, { isOffline: true, records: { customers: [buildCustomer()] } });
-  await act(() => store.dispatch(saveMutations([{ type: 'customer.update', payload: { id: CUSTOMER_ID, notes: 'Ring twice' } }])));
+  const { store } = await renderScreen(SettingsScreen, {
+    isOffline: true,
+    records: { customers: [buildCustomer()] },
+  });
+  await act(() =>
+    store.dispatch(
+      saveMutations([{ type: 'customer.update', payload: { id: CUSTOMER_ID, notes: 'Ring twice' } }]),
+    ),
+  );
 
-  await pressButton('Sign out');
+  await pressControl('Sign out');
 
   expect(screen.getByText(/^1 change has not reached the server/)).toBeOnTheScreen();
 });
