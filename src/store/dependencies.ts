@@ -20,6 +20,7 @@ export interface AppDependencies {
   settingsStorage: Pick<SecureStorage, 'getItem' | 'setItem'>;
   deviceEvents: DeviceEvents;
   contactBook: ContactBook;
+  clearCustomerCaches(customerIds: string[]): Promise<void>;
   printer: Printer;
   createCardTerminal(askForApprovalCode: AskForApprovalCode): CardTerminal;
   pushService: PushService;

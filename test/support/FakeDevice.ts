@@ -57,6 +57,7 @@ export class FakeDevice {
       settingsStorage: this.secureStorage,
       deviceEvents: this.deviceEvents,
       contactBook: new FakeContactBook(),
+      clearCustomerCaches: async () => undefined,
       printer: this.printer,
       pushService: this.pushService,
       getPosition: async () => ({ status: 'denied' }),

@@ -1,6 +1,6 @@
 import type { RouteDefinition } from '../routeDefinition';
 import { accountRoutes } from './account';
-import { accountRoutes as accountingRoutes } from './accounts';
+import { accountingRoutes } from './accounting';
 import { authRoutes } from './auth';
 import { customerDataRoutes } from './customerData';
 import { customerRoutes } from './customers';

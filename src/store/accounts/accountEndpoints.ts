@@ -1,11 +1,10 @@
 import * as accountsApi from '../../api/accounts/accounts.api';
 import type { HttpClient } from '../../api/httpClient';
 import { shareFile } from '../../platform/fileSharing';
+import { XLSX_MIME_TYPE } from '../../platform/sharedFile';
 import { listInterruptedCardCharges } from '../../storage/cardCharges';
 import { getOwnCash } from '../../storage/cashQueries';
 import { createLocalQuery, createRemoteCall, createSyncedWrite, localApi, remoteApi } from '../baseApi';
-
-const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 type Cursor = string | null;
 

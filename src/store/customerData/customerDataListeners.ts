@@ -1,6 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Image } from 'expo-image';
-
 import type { ContactCustomer } from '../../domain/contacts';
 import type { User } from '../../domain/records';
 import {
@@ -22,18 +19,11 @@ function isSyncCompletion(action: unknown, { session }: RootState): boolean {
   return syncFinished.match(action) && action.payload === null && session.status === 'signedIn';
 }
 
-async function deleteOrderDrafts(recordIds: string[]): Promise<void> {
-  for (const key of (await AsyncStorage.getAllKeys()).filter((name) => name.startsWith('orderDraft:'))) {
-    const json = await AsyncStorage.getItem(key);
-    if (recordIds.some((id) => json?.includes(id))) await AsyncStorage.removeItem(key);
-  }
-}
-
 /** The pull has emptied the records themselves. This deletes what only the device holds. */
 function deleteDeviceCopies(user: User, customers: ContactCustomer[]): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     const session = requireSession(services);
-    const { contactBook } = services.dependencies;
+    const { contactBook, clearCustomerCaches } = services.dependencies;
     const customerIds = customers.map(({ id }) => id);
     const orderIds = await session.database.read((connection) =>
       listOrderIdsByCustomer(connection, customerIds),
@@ -42,8 +32,7 @@ function deleteDeviceCopies(user: User, customers: ContactCustomer[]): AppThunk<
     for (const upload of await session.database.read(listUploads)) {
       if (orderIds.includes(upload.orderId)) await dispatch(discardUpload(upload.id));
     }
-    await deleteOrderDrafts(customerIds);
-    await Image.clearDiskCache();
+    await clearCustomerCaches(customerIds);
     // The write-ahead log still holds the pages from before the erasure.
     await session.database.read((connection) => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
     if ((await contactBook.getAccess()) === 'granted') await updateContacts(contactBook, customers);

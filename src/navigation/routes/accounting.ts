@@ -3,7 +3,7 @@ import { RejectedPaymentsScreen } from '../../screens/accounts/cash/RejectedPaym
 import { FigureRowsScreen } from '../../screens/accounts/revenue/FigureRowsScreen';
 import type { RouteDefinition } from '../routeDefinition';
 
-export const accountRoutes: RouteDefinition[] = [
+export const accountingRoutes: RouteDefinition[] = [
   {
     kind: 'tab',
     name: 'Accounts',
