@@ -6,7 +6,8 @@ export const errors = {
   amount_exceeds_payment: 'This is more than is left of the payment.',
   cash_changed: 'The expected cash has just changed. Check the new amount and confirm again.',
   customer_erased: 'This customer’s personal data has been erased, so this cannot be saved.',
-  customer_has_open_orders: 'This customer has an unfinished order. Deliver or cancel it first.',
+  customer_has_open_orders:
+    'This customer has an unfinished order or carpets to return. Finish the order and hand the carpets back first.',
   discount_exceeds_limit: 'This discount is above your limit. Ask your administrator.',
   email_not_configured: 'This server cannot send e-mail yet. Ask whoever runs it for you.',
   email_taken: 'This e-mail address already has an account. Sign in instead.',

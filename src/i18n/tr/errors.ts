@@ -9,7 +9,8 @@ export const errors: Translation<typeof english.errors> = {
   amount_exceeds_payment: 'Tutar, ödemeden kalan miktardan fazla.',
   cash_changed: 'Beklenen nakit az önce değişti. Yeni tutarı kontrol edip tekrar onaylayın.',
   customer_erased: 'Bu müşterinin kişisel verileri silindiği için bu değişiklik kaydedilemez.',
-  customer_has_open_orders: 'Bu müşterinin tamamlanmamış siparişi var. Önce teslim edin veya iptal edin.',
+  customer_has_open_orders:
+    'Bu müşterinin tamamlanmamış siparişi veya iade edilecek halısı var. Önce siparişi tamamlayıp halıları teslim edin.',
   discount_exceeds_limit: 'Bu indirim yetkinizi aşıyor. Yöneticinize başvurun.',
   email_not_configured: 'Bu sunucu henüz e-posta gönderemiyor. Sunucuyu işleten kişiye başvurun.',
   email_taken: 'Bu e-posta adresiyle bir hesap zaten var. Giriş yapın.',

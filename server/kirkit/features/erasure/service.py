@@ -12,6 +12,7 @@ from kirkit.domain.stages import UNFINISHED_STAGES
 from kirkit.features.common.queries import get_record
 from kirkit.features.common.writes import WriteContext
 from kirkit.features.media.service import remove_media
+from kirkit.features.orders.collections import build_to_return_condition
 from kirkit.models.customer import Address, Customer
 from kirkit.models.ledger import LedgerEntry
 from kirkit.models.media import Media
@@ -25,10 +26,12 @@ ERASED_NAMES = {Language.EN: "Erased customer", Language.TR: "Silinmiş müşter
 
 
 async def require_finished_orders(context: WriteContext, customer_id: UUID) -> None:
-    """Without a name and an address, the carpets of an unfinished order could not be returned."""
-    statement = select(Order.number).where(Order.customer_id == customer_id, Order.stage.in_(UNFINISHED_STAGES))
+    """Without a name and an address, the carpets that the business still holds could not be returned."""
+    is_open = Order.stage.in_(UNFINISHED_STAGES) | build_to_return_condition()
+    statement = select(Order.number).where(Order.customer_id == customer_id, is_open)
     if numbers := sorted(await context.session.scalars(statement)):
-        raise ApplicationError(ErrorCode.CUSTOMER_HAS_OPEN_ORDERS, f"Orders {numbers} are not delivered or cancelled")
+        message = f"Orders {numbers} are unfinished or have carpets to return"
+        raise ApplicationError(ErrorCode.CUSTOMER_HAS_OPEN_ORDERS, message)
 
 
 async def clear_routes(context: WriteContext, customer_id: UUID, order_ids: Sequence[UUID]) -> None:

@@ -7,23 +7,15 @@ from sqlalchemy import select
 
 from kirkit.core.clock import get_local_date, get_now
 from kirkit.domain.permissions import Permission, has_permission
-from kirkit.domain.pricing import ItemStatus, OrderModule
+from kirkit.domain.pricing import ItemStatus
 from kirkit.domain.routes import MAX_STOP_COUNT, RouteState, RouteType, StopKind, StopStatus
 from kirkit.domain.stages import OrderStage
 from kirkit.features.common.writes import WriteContext
+from kirkit.features.orders.collections import build_to_return_condition
 from kirkit.features.routes.schemas import RouteStop
 from kirkit.features.routes.service import get_stops, set_stops
-from kirkit.models.order import Order, OrderItem, StageEvent
+from kirkit.models.order import Order, OrderItem
 from kirkit.models.route import Route
-
-
-async def was_picked_up(context: WriteContext, order: Order) -> bool:
-    cancelled_from = await context.session.scalar(
-        select(StageEvent.from_stage).where(
-            StageEvent.order_id == order.id, StageEvent.to_stage == OrderStage.CANCELLED
-        )
-    )
-    return cancelled_from is not OrderStage.PICKUP
 
 
 async def get_visit_kind(context: WriteContext, order: Order) -> StopKind | None:
@@ -36,8 +28,8 @@ async def get_visit_kind(context: WriteContext, order: Order) -> StopKind | None
         case OrderStage.WASHING:
             is_delivery = bool(statuses) and ItemStatus.RECEIVED not in statuses
         case OrderStage.CANCELLED:
-            has_carpets = order.module is OrderModule.CARPET and bool(statuses - {ItemStatus.DELIVERED})
-            is_delivery = has_carpets and await was_picked_up(context, order)
+            statement = select(Order.id).where(Order.id == order.id, build_to_return_condition())
+            is_delivery = await context.session.scalar(statement) is not None
         case _:
             is_delivery = order.stage is OrderStage.DISTRIBUTION
     return StopKind.DELIVERY if is_delivery else None
