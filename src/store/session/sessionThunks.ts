@@ -9,6 +9,7 @@ import {
 import { fetchBusiness } from '../../api/business/business.api';
 import { getErrorDetails } from '../../domain/errors';
 import { createId } from '../../platform/random';
+import { countCardCharges } from '../../storage/cardCharges';
 import { openLocalDatabase } from '../../storage/LocalDatabase';
 import { listUploads } from '../../storage/mediaUploads';
 import { countEntries } from '../../storage/mutationQueue';
@@ -97,7 +98,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Removes the tokens and the cached records. The queue stays, unless the business was deleted. */
+/** Removes the tokens and the cached records. Unsent work stays, unless the business was deleted. */
 export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     const { session, dependencies } = services;
@@ -108,9 +109,10 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
     await session.database.write(clearCachedRecords);
     const { waitingCount, attentionCount } = await session.database.read(countEntries);
     const uploads = await session.database.read(listUploads);
+    const chargeCount = await session.database.read(countCardCharges);
     await session.database.close();
     // In a browser expo-sqlite holds six files, which the users of a shared computer would otherwise fill.
-    if (reason === 'deleted' || waitingCount + attentionCount + uploads.length === 0)
+    if (reason === 'deleted' || waitingCount + attentionCount + uploads.length + chargeCount === 0)
       await dependencies.deleteDatabase(getDatabaseName(session.user.id));
     dispatch(sessionEnded(reason));
     dispatch(localApi.util.resetApiState());
