@@ -28,7 +28,9 @@ async def log_creation_sms(context: WriteContext, order: Order, has_failed: bool
     if recipient is None or await is_already_logged(context, order, template_type):
         return
     template = (await load_templates(session, business))[template_type]
-    values = build_order_values(context.runtime.settings, business, order, customer, await load_order_items(session, order))
+    values = build_order_values(
+        context.runtime.settings, business, order, customer, await load_order_items(session, order)
+    )
     session.add(
         SmsLog(
             business_id=business.id,

@@ -57,6 +57,9 @@ export function countDaysLeft(endsAt: string, now: Date): number {
 }
 
 /** Uses the dates and not `business.plan`, which is stale on a device that is offline at expiry. */
-export function isBusinessReadOnly(business: Pick<Business, 'trialEndsAt' | 'planEndsAt'>, now: Date): boolean {
+export function isBusinessReadOnly(
+  business: Pick<Business, 'trialEndsAt' | 'planEndsAt'>,
+  now: Date,
+): boolean {
   return [business.trialEndsAt, business.planEndsAt].every((endsAt) => !endsAt || new Date(endsAt) <= now);
 }

@@ -23,7 +23,12 @@ export function isPhoneQuery(query: string): boolean {
 /** Returns the substrings that a customer's search text must all contain to match `query`. */
 export function parseSearchTerms(query: string): string[] {
   if (isPhoneQuery(query)) {
-    return [query.replace('(0)', '').replace(/\D/g, '').replace(/^00(?=\d{6})/, '')];
+    return [
+      query
+        .replace('(0)', '')
+        .replace(/\D/g, '')
+        .replace(/^00(?=\d{6})/, ''),
+    ];
   }
   return foldText(query).split(/\s+/).filter(Boolean);
 }

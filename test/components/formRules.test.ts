@@ -1,4 +1,9 @@
-import { buildAmountRule, buildEmailRule, buildNewPasswordRule, buildPhoneRule } from '../../src/components/form/rules';
+import {
+  buildAmountRule,
+  buildEmailRule,
+  buildNewPasswordRule,
+  buildPhoneRule,
+} from '../../src/components/form/rules';
 import { i18n } from '../../src/i18n';
 
 const t = i18n.getFixedT('en');
@@ -31,9 +36,12 @@ test('an e-mail address loses the space that a keyboard appends', () => {
   expect(buildEmailRule(t).validateSync('ayse@example.com ')).toBe('ayse@example.com');
 });
 
-test.each(['ayse@example', 'ayse example.com', 'yılmaz@example.com'])('the e-mail address %j is refused', (text) => {
-  expect(() => buildEmailRule(t).validateSync(text)).toThrow('Enter an e-mail address');
-});
+test.each(['ayse@example', 'ayse example.com', 'yılmaz@example.com'])(
+  'the e-mail address %j is refused',
+  (text) => {
+    expect(() => buildEmailRule(t).validateSync(text)).toThrow('Enter an e-mail address');
+  },
+);
 
 test("a password's limit is counted in bytes", () => {
   expect(() => buildNewPasswordRule(t).validateSync('ş'.repeat(37))).toThrow('This password is too long');

@@ -14,7 +14,10 @@ test.each([
   ['0.00', '₺0.00', '₺0,00'],
   ['-100.50', '-₺100.50', '-₺100,50'],
 ])('the amount %s is %s in English and %s in Turkish', (amount, expectedEnglish, expectedTurkish) => {
-  expect([english.formatMoney(amount), turkish.formatMoney(amount)]).toEqual([expectedEnglish, expectedTurkish]);
+  expect([english.formatMoney(amount), turkish.formatMoney(amount)]).toEqual([
+    expectedEnglish,
+    expectedTurkish,
+  ]);
 });
 
 test('a compact amount omits only a fraction of zero', () => {
@@ -42,9 +45,15 @@ test("an instant is shown in the business's time zone", () => {
 });
 
 test('a date of another year shows its year', () => {
-  expect([turkish.formatDate('2027-02-07'), turkish.formatDate('2026-12-07')]).toEqual(['7 Şub', '7 Ara 2026']);
+  expect([turkish.formatDate('2027-02-07'), turkish.formatDate('2026-12-07')]).toEqual([
+    '7 Şub',
+    '7 Ara 2026',
+  ]);
 });
 
 test('upper case follows the language', () => {
-  expect([english.convertToUpperCase('items'), turkish.convertToUpperCase('sipariş alındı')]).toEqual(['ITEMS', 'SİPARİŞ ALINDI']);
+  expect([english.convertToUpperCase('items'), turkish.convertToUpperCase('sipariş alındı')]).toEqual([
+    'ITEMS',
+    'SİPARİŞ ALINDI',
+  ]);
 });

@@ -16,6 +16,9 @@ test("an error's code selects its message", () => {
   expect(getErrorMessage({ code: 'amount_exceeds_balance' })).toBe('Amount exceeds balance');
 });
 
-test.each([{ code: 'added_in_a_later_version' }, new Error('technical'), null])('the unknown error %j gets the general message', (error) => {
-  expect(getErrorMessage(error)).toBe('Something went wrong. Try again.');
-});
+test.each([{ code: 'added_in_a_later_version' }, new Error('technical'), null])(
+  'the unknown error %j gets the general message',
+  (error) => {
+    expect(getErrorMessage(error)).toBe('Something went wrong. Try again.');
+  },
+);

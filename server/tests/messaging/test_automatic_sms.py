@@ -19,7 +19,9 @@ CREATION_SENT = ("orderCreated", "sent", None)
 
 async def measure_item(client, order, index, width_cm=200):
     item_id = order["items"][index]["id"]
-    await apply_mutations(client, build_mutation("item.update", id=item_id, orderId=order["id"], widthCm=width_cm, lengthCm=300))
+    await apply_mutations(
+        client, build_mutation("item.update", id=item_id, orderId=order["id"], widthCm=width_cm, lengthCm=300)
+    )
 
 
 async def test_new_order_adds_two_credits_and_its_sms_uses_one(admin_client):

@@ -14,7 +14,12 @@ from kirkit.models.email import PendingEmail
 async def send_email(client, runtime=None, error=None):
     async with client.runtime.database.open_transaction() as session:
         is_queued = queue_email(
-            runtime or client.runtime, session, client.actor.business_id, to="a@example.com", subject="Davet", body="Kod"
+            runtime or client.runtime,
+            session,
+            client.actor.business_id,
+            to="a@example.com",
+            subject="Davet",
+            body="Kod",
         )
         if error:
             raise error
