@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Notice } from '../../components';
+import { hasUnmeasuredItems } from '../../domain/orderSummary';
 import { useFormat } from '../../i18n';
 import { formatOrderTitle } from '../../i18n/orderText';
 import { useGetOrderQuery } from '../../store/orders/orderEndpoints';
@@ -22,7 +23,8 @@ export function PriceSmsOffer({
   const order = useGetOrderQuery(orderId).currentData?.order;
   const canSend = useCanWrite('sendSms');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (!order) return null;
+  // The cached order has the previous total until the query runs again after the save.
+  if (!order || hasUnmeasuredItems(order)) return null;
   const isSent = order.smsLogs.some(
     ({ templateType, status }) => templateType === 'priceMeasured' && status !== 'failed',
   );
