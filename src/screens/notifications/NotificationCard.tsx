@@ -26,24 +26,26 @@ export function NotificationCard({ entry, isNew, onPress }: NotificationCardProp
   const time = formatTime(entry.at);
   return (
     <Card
-      accessibilityLabel={[isNew && t('notifications.unread'), title, body, time].filter(Boolean).join(', ')}
+      accessibilityLabel={[isNew && t('notifications.unread'), title, time, body].filter(Boolean).join(', ')}
       onPress={onPress}
       className="flex-row items-center gap-3"
     >
       <IconTile {...KIND_APPEARANCES[entry.kind]} />
       <View className="flex-1">
-        <Text variant="label" weight={isNew ? 'bold' : 'medium'}>
-          {title}
-        </Text>
-        <Text variant="small" color="muted">
-          {body}
-        </Text>
-      </View>
-      <View className="items-end gap-2 self-start pt-0.5">
-        <Text variant="caption" color="muted">
-          {time}
-        </Text>
-        {isNew && <View className="h-2.5 w-2.5 rounded-full bg-primary" />}
+        <View className="flex-row items-baseline gap-3">
+          <Text variant="label" weight={isNew ? 'bold' : 'medium'} className="flex-1">
+            {title}
+          </Text>
+          <Text variant="caption" color="muted">
+            {time}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-3">
+          <Text variant="small" color="muted" className="flex-1">
+            {body}
+          </Text>
+          {isNew && <View className="h-2.5 w-2.5 rounded-full bg-primary" />}
+        </View>
       </View>
     </Card>
   );

@@ -112,7 +112,7 @@ describe('inbox', () => {
     const options = { ...buildOptions([buildNotification(ORDER)]), language: 'tr', isOffline: true } as const;
     const { navigations } = await renderScreen(NotificationsScreen, options);
 
-    await pressControl(/Sipariş #1042 yıkamada, Ayşe Yılmaz · Hasan tarafından/);
+    await pressControl(/Sipariş #1042 yıkamada, \d\d:\d\d, Ayşe Yılmaz · Hasan tarafından/);
 
     expect(navigations).toMatchObject([{ name: 'OrderDetail', params: { orderId: ORDER.id } }]);
   });
