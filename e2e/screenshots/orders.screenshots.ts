@@ -11,8 +11,8 @@ async function findOrderOutForDelivery(api: BusinessApi) {
 
 test('orders', async ({ page, t, openApp, captureScreen }) => {
   await openApp('orders');
-  const orderCard = page.getByRole('button', { name: /#\d+/ }).first();
-  await expect(orderCard).toBeVisible();
+  const orderCards = page.getByRole('button', { name: /#\d+/ });
+  await expect(orderCards.first()).toBeVisible();
   await captureScreen('list');
 
   await page.getByRole('searchbox').fill('zzz');
@@ -21,7 +21,10 @@ test('orders', async ({ page, t, openApp, captureScreen }) => {
 
   await page.getByRole('button', { name: t('orders.showAll') }).click();
   await page.getByRole('radio', { name: t('stages.distribution') }).click();
-  await orderCard.click();
+  await orderCards
+    .filter({ hasText: t('stages.distribution') })
+    .first()
+    .click();
   await expect(page.getByRole('button', { name: t('orderDetail.call') })).toBeVisible();
   await captureScreen('selected');
 });

@@ -1,6 +1,11 @@
-import type { BusinessApi } from '../support/BusinessApi';
+import { BusinessApi } from '../support/BusinessApi';
 import { installCamera, listLabelUrls, scanWithKeyboard, showToCamera } from '../support/scanning';
-import { expect, test } from './fixtures';
+import { expect, test as base } from './fixtures';
+
+// These tests create orders, which would accumulate in the sample business with every project.
+const test = base.extend({
+  api: async ({ request }, use) => use(await BusinessApi.register(request)),
+});
 
 async function createWashedOrder(api: BusinessApi) {
   const order = await api.createOrder({
@@ -69,6 +74,7 @@ test('partial delivery', async ({ page, t, api, openApp, captureScreen }) => {
 });
 
 test('many orders', async ({ page, t, api, openApp, captureScreen }) => {
+  await createWashedOrder(api);
   await api.changeStages((await createWashedOrder(api)).id, 'cancelled');
   await openApp();
   await expect(page.getByRole('radio', { name: t('plant.toReturn') })).toBeVisible();

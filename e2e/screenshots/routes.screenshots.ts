@@ -14,7 +14,7 @@ test('planning in the office', async ({ page, t, openApp, captureScreen }) => {
   await captureScreen('plan-reorder');
 
   await page.getByRole('button', { name: t('startPoint.title') }).click();
-  await page.getByLabel(t('startPoint.search')).fill('moda');
+  await page.getByLabel(t('startPoint.search')).fill('moda cd');
   await expect(page.getByRole('button', { name: 'Moda Cd. 14/3' })).toBeVisible();
   await captureScreen('start-point');
 });
