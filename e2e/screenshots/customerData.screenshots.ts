@@ -31,6 +31,7 @@ test('duplicates', async ({ page, t, api, openApp, captureScreen }) => {
   await api.createCustomer({ name: 'Nermin Hanım', phone: '+905447100009' });
   await openApp('customers');
   await expect(page.getByRole('button', { name: t('merging.show') })).toBeVisible();
+  await expect(page.getByRole('button', { name: '₺' }).first()).toBeVisible();
   await captureScreen('notice');
 
   await page.getByRole('button', { name: t('merging.show') }).click();
