@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { chooseImportFile } from './support/customerData';
+import { waitPastDoubleTap } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 
 test('an imported list is exported in a form that adds nothing when imported again', async ({
@@ -10,6 +11,7 @@ test('an imported list is exported in a form that adds nothing when imported aga
   await openApp('settings/import');
   await chooseImportFile(page, 'Choose a file', readFileSync('test/cases/import/turkish_excel.csv'));
   await page.getByRole('button', { name: 'Import 3 customers' }).click();
+  await waitPastDoubleTap(page);
   await page.getByRole('button', { name: 'Show customers' }).click();
   await expect(page.getByRole('button', { name: /Şükrü Işık/ })).toContainText('₺1,250.50');
 

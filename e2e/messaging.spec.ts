@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { waitPastDoubleTap } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 import { addStaffMember } from './support/staff';
 
@@ -21,8 +22,7 @@ test('acceptance check 3: the driver receives a push for each of two advances', 
 
   await getButton(page, 'Mark picked up').click();
   await expect(getButton(driverPage, 'Notifications, 2 unread')).toBeVisible();
-  // A second press within 400 ms would count as a double tap.
-  await page.waitForTimeout(400);
+  await waitPastDoubleTap(page);
   await getButton(page, 'Send out').click();
 
   await getButton(driverPage, 'Notifications, 3 unread').click();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getToday } from './support/BusinessApi';
+import { waitPastDoubleTap } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 
 function getButton(page: Page, name: string) {
@@ -53,8 +54,7 @@ test('acceptance check 3: advancing twice gives Distribution and two stage event
 
   await getButton(page, 'Mark picked up').click();
   await expect(getButton(page, 'Send out')).toBeVisible();
-  // A second press within 400 ms would count as a double tap.
-  await page.waitForTimeout(400);
+  await waitPastDoubleTap(page);
   await getButton(page, 'Send out').click();
 
   await expect(page.getByRole('progressbar', { name: 'Stage' })).toHaveAttribute(

@@ -1,4 +1,4 @@
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 let lastTap: { controlId: string; timestamp: number } | null = null;
 
