@@ -17,6 +17,13 @@ async def test_search_matches_the_shared_case(admin_client, case):
     assert await search_names(admin_client, case["query"]) == ([case["name"]] if case["expected"] else [])
 
 
+@pytest.mark.parametrize(("query", "expected"), [("ay", ["Ayşe Yılmaz"]), ("yı", ["Ayşe Yılmaz"]), ("az", [])])
+async def test_two_letters_match_the_start_of_a_word(admin_client, query, expected):
+    await create_customer(admin_client, name="Ayşe Yılmaz")
+
+    assert await search_names(admin_client, query) == expected
+
+
 async def test_typed_phone_number_is_stored_in_e164(admin_client):
     assert (await create_customer(admin_client, phone="0 (532) 000-00-01"))["phone"] == "+905320000001"
 

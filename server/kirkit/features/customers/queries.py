@@ -37,8 +37,15 @@ async def load_customers(session: AsyncSession, customer_ids: Sequence[UUID]) ->
 CUSTOMERS = SyncedCollection("customers", Customer, load_customers, build_customer_scope)
 
 
+def build_term_condition(term: str) -> ColumnElement[bool]:
+    """One or two letters match only at the start of a word, where the trigram index can find them."""
+    if term.isalpha() and len(term) < 3:
+        return Customer.search_text.startswith(term) | Customer.search_text.contains(f" {term}")
+    return Customer.search_text.contains(term, autoescape=True)
+
+
 def build_search_condition(query: str) -> ColumnElement[bool]:
-    return and_(true(), *(Customer.search_text.contains(term, autoescape=True) for term in get_search_terms(query)))
+    return and_(true(), *map(build_term_condition, get_search_terms(query)))
 
 
 async def read_customer(session: AsyncSession, actor: Actor, customer_id: UUID) -> schemas.Customer:
