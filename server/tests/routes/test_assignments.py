@@ -1,5 +1,8 @@
+from datetime import timedelta
+
 import pytest
 
+from kirkit.core.clock import get_now
 from tests.support.mutations import apply_mutations, build_mutation, get_rejection_code
 from tests.support.orders import build_item, build_stage_mutation, create_order
 from tests.support.routes import build_resolve_mutation, build_route_mutation, create_route, get_date, get_route
@@ -29,6 +32,16 @@ async def test_new_order_joins_the_running_route_unseen(admin_client, field_clie
         "skipReason": "",
         "isSeen": False,
     }
+
+
+async def test_order_assigned_while_the_route_waited_offline_joins_it_unseen(admin_client, field_client):
+    first_order = await create_order(admin_client, driverId=field_client.user_id, pickupDate=get_date())
+    mutation = build_route_mutation(field_client, [first_order], occurred_at=get_now() - timedelta(minutes=10))
+    order = await create_order(admin_client, driverId=field_client.user_id, pickupDate=get_date())
+
+    await apply_mutations(field_client, mutation)
+
+    assert (await find_stop(admin_client, mutation["payload"]["id"], order))["isSeen"] is False
 
 
 @pytest.mark.parametrize(("day_offset", "expected_stop_count"), [(0, 4), (1, 3)])

@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import select
 
 from kirkit.core.clock import get_local_date, get_now
-from kirkit.domain.permissions import Permission, has_permission
 from kirkit.domain.pricing import ItemStatus
 from kirkit.domain.routes import MAX_STOP_COUNT, RouteState, RouteType, StopKind, StopStatus
 from kirkit.domain.stages import OrderStage
@@ -53,20 +52,18 @@ def list_other_stops(route: Route, order: Order) -> list[RouteStop]:
     return [stop for stop in get_stops(route) if stop.order_id != order.id]
 
 
-def join_route(context: WriteContext, route: Route, order: Order, kind: StopKind) -> None:
+def join_route(context: WriteContext, route: Route, order: Order, kind: StopKind, is_seen: bool) -> None:
     """An order that finds the route full stays among those to plan."""
     other_stops = list_other_stops(route, order)
     if len(other_stops) >= MAX_STOP_COUNT:
         return
-    # A driver knows of an order that they booked. An office account may be in use on a second device.
-    is_seen = not has_permission(context.actor, Permission.ASSIGN_DRIVER)
     stop = RouteStop(order_id=order.id, kind=kind, status=StopStatus.PENDING, skip_reason="", is_seen=is_seen)
     set_stops(context, route, [*other_stops, stop])
     if route.type != RouteType(kind):
         route.type = RouteType.MIXED
 
 
-async def update_order_routes(context: WriteContext, order_id: UUID, is_rescheduled: bool) -> None:
+async def update_order_routes(context: WriteContext, order_id: UUID, is_rescheduled: bool, is_seen: bool) -> None:
     """Take the order off the routes that it no longer belongs on, and add it to its driver's current route.
 
     That is the running route, or else the first trip that is saved for today. The driver would not see it otherwise.
@@ -97,4 +94,22 @@ async def update_order_routes(context: WriteContext, order_id: UUID, is_reschedu
         return
     kind = await get_visit_kind(context, order)
     if kind and kind not in waiting_kinds and is_due_on_route(context, order, kind, current_route):
-        join_route(context, current_route, order, kind)
+        join_route(context, current_route, order, kind, is_seen)
+
+
+def get_assignment_timestamp(order: Order) -> float:
+    edit = order.field_edits.get("driver_id")
+    return float(edit[0]) if edit else order.created_at.timestamp()
+
+
+async def join_later_assignments(context: WriteContext, driver_id: UUID) -> None:
+    """Add the orders that were assigned to the driver while their new route waited in a device's queue."""
+    planned_at = context.origin.occurred_at
+    orders = await context.session.scalars(
+        select(Order).where(
+            Order.business_id == context.business.id, Order.driver_id == driver_id, Order.updated_at > planned_at
+        )
+    )
+    for order in orders.all():
+        if get_assignment_timestamp(order) > planned_at.timestamp():
+            await update_order_routes(context, order.id, is_rescheduled=False, is_seen=False)
