@@ -60,8 +60,8 @@ test('a link that needs a session opens after signing in', async ({ page, api })
 
   await page.getByRole('button', { name: 'Sign in' }).click();
   await page.getByLabel('E-mail').fill(api.credentials.email);
-  await page.getByLabel('Password').fill(api.credentials.password);
-  await page.getByLabel('Password').press('Enter');
+  await page.getByLabel('Password', { exact: true }).fill(api.credentials.password);
+  await page.getByLabel('Password', { exact: true }).press('Enter');
 
   await expect(page.getByRole('heading', { name: 'Price list' })).toBeVisible();
 });
