@@ -1,7 +1,6 @@
 """The development server for Playwright, on a free port, with a database and files that last for one run."""
 
 import os
-import socket
 import sys
 from tempfile import TemporaryDirectory
 
@@ -9,16 +8,12 @@ from sqlalchemy import make_url
 
 from dev.__main__ import main as run_development_server
 from dev.databases import create_temporary_database
-
-
-def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return int(listener.getsockname()[1])
+from tests.support.ports import find_free_ports
 
 
 def main() -> None:
     with create_temporary_database("kirkit_e2e") as database_url, TemporaryDirectory() as media_directory:
-        port = find_free_port()
+        [port] = find_free_ports(1)
         os.environ.update(
             BCRYPT_COST="4",
             DATABASE_URL=database_url,

@@ -12,8 +12,9 @@ from kirkit.core.settings import Settings
 from kirkit.domain.sms import SmsStatus
 from tests.support.clients import register_business
 from tests.support.messaging import list_sms_results
-from tests.support.messaging_servers import KannelServer, RedisServer, find_free_ports, run_celery, wait_for_value
+from tests.support.messaging_servers import KannelServer, RedisServer, run_celery, wait_for_value
 from tests.support.orders import create_customer, create_order
+from tests.support.ports import find_free_ports
 from tests.support.staff import create_invitation
 
 

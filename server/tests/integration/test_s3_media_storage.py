@@ -1,10 +1,8 @@
 """Runs the storage suite against SeaweedFS. Needs its `weed` program on PATH."""
 
 import json
-import socket
 import subprocess
 import time
-from contextlib import ExitStack
 from io import BytesIO
 
 import boto3
@@ -14,6 +12,7 @@ from botocore.exceptions import BotoCoreError, ClientError
 
 from kirkit.adapters.s3_media_storage import S3MediaStorage
 from tests.media.storage_suite import MediaStorageSuite
+from tests.support.ports import find_free_ports
 
 ACCESS_KEY_ID = "test-access-key"
 SECRET_ACCESS_KEY = "test-secret-key"
@@ -23,11 +22,6 @@ STARTUP_TIMEOUT_SECONDS = 90
 PORT_OPTIONS = [
     f"-{service}.port{suffix}" for service in ("master", "volume", "filer", "s3") for suffix in ("", ".grpc")
 ]
-
-
-def find_free_ports(count):
-    with ExitStack() as stack:
-        return [stack.enter_context(socket.create_server(("127.0.0.1", 0))).getsockname()[1] for _ in range(count)]
 
 
 def create_bucket_when_ready(endpoint_url):

@@ -1,7 +1,6 @@
 """Real Redis, Celery and Kannel processes on loopback, each with its output in a file."""
 
 import asyncio
-import socket
 import subprocess
 import sys
 import time
@@ -9,6 +8,7 @@ from contextlib import ExitStack, contextmanager
 from urllib.parse import unquote_to_bytes
 
 from dev.processes import SERVER_DIRECTORY
+from tests.support.ports import find_free_ports
 
 TIMEOUT_SECONDS = 120
 KANNEL_CONFIG = """
@@ -36,11 +36,6 @@ password = test-password
 max-messages = 10
 concatenation = true
 """
-
-
-def find_free_ports(count):
-    with ExitStack() as stack:
-        return [stack.enter_context(socket.create_server(("127.0.0.1", 0))).getsockname()[1] for _ in range(count)]
 
 
 @contextmanager

@@ -10,7 +10,8 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from dev.processes import SERVER_DIRECTORY
-from tests.support.messaging_servers import TIMEOUT_SECONDS, find_free_ports
+from tests.support.messaging_servers import TIMEOUT_SECONDS
+from tests.support.ports import find_free_ports
 
 
 class Service:
