@@ -57,10 +57,13 @@ export function registerNotificationListeners(startListening: StartListening): v
   });
 
   startListening({
-    actionCreator: syncFinished,
-    effect: async ({ payload: error }, { extra: { session, dependencies }, getState }) => {
+    // The first full pull counts by itself: its sync may go on to pull a live change, which needs an alert.
+    predicate: (action, state, previousState) =>
+      (syncFinished.match(action) && action.payload === null) ||
+      (state.sync.hasCaughtUp && !previousState.sync.hasCaughtUp),
+    effect: async (_action, { extra: { session, dependencies }, getState }) => {
       const { user } = getState().session;
-      if (error || !session || !user) return;
+      if (!session || !user) return;
       // What waited while the app was closed raises the badge only.
       const isFirstSync = alertedThroughMs === null;
       // The database runs one operation at a time, so two syncs cannot claim the same entries.
