@@ -112,7 +112,8 @@ export function ItemFormSheet({
     form,
     inputMode: 'decimal',
     suffix: 'cm',
-    selectTextOnFocus: true,
+    // A browser selects after a delay, and would then overwrite a digit typed at once into an empty field.
+    selectTextOnFocus: Boolean(item?.widthCm),
     className: 'flex-1',
   } as const;
 
