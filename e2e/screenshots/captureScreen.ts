@@ -3,6 +3,8 @@ import axe from 'axe-core';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { listTextDefects } from './listTextDefects';
+
 const MAX_FRAME_COUNT = 8;
 const FRAME_INTERVAL_MS = 150;
 
@@ -26,9 +28,10 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map(({ failureSummary, html }) => `${id}: ${failureSummary}\n${html}`));
 }
 
-/** Saves the screen to `imagePath`. A serious accessibility violation fails the test without ending it. */
-export async function captureScreen(page: Page, imagePath: string): Promise<void> {
+/** Saves the screen to `imagePath`. An accessibility or text defect fails the test without ending it. */
+export async function captureScreen(page: Page, imagePath: string, language: string): Promise<void> {
   await mkdir(path.dirname(imagePath), { recursive: true });
   await writeFile(imagePath, await takeStableScreenshot(page));
-  expect.soft(await listSeriousViolations(page), `axe-core on ${path.basename(imagePath)}`).toEqual([]);
+  const defects = [...(await listSeriousViolations(page)), ...(await listTextDefects(page, language))];
+  expect.soft(defects, `defects in ${path.basename(imagePath)}`).toEqual([]);
 }

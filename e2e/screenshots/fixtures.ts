@@ -3,6 +3,7 @@ import path from 'node:path';
 import { BusinessApi, type Credentials } from '../support/BusinessApi';
 import { test as base } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
+import { scaleText } from './scaleText';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 
@@ -13,13 +14,27 @@ export function getSampleCredentials(user: SampleUser): Credentials {
   return { email: `${user}@kirkit.test`, password: 'kirkit-demo' };
 }
 
-export const test = base.extend<{ captureScreen: (name: string) => Promise<void> }>({
+export interface ScreenshotOptions {
+  /** The phone's font scale setting, where 1 is 100%. */
+  fontScale: number;
+}
+
+export const test = base.extend<ScreenshotOptions & { captureScreen: (name: string) => Promise<void> }>({
+  fontScale: [1, { option: true }],
+
+  context: async ({ context, fontScale }, use) => {
+    await scaleText(context, fontScale);
+    await use(context);
+  },
+
   // The sample business, which all screenshot tests of a run share.
   api: async ({ request }, use) => use(await BusinessApi.signIn(request, getSampleCredentials('admin'))),
 
-  captureScreen: ({ page }, use, { file, project }) => {
+  captureScreen: ({ page, language }, use, { file, project }) => {
     const featureDirectory = path.join(OUTPUT_DIRECTORY, path.basename(file, '.screenshots.ts'));
-    return use((name) => captureScreen(page, path.join(featureDirectory, `${name}.${project.name}.png`)));
+    return use((name) =>
+      captureScreen(page, path.join(featureDirectory, `${name}.${project.name}.png`), language),
+    );
   },
 });
 
