@@ -1,7 +1,6 @@
 // Packages that ship untranspiled code or only ES modules.
 const TRANSPILED_PACKAGE_PREFIXES = [
   '@expo',
-  '@point-of-sale',
   '@react-native',
   '@react-navigation',
   '@reduxjs',
