@@ -25,7 +25,10 @@ async function loadResponse(request) {
 }
 
 self.addEventListener('install', (event) => event.waitUntil(cacheFiles()));
-self.addEventListener('activate', (event) => event.waitUntil(deleteOldCaches()));
+// The claim lets the page of the first visit load its lazy chunks, such as the QR decoder, offline.
+self.addEventListener('activate', (event) =>
+  event.waitUntil(Promise.all([self.clients.claim(), deleteOldCaches()])),
+);
 self.addEventListener('fetch', (event) => {
   // API calls are outside the scope, and are never cached.
   if (event.request.url.startsWith(self.registration.scope)) event.respondWith(loadResponse(event.request));
