@@ -20,6 +20,7 @@ from kirkit.features.orders.schemas import OrderQuery
 from kirkit.models.customer import Customer
 from kirkit.models.order import Order, OrderItem, StageEvent
 from kirkit.models.payment import Discount, Payment
+from kirkit.models.rejected_payment import RejectedPayment
 from kirkit.models.sms import SmsLog
 
 ORDER_NUMBER_PATTERN = re.compile(r"#?\s*([1-9][0-9]{0,8})(-[0-9]{1,3})?")
@@ -30,6 +31,11 @@ SELECT_CHILDREN = {
     "items": build_row_select(records.OrderItem, OrderItem.order_id).order_by(OrderItem.index),
     "stage_events": build_row_select(records.StageEvent, StageEvent.order_id).order_by(StageEvent.sequence_number),
     "payments": build_row_select(records.Payment, Payment.order_id).order_by(Payment.at, Payment.id),
+    "unapplied_payments": build_row_select(records.UnappliedPayment, RejectedPayment.order_id)
+    .add_columns(RejectedPayment.order_id)
+    .join(Order, (Order.id == RejectedPayment.order_id) & (Order.business_id == RejectedPayment.business_id))
+    .where(RejectedPayment.resolution.is_(None))
+    .order_by(RejectedPayment.at, RejectedPayment.id),
     "discounts": build_row_select(records.Discount, Discount.order_id).order_by(Discount.at, Discount.id),
     "sms_logs": build_row_select(messaging_schemas.SmsLog, SmsLog.order_id).order_by(SmsLog.at, SmsLog.id),
 }

@@ -54,6 +54,16 @@ class Payment(Schema):
     at: datetime
 
 
+class UnappliedPayment(Schema):
+    """A rejected payment that accounting has not resolved. The money was taken, but is not part of `paid`."""
+
+    id: UUID
+    amount: Money
+    method: PaymentMethod
+    by_user_id: UUID
+    at: datetime
+
+
 class Discount(Schema):
     id: UUID
     order_id: UUID
@@ -103,6 +113,8 @@ class Order(Schema):
     items: list[OrderItem]
     stage_events: list[StageEvent]
     payments: list[Payment]
+    # Optional for clients, whose stored copy of an order may lack it.
+    unapplied_payments: list[UnappliedPayment] = Field(default_factory=list)
     discounts: list[Discount]
     media: list[Media]
     sms_logs: list[SmsLog]
