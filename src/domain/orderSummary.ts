@@ -35,14 +35,13 @@ export function isOrderReady(order: Pick<Order, 'stage' | 'items'>): boolean {
   return order.stage === 'washing' && items.length > 0 && items.every((item) => item.status !== 'received');
 }
 
-/** True for an order that was cancelled after its pickup and whose items are not all handed back. */
+/** True for a finished carpet order with a carpet on hand: cancelled after its pickup, or added after its delivery. */
 export function isOrderToReturn(order: Pick<Order, 'stage' | 'module' | 'items' | 'stageEvents'>): boolean {
-  const cancellation = order.stageEvents.find((event) => event.to === 'cancelled');
-  if (order.module !== 'carpet' || !cancellation) return false;
-  // A pickup made offline can lose to a cancellation. Racking such a carpet shows that it was collected.
+  if (order.module !== 'carpet' || !isStageFinished(order.stage)) return false;
+  // Before the pickup, "received" only means booked.
+  const wasPickedUp = !order.stageEvents.some(({ from, to }) => from === 'pickup' && to === 'cancelled');
   return order.items.some(
-    ({ status }) =>
-      status === 'ready' || status === 'loaded' || (status === 'received' && cancellation.from !== 'pickup'),
+    ({ status }) => status === 'ready' || status === 'loaded' || (status === 'received' && wasPickedUp),
   );
 }
 

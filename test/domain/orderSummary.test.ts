@@ -63,3 +63,13 @@ test('an order cancelled before its pickup is to return once a carpet is racked'
 test('a cancelled order whose items were handed back is not to return', () => {
   expect(isOrderToReturn(buildCancelledOrder('washing', 'delivered'))).toBe(false);
 });
+
+test.each([
+  [['delivered', 'received'], true],
+  [['delivered', 'ready'], true],
+  [['delivered', 'notCollected'], false],
+])('a delivered order with items %j has toReturn=%s', (statuses, expected) => {
+  const order = buildOrder({ stage: 'delivered', items: statuses.map((status) => buildItem({ status })) });
+
+  expect(isOrderToReturn(order)).toBe(expected);
+});

@@ -11,6 +11,9 @@ from kirkit.domain.pricing import ItemStatus, OrderModule, Pricing
 from kirkit.domain.stages import OrderStage
 from kirkit.models.base import FieldEditsMixin, SyncedModel, TenantModel, build_sync_index
 
+# Literal values, because PostgreSQL cannot match bound parameters to the predicate of a partial index.
+IS_ITEM_UNDELIVERED = text("status IN ('received', 'ready', 'loaded')")
+
 
 class Order(FieldEditsMixin, SyncedModel):
     __tablename__ = "orders"
@@ -59,6 +62,7 @@ class OrderItem(FieldEditsMixin, TenantModel):
     __tablename__ = "order_items"
     __table_args__ = (
         Index(None, "business_id"),
+        Index("ix_order_items_undelivered", "business_id", "order_id", postgresql_where=IS_ITEM_UNDELIVERED),
         UniqueConstraint("order_id", "index"),
         CheckConstraint("unit_price >= 0 AND line_total >= 0", name="prices"),
         CheckConstraint("(width_cm IS NULL) = (length_cm IS NULL)", name="size_pair"),

@@ -71,6 +71,25 @@ async def test_address_edit_raises_the_version_of_its_customer(admin_client):
     assert (updated["addresses"][0]["text"], updated["version"]) == ("B", customer["version"] + 1)
 
 
+def build_address_removal(customer):
+    address_id = customer["addresses"][0]["id"]
+    return build_mutation("address.update", id=address_id, customerId=customer["id"], archived=True)
+
+
+async def test_call_centre_removes_an_address(admin_client):
+    customer = await create_customer(admin_client)
+
+    await apply_mutations(await add_staff_client(admin_client, "callcenter"), build_address_removal(customer))
+
+    assert (await get_customer(admin_client, customer["id"]))["addresses"][0]["archived"] is True
+
+
+async def test_field_staff_cannot_remove_an_address(field_client):
+    customer = await create_customer(field_client)
+
+    assert await get_rejection_code(field_client, build_address_removal(customer)) == "not_allowed"
+
+
 async def test_balance_sums_the_orders_that_are_not_cancelled(admin_client):
     customer = await create_customer(admin_client)
     for stage, total in (("pickup", "300.00"), ("delivered", "50.50"), ("cancelled", "999.00")):

@@ -5,8 +5,8 @@ import pytest
 
 from kirkit.core.clock import get_now
 from kirkit.models.order import Order
-from tests.support.clients import update_row
-from tests.support.mutations import apply_mutations, build_mutation, pull_changes
+from tests.support.clients import add_staff_client, update_row
+from tests.support.mutations import apply_mutations, build_mutation, get_rejection_code, pull_changes
 from tests.support.orders import build_item, build_stage_mutation, create_order, get_order
 
 
@@ -57,3 +57,62 @@ async def test_cancelled_upholstery_has_nothing_to_return(admin_client):
     order = await create_cancelled_order(admin_client, "washing", module="upholstery")
 
     assert await is_pulled_after_a_year(admin_client, order) is False
+
+
+async def test_old_delivered_order_is_not_pulled_once_it_is_paid(admin_client):
+    order = await create_order(admin_client, stage="delivered", total="0.00")
+
+    assert await is_pulled_after_a_year(admin_client, order) is False
+
+
+async def test_old_delivered_order_is_pulled_while_an_item_added_later_is_undelivered(admin_client):
+    order = await create_order(admin_client, stage="delivered", total="0.00")
+    item = build_item(orderId=order["id"], widthCm=None, lengthCm=None)
+
+    await apply_mutations(admin_client, build_mutation("item.create", **item))
+
+    assert await is_pulled_after_a_year(admin_client, order) is True
+
+
+async def list_statuses_after_rejected_pickup(admin_client, field_client, **fields):
+    order = await create_cancelled_order(admin_client, "pickup", driverId=field_client.user_id, **fields)
+    cursor = (await pull_changes(admin_client))["cursor"]
+    assert await get_rejection_code(field_client, build_stage_mutation(order, "pickup", "washing")) == "order_cancelled"
+    orders = (await pull_changes(admin_client, cursor))["orders"]
+    return [item["status"] for order in orders for item in order["items"]]
+
+
+async def test_office_pulls_the_carpets_of_a_pickup_that_lost_to_a_cancellation_as_loaded(admin_client, field_client):
+    items = [build_item(), build_item(status="notCollected")]
+
+    statuses = await list_statuses_after_rejected_pickup(admin_client, field_client, items=items)
+
+    assert statuses == ["loaded", "notCollected"]
+
+
+async def test_rejected_pickup_without_items_gets_an_item_to_return(admin_client, field_client):
+    assert await list_statuses_after_rejected_pickup(admin_client, field_client, items=[]) == ["loaded"]
+
+
+async def test_rejected_upholstery_visit_changes_nothing(admin_client, field_client):
+    assert await list_statuses_after_rejected_pickup(admin_client, field_client, module="upholstery") == []
+
+
+async def test_pickup_by_a_role_without_permission_changes_nothing(admin_client):
+    order = await create_cancelled_order(admin_client, "pickup")
+    accounting_client = await add_staff_client(admin_client, "accounting")
+
+    await get_rejection_code(accounting_client, build_stage_mutation(order, "pickup", "washing"))
+
+    assert (await get_order(admin_client, order["id"]))["items"][0]["status"] == "received"
+
+
+@pytest.mark.parametrize(("stage", "expected_item_count"), [("pickup", 0), ("washing", 1)])
+async def test_order_without_items_gets_an_item_to_return_if_cancelled_after_pickup(
+    admin_client, stage, expected_item_count
+):
+    order = await create_cancelled_order(admin_client, stage, items=[])
+
+    order = await get_order(admin_client, order["id"])
+
+    assert (len(order["items"]), order["total"]) == (expected_item_count, "0.00")

@@ -45,7 +45,8 @@ export function OrderItemSheet({
   if (!order) return null;
   const item = order.items.find(({ id }) => id === itemId) ?? null;
   const [unmeasuredItem, otherUnmeasuredItem] = order.items.filter(needsMeasuring);
-  const hasStatus = item && order.module === 'carpet' && order.stage !== 'delivered' && isItemCollected(item);
+  const isHandedOver = order.stage === 'delivered' && item?.status === 'delivered';
+  const hasStatus = item && order.module === 'carpet' && !isHandedOver && isItemCollected(item);
 
   async function handleSave(editedItem: ItemDraft, originalItem: ItemDraft | null) {
     await saveMutations(buildItemMutations(orderId, originalItem ? [originalItem] : [], [editedItem]));

@@ -101,6 +101,9 @@ async def create_address(context: WriteContext, payload: schemas.AddressCreate) 
 
 async def update_address(context: WriteContext, payload: schemas.AddressUpdate) -> None:
     require_permission(context.actor, Permission.EDIT_CUSTOMERS)
+    if "archived" in payload.model_fields_set:
+        # The roles that may not remove an item may not remove an address either.
+        require_permission(context.actor, Permission.REMOVE_ITEM)
     customer = await get_writable_customer(context, payload.customer_id)
     address = await get_address(context, customer.id, payload.id)
     apply_latest_edits(context, address, payload.get_changes("customer_id"))

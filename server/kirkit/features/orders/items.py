@@ -40,6 +40,19 @@ def update_line_total(item: OrderItem) -> None:
     item.line_total = calculate_line_total(item)
 
 
+def insert_item(context: WriteContext, order: Order, fields: dict[str, Any]) -> None:
+    order.last_item_index += 1
+    item = OrderItem(
+        **fields,
+        business_id=order.business_id,
+        order_id=order.id,
+        index=order.last_item_index,
+        label_code=f"{order.number}-{order.last_item_index}",
+    )
+    update_line_total(item)
+    context.session.add(item)
+
+
 async def add_items(context: WriteContext, order: Order, new_items: Sequence[schemas.NewItem]) -> None:
     await require_unerased_customer(context, order.customer_id)
     if len(await list_items(context, order)) + len(new_items) > MAX_ITEMS_PER_ORDER:
@@ -48,16 +61,7 @@ async def add_items(context: WriteContext, order: Order, new_items: Sequence[sch
     price_item_ids = {new_item.price_item_id for new_item in new_items}
     overrides = {price_item_id: await get_price_overrides(context, price_item_id) for price_item_id in price_item_ids}
     for new_item in new_items:
-        order.last_item_index += 1
-        item = OrderItem(
-            **new_item.model_dump(exclude={"order_id"}) | overrides[new_item.price_item_id],
-            business_id=order.business_id,
-            order_id=order.id,
-            index=order.last_item_index,
-            label_code=f"{order.number}-{order.last_item_index}",
-        )
-        update_line_total(item)
-        context.session.add(item)
+        insert_item(context, order, new_item.model_dump(exclude={"order_id"}) | overrides[new_item.price_item_id])
     await update_order_totals(context, order)
 
 

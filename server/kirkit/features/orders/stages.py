@@ -7,6 +7,7 @@ from kirkit.features.common.writes import WriteContext, force_edit
 from kirkit.features.messaging.order_events import announce_stage_move
 from kirkit.features.orders.aggregate import get_writable_order, update_order_totals
 from kirkit.features.orders.items import list_items
+from kirkit.features.orders.returns import add_unlisted_item
 from kirkit.features.orders.schemas import StageChange
 from kirkit.models.order import Order, StageEvent
 
@@ -41,6 +42,8 @@ async def change_stage(context: WriteContext, payload: StageChange) -> None:
         await set_collected_items_status(context, order, ItemStatus.DELIVERED)
     elif from_stage is OrderStage.DELIVERED:
         await set_collected_items_status(context, order, ItemStatus.LOADED)
+    elif to_stage is OrderStage.CANCELLED and from_stage is not OrderStage.PICKUP:
+        await add_unlisted_item(context, order)
     order.stage = to_stage
     context.session.add(
         StageEvent(
