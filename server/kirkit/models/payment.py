@@ -2,7 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kirkit.domain.payments import PaymentMethod
@@ -25,6 +25,8 @@ class Payment(TenantModel):
     card_ref: Mapped[str | None]
     note: Mapped[str] = mapped_column(default="")
     reversed_payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"), index=True)
+    # An imported refund due, or its reversal. No money moved, so it has no ledger entry and is not revenue.
+    is_opening_balance: Mapped[bool] = mapped_column(server_default=false())
     by_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     at: Mapped[datetime]
 

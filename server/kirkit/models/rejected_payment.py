@@ -2,7 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kirkit.domain.ledger import Resolution
@@ -16,6 +16,7 @@ class RejectedPayment(SyncedModel):
     __tablename__ = "rejected_payments"
     __table_args__ = (
         build_sync_index(),
+        Index("ix_rejected_payments_unresolved", "order_id", postgresql_where=text("resolution IS NULL")),
         CheckConstraint("amount > 0", name="amount"),
     )
 

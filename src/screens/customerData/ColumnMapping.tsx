@@ -13,10 +13,12 @@ const FIELDS: ImportField[] = [
   'address',
   'neighbourhood',
   'balance',
+  'refundDue',
   'notes',
   'directions',
   'addressLabel',
   'location',
+  'recordId',
   'ignored',
 ];
 

@@ -51,6 +51,9 @@ function PreviewSummary({ preview }: { preview: ImportPreview }) {
           message={t('customerImport.debtHint')}
         />
       )}
+      {isPositiveMoney(preview.totalRefundDue) && (
+        <Notice title={t('customerImport.totalRefundDue', { amount: formatMoney(preview.totalRefundDue) })} />
+      )}
       {preview.skippedCount > 0 && <Notice tone="neutral" message={t('customerImport.skippedHint')} />}
     </>
   );

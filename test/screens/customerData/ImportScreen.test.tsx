@@ -23,6 +23,7 @@ const PREVIEW = {
   skippedCount: 0,
   errorCount: 0,
   totalBalance: '1285.50',
+  totalRefundDue: '0.00',
   errors: [],
 };
 const RESULT = {

@@ -12,7 +12,7 @@ from kirkit.domain.stages import UNFINISHED_STAGES
 from kirkit.features.common.queries import get_record
 from kirkit.features.common.writes import WriteContext
 from kirkit.features.media.service import remove_media
-from kirkit.features.orders.collections import build_to_return_condition
+from kirkit.features.orders.returns import build_to_return_condition
 from kirkit.models.customer import Address, Customer
 from kirkit.models.ledger import LedgerEntry
 from kirkit.models.media import Media

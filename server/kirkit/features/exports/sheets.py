@@ -9,11 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kirkit.core.spreadsheets import Cell, Sheet
 from kirkit.features.exports.statements import Statement
+from kirkit.features.reports.texts import Texts
 
 FETCH_SIZE = 1000
 # Excel's limit, less the header.
 MAX_SHEET_ROW_COUNT = 1_048_575
-Texts = dict[str | None, str]
 
 
 def convert_value(texts: Texts, value: Cell) -> Cell:

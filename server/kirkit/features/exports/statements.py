@@ -3,8 +3,10 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Label, Select, SQLColumnExpression, case, func, select
+from sqlalchemy import Label, Select, SQLColumnExpression, String, case, cast, func, select
 
+from kirkit.domain.money import ZERO
+from kirkit.features.reports.open_accounts import select_accounts
 from kirkit.models.base import TenantModel
 from kirkit.models.business import Business
 from kirkit.models.customer import Address, Customer
@@ -38,11 +40,21 @@ def select_user_name(user_id: SQLColumnExpression[Any]) -> SQLColumnExpression[s
     return select(User.display_name).where(User.id == user_id).scalar_subquery()
 
 
+def select_money_records(
+    model: type[Payment | Discount], business_id: UUID, **columns: SQLColumnExpression[Any]
+) -> Statement:
+    person = select_user_name(model.by_user_id)
+    return select_order_records(
+        model, business_id, date=model.at, amount=model.amount, **columns, person=person, note=model.note
+    ).order_by(model.at)
+
+
 def select_customers(business_id: UUID) -> Statement:
     """One row for each address, in the form that the import reads. Only a customer's first row has the amounts."""
     address_order = [Address.position, Address.id]
     is_first_row = func.row_number().over(partition_by=Customer.id, order_by=address_order) == 1
     location = func.concat(case((Address.is_approximate, "~")), Address.lat, ", ", Address.lng)
+    accounts = select_accounts(business_id)
     return (
         select_columns(
             Customer,
@@ -55,10 +67,12 @@ def select_customers(business_id: UUID) -> Statement:
             addressLabel=Address.label,
             directions=Address.directions,
             location=case((Address.lat.is_not(None), location)),
-            balance=case((is_first_row & (Customer.balance >= 0), Customer.balance)),
-            refundDue=case((is_first_row & (Customer.balance < 0), -Customer.balance)),
+            balance=case((is_first_row, func.coalesce(accounts.c.due_amount, ZERO))),
+            refundDue=case((is_first_row, func.nullif(accounts.c.refund_due_amount, ZERO))),
             note=case((is_first_row, Customer.notes)),
+            recordId=cast(Customer.id, String),
         )
+        .outerjoin(accounts, accounts.c.customer_id == Customer.id)
         .outerjoin(Address, (Address.customer_id == Customer.id) & ~Address.archived)
         .where(Customer.merged_into_id.is_(None), Customer.erased_at.is_(None))
         .order_by(Customer.search_text, Customer.id, *address_order)
@@ -127,24 +141,10 @@ def build_order_statements(business_id: UUID) -> dict[str, Statement]:
 
 def build_money_statements(business_id: UUID) -> dict[str, Statement]:
     return {
-        "payments": select_order_records(
-            Payment,
-            business_id,
-            date=Payment.at,
-            amount=Payment.amount,
-            method=Payment.method,
-            cardRef=Payment.card_ref,
-            person=select_user_name(Payment.by_user_id),
-            note=Payment.note,
-        ).order_by(Payment.at),
-        "discounts": select_order_records(
-            Discount,
-            business_id,
-            date=Discount.at,
-            amount=Discount.amount,
-            person=select_user_name(Discount.by_user_id),
-            note=Discount.note,
-        ).order_by(Discount.at),
+        "payments": select_money_records(Payment, business_id, method=Payment.method, cardRef=Payment.card_ref).where(
+            ~Payment.is_opening_balance
+        ),
+        "discounts": select_money_records(Discount, business_id),
         "ledger": select_order_records(
             LedgerEntry,
             business_id,

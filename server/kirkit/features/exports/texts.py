@@ -52,6 +52,7 @@ TEXTS = {
     "rack": ("Rack", "Raf"),
     "ready": ("Ready", "Hazır"),
     "received": ("Received", "Alındı"),
+    "recordId": ("Kirkit ID", "Kirkit kimliği"),
     "role": ("Role", "Görev"),
     "routes": ("Routes", "Rotalar"),
     "secondPhone": ("Second phone", "İkinci telefon"),
@@ -73,7 +74,5 @@ TEXTS = {
 }
 
 
-def get_texts(language: Language) -> dict[str | None, str]:
-    texts = report_texts.get_texts(language)
-    texts.update((key, turkish if language is Language.TR else english) for key, (english, turkish) in TEXTS.items())
-    return texts
+def get_texts(language: Language) -> report_texts.Texts:
+    return report_texts.get_texts(language, report_texts.TEXTS | TEXTS)

@@ -2,6 +2,7 @@
 
 import secrets
 from collections.abc import Sequence
+from decimal import Decimal
 from typing import Any
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
@@ -9,6 +10,8 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import insert, select
 
 from kirkit.domain.languages import Language
+from kirkit.domain.money import ZERO
+from kirkit.domain.payments import PaymentMethod
 from kirkit.domain.pricing import ItemStatus, OrderModule, Pricing
 from kirkit.domain.search import build_search_text
 from kirkit.domain.stages import OrderStage
@@ -18,6 +21,7 @@ from kirkit.features.orders.service import allocate_order_number
 from kirkit.models.base import TenantModel
 from kirkit.models.customer import Address, Customer
 from kirkit.models.order import Order, OrderItem
+from kirkit.models.payment import Payment
 
 OPENING_BALANCE_KINDS = {Language.EN: "Previous balance", Language.TR: "Önceki bakiye"}
 # 16 random bytes are 22 URL-safe characters.
@@ -38,21 +42,40 @@ def build_customer_values(context: WriteContext, customer: ParsedCustomer) -> Va
     }
 
 
-def build_order_values(context: WriteContext, customer_values: Values) -> Values:
+def build_debt_values(context: WriteContext, customer_id: UUID, amount: Decimal) -> Values:
     today = context.origin.occurred_at.astimezone(ZoneInfo(context.business.time_zone)).date()
     return {
         "id": uuid4(),
         "version": context.version,
         "number": allocate_order_number(context.business),
-        "customer_id": customer_values["id"],
+        "customer_id": customer_id,
         "module": OrderModule.CARPET,
         "stage": OrderStage.DELIVERED,
         "pickup_date": today,
         "delivery_date": today,
-        "total": customer_values["balance"],
+        "total": amount,
+        "paid": ZERO,
         "tracking_token": secrets.token_urlsafe(TRACKING_TOKEN_BYTES),
         "is_opening_balance": True,
         "last_item_index": 1,
+    }
+
+
+def build_refund_due_values(context: WriteContext, customer_id: UUID, amount: Decimal) -> Values:
+    """A paid and cancelled order, which is refunded like any other."""
+    return build_debt_values(context, customer_id, amount) | {"stage": OrderStage.CANCELLED, "paid": amount}
+
+
+def build_payment_values(context: WriteContext, order_values: Values) -> Values:
+    return {
+        "order_id": order_values["id"],
+        "customer_id": order_values["customer_id"],
+        "amount": order_values["paid"],
+        "method": PaymentMethod.CASH,
+        "note": OPENING_BALANCE_KINDS[context.business.language],
+        "is_opening_balance": True,
+        "by_user_id": context.actor.user_id,
+        "at": context.origin.occurred_at,
     }
 
 
@@ -92,14 +115,16 @@ async def store_batch(context: WriteContext, batch: Sequence[ParsedCustomer]) ->
     known_phones = set(await context.session.scalars(statement))
     new_customers = [customer for customer in batch if customer.phone not in known_phones]
     customer_rows = [build_customer_values(context, customer) for customer in new_customers]
-    address_rows = [
-        values
-        for row, customer in zip(customer_rows, new_customers, strict=True)
-        for values in list_address_values(row["id"], customer)
-    ]
-    order_rows = [build_order_values(context, row) for row in customer_rows if row["balance"]]
+    address_rows, order_rows = [], []
+    for row, customer in zip(customer_rows, new_customers, strict=True):
+        address_rows += list_address_values(row["id"], customer)
+        if customer.balance:
+            order_rows.append(build_debt_values(context, row["id"], customer.balance))
+        if customer.refund_due:
+            order_rows.append(build_refund_due_values(context, row["id"], customer.refund_due))
     await insert_rows(context, Customer, customer_rows)
     await insert_rows(context, Address, address_rows)
     await insert_rows(context, Order, order_rows)
     await insert_rows(context, OrderItem, [build_item_values(context, row) for row in order_rows])
+    await insert_rows(context, Payment, [build_payment_values(context, row) for row in order_rows if row["paid"]])
     return len(new_customers)

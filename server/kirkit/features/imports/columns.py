@@ -31,6 +31,8 @@ HEADER_PATTERNS = {
     ImportField.LOCATION: "konum|koordinat(lar)?|coordinates",
     ImportField.BALANCE: "(kalan|toplam|eski|onceki|guncel|devir|previous|opening|outstanding|total)?"
     "(borcu?|bakiye(si)?|borcbakiye(si)?|veresiye|balance|debt)(tutari?|due)?(tl|try)?|kalan|devir|amountdue",
+    ImportField.REFUND_DUE: "iadeedilecek(tutar)?|refunddue",
+    ImportField.RECORD_ID: "kirkit(id|kimligi)",
     ImportField.NOTES: "not(u|lar|lari)?|aciklama(lar)?|notes?|comments?|remarks?",
 }
 HEADER_EXPRESSIONS = {

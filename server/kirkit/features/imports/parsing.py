@@ -38,6 +38,8 @@ class ParsedCustomer:
     second_phone: str | None
     notes: str
     balance: Decimal
+    refund_due: Decimal
+    record_id: str
     addresses: list[ParsedAddress]
 
 
@@ -73,6 +75,10 @@ def parse_address(cells: CellsByField) -> ParsedAddress:
     )
 
 
+def parse_amount(cells: Sequence[Cell], decimal_separators: set[str]) -> Decimal:
+    return parse_balance(cells[0] if cells else "", decimal_separators)
+
+
 def parse_row(row: Row, fields: Sequence[ImportField], decimal_separators: set[str]) -> ParsedCustomer:
     if extra_cells := [cell for cell in row.cells[len(fields) :] if cell != ""]:
         raise RowError(RowCause.EXTRA_CELLS, extra_cells[0])
@@ -94,7 +100,9 @@ def parse_row(row: Row, fields: Sequence[ImportField], decimal_separators: set[s
         phone=phones[0],
         second_phone=phones[1] if len(phones) > 1 else None,
         notes=join_long_text([*cells[ImportField.NOTES], *phones[2:]], "\n"),
-        balance=parse_balance(next(iter(cells[ImportField.BALANCE]), ""), decimal_separators),
+        balance=parse_amount(cells[ImportField.BALANCE], decimal_separators),
+        refund_due=parse_amount(cells[ImportField.REFUND_DUE], decimal_separators),
+        record_id=join_short_text(cells[ImportField.RECORD_ID]),
         addresses=[] if address == ParsedAddress() else [address],
     )
 
@@ -106,29 +114,27 @@ def add_further_address(customer: ParsedCustomer, later: ParsedCustomer) -> None
         or later.second_phone not in (None, customer.second_phone)
         or later.notes not in ("", customer.notes)
     )
-    if has_other_details or later.balance:
+    if has_other_details or later.balance or later.refund_due:
         raise RowError(RowCause.REPEATED_PHONE, customer.row_number)
     if len(customer.addresses) >= MAX_ADDRESSES_PER_CUSTOMER:
         raise RowError(RowCause.TOO_MANY_ADDRESSES, customer.name)
     customer.addresses += [address for address in later.addresses if address not in customer.addresses]
 
 
-def list_balance_cells(table: Table, fields: Sequence[ImportField]) -> list[Cell]:
-    if ImportField.BALANCE not in fields:
-        return []
-    index = fields.index(ImportField.BALANCE)
-    return [row.cells[index] for row in table.rows if index < len(row.cells)]
+def list_amount_cells(table: Table, fields: Sequence[ImportField]) -> list[Cell]:
+    indexes = [fields.index(name) for name in (ImportField.BALANCE, ImportField.REFUND_DUE) if name in fields]
+    return [row.cells[index] for row in table.rows for index in indexes if index < len(row.cells)]
 
 
 def parse_table(table: Table, fields: Sequence[ImportField]) -> ParsedFile:
     """`fields` has one entry for each column. CPU-bound."""
-    decimal_separators = find_decimal_separators(list_balance_cells(table, fields))
+    decimal_separators = find_decimal_separators(list_amount_cells(table, fields))
     parsed = ParsedFile()
-    customers_by_phone: dict[str, ParsedCustomer] = {}
+    customers_by_key: dict[tuple[str, str], ParsedCustomer] = {}
     for row in table.rows:
         try:
             customer = parse_row(row, fields, decimal_separators)
-            first = customers_by_phone.setdefault(customer.phone, customer)
+            first = customers_by_key.setdefault((customer.phone, customer.record_id), customer)
             if first is customer:
                 parsed.customers.append(customer)
             elif first == customer:

@@ -21,7 +21,10 @@ class ImportField(StrEnum):
     DIRECTIONS = "directions"
     LOCATION = "location"
     BALANCE = "balance"
+    REFUND_DUE = "refundDue"
     NOTES = "notes"
+    # Tells apart the customers of an export that share a number.
+    RECORD_ID = "recordId"
     IGNORED = "ignored"
 
 
@@ -84,6 +87,7 @@ class ImportPreview(Schema):
     skipped_count: int
     error_count: int
     total_balance: Money
+    total_refund_due: Money
     # The first few only.
     errors: list[RowIssue]
 

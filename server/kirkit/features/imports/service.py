@@ -1,11 +1,13 @@
 import asyncio
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 from itertools import islice
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from kirkit.core.errors import AlreadyExistsError, ErrorCode
 from kirkit.domain.money import ZERO
@@ -20,14 +22,23 @@ from kirkit.features.imports.errors import MAX_QUOTED_LENGTH, ImportFileError, b
 from kirkit.features.imports.parsing import ParsedCustomer, ParsedFile, parse_table
 from kirkit.features.imports.schemas import ImportField, RowCause
 from kirkit.features.imports.tables import Table, read_table
+from kirkit.features.reports.open_accounts import select_accounts
 from kirkit.models.customer import Customer
 from kirkit.models.customer_import import CustomerImport
 
 BATCH_SIZE = 500
 EXAMPLE_COUNT = 3
 PREVIEW_ERROR_COUNT = 20
-# The name and the balance of each stored customer, by either phone number.
-KnownCustomers = dict[str, tuple[str, Decimal]]
+
+
+class KnownCustomer(NamedTuple):
+    name: str
+    due_amount: Decimal
+    refund_due_amount: Decimal
+
+
+# The stored customers, by either phone number.
+KnownCustomers = dict[str, list[KnownCustomer]]
 
 
 @dataclass(frozen=True)
@@ -40,21 +51,37 @@ class ImportPlan:
 
 async def load_known_customers(runtime: Runtime, actor: Actor) -> KnownCustomers:
     """Merged customers count too, or repeating an import would bring them and their debts back."""
-    statement = select(Customer.name, Customer.balance, Customer.phone, Customer.second_phone)
+    accounts = select_accounts(actor.business_id)
+    amounts = [func.coalesce(amount, ZERO) for amount in (accounts.c.due_amount, accounts.c.refund_due_amount)]
+    statement = (
+        select(Customer.phone, Customer.second_phone, Customer.name, *amounts)
+        .outerjoin(accounts, accounts.c.customer_id == Customer.id)
+        .where(Customer.business_id == actor.business_id)
+    )
+    known_customers: KnownCustomers = {}
     async with runtime.database.open_snapshot() as session:
-        rows = await session.execute(statement.where(Customer.business_id == actor.business_id))
-        return {phone: (name, balance) for name, balance, *phones in rows for phone in phones if phone}
+        for phone, second_phone, *details in await session.execute(statement):
+            for number in filter(None, (phone, second_phone)):
+                known_customers.setdefault(number, []).append(KnownCustomer(*details))
+    return known_customers
+
+
+def is_already_stored(customer: ParsedCustomer, known: KnownCustomer) -> bool:
+    return (
+        fold_text(known.name) == fold_text(customer.name)
+        and customer.balance in (ZERO, known.due_amount)
+        and customer.refund_due in (ZERO, known.refund_due_amount)
+    )
 
 
 def build_plan(parsed: ParsedFile, known_customers: KnownCustomers) -> ImportPlan:
     new_customers, warnings = [], []
     for customer in parsed.customers:
-        if customer.phone not in known_customers:
+        matches = known_customers.get(customer.phone)
+        if matches is None:
             new_customers.append(customer)
-            continue
-        name, balance = known_customers[customer.phone]
-        if fold_text(name) != fold_text(customer.name) or customer.balance not in (ZERO, balance):
-            warnings.append(build_row_issue(customer.row_number, RowCause.KNOWN_PHONE, name))
+        elif not any(is_already_stored(customer, known) for known in matches):
+            warnings.append(build_row_issue(customer.row_number, RowCause.KNOWN_PHONE, matches[0].name))
     skipped_count = len(parsed.customers) - len(new_customers) + parsed.repeated_count
     return ImportPlan(new_customers, skipped_count, parsed.errors, warnings)
 
@@ -96,6 +123,7 @@ def build_preview(upload: schemas.ImportUpload, known_customers: KnownCustomers)
         skipped_count=plan.skipped_count,
         error_count=len(plan.errors),
         total_balance=sum((customer.balance for customer in plan.new_customers), ZERO),
+        total_refund_due=sum((customer.refund_due for customer in plan.new_customers), ZERO),
         errors=plan.errors[:PREVIEW_ERROR_COUNT],
     )
 
@@ -132,17 +160,27 @@ async def save_progress(context: WriteContext, import_id: UUID, processed_count:
     progress.processed_count, progress.total_count = processed_count, total_count
 
 
+def split_into_batches(customers: Sequence[ParsedCustomer]) -> Iterator[list[ParsedCustomer]]:
+    """Customers that share a number share a batch, because a later batch skips a stored number."""
+    customers_by_phone = defaultdict(list)
+    for customer in customers:
+        customers_by_phone[customer.phone].append(customer)
+    groups = list(customers_by_phone.values())
+    for start in range(0, len(groups), BATCH_SIZE):
+        yield [customer for group in groups[start : start + BATCH_SIZE] for customer in group]
+
+
 async def import_customers(runtime: Runtime, actor: Actor, upload: schemas.ImportUpload) -> schemas.ImportResult:
     """Validate the whole file, then commit it in batches, between which other writes take the lock."""
     async with open_write(runtime, actor) as context:
         require_writable(context)
     plan, ignored_headers = await asyncio.to_thread(validate_upload, upload, await load_known_customers(runtime, actor))
-    total_count, created_count = len(plan.new_customers), 0
-    for start in range(0, total_count, BATCH_SIZE):
-        batch = plan.new_customers[start : start + BATCH_SIZE]
+    total_count, processed_count, created_count = len(plan.new_customers), 0, 0
+    for batch in split_into_batches(plan.new_customers):
+        processed_count += len(batch)
         async with open_write(runtime, actor) as context:
             created_count += await store_batch(context, batch)
-            await save_progress(context, upload.id, start + len(batch), total_count)
+            await save_progress(context, upload.id, processed_count, total_count)
     return schemas.ImportResult(
         created_count=created_count,
         skipped_count=plan.skipped_count + total_count - created_count,

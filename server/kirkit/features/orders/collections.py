@@ -7,31 +7,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kirkit.core.clock import get_now
 from kirkit.domain.permissions import Actor, Permission, has_permission
-from kirkit.domain.pricing import ItemStatus, OrderModule
 from kirkit.domain.stages import UNFINISHED_STAGES, OrderStage
 from kirkit.features.common.collections import SyncedCollection
 from kirkit.features.common.scopes import build_customer_scope, build_order_scope
 from kirkit.features.orders.queries import load_orders
+from kirkit.features.orders.returns import build_to_return_condition
 from kirkit.models.customer import Customer
-from kirkit.models.order import Order, OrderItem, PreviousAssignment, StageEvent
+from kirkit.models.order import Order, PreviousAssignment
 
 RECENT_PERIOD = timedelta(days=30)
-
-
-def build_to_return_condition() -> ColumnElement[bool]:
-    """A cancelled order whose carpets were collected and are not all handed back."""
-    was_picked_up = select(StageEvent.id).where(
-        StageEvent.order_id == OrderItem.order_id,
-        StageEvent.to_stage == OrderStage.CANCELLED,
-        StageEvent.from_stage != OrderStage.PICKUP,
-    )
-    held_items = select(OrderItem.id).where(
-        OrderItem.order_id == Order.id,
-        OrderItem.business_id == Order.business_id,
-        OrderItem.status.in_([ItemStatus.READY, ItemStatus.LOADED])
-        | ((OrderItem.status == ItemStatus.RECEIVED) & was_picked_up.exists()),
-    )
-    return (Order.stage == OrderStage.CANCELLED) & (Order.module == OrderModule.CARPET) & held_items.exists()
 
 
 def build_order_working_set() -> list[ColumnElement[bool]]:

@@ -1,6 +1,6 @@
 """A rejected payment is money that was taken. It counts in its collector's account until accounting resolves it."""
 
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -18,6 +18,7 @@ from kirkit.features.ledger.postings import (
     is_operation_posted,
     post_entries,
 )
+from kirkit.features.orders.aggregate import mark_order_changed
 from kirkit.features.payments import schemas
 from kirkit.features.payments.service import add_payment, build_payment_entry, get_payable_order
 from kirkit.models.business import Business
@@ -30,14 +31,22 @@ from kirkit.models.rejected_payment import RejectedPayment
 MAX_LISTED_COUNT = 200
 
 
+async def refresh_order(context: WriteContext, order_id: UUID) -> Order | None:
+    """Make devices pull the order, which embeds its unresolved payments. Return None if the business lacks it."""
+    order = await context.session.scalar(
+        select(Order).where(Order.id == order_id, Order.business_id == context.business.id)
+    )
+    if order is not None:
+        mark_order_changed(context, order)
+    return order
+
+
 async def store_rejected_payment(
     context: WriteContext, payload: schemas.PaymentCreate, error: ApplicationError
 ) -> None:
     if await context.session.get(LedgerEntry, payload.id) is not None:
         return
-    order = await context.session.scalar(
-        select(Order).where(Order.id == payload.order_id, Order.business_id == context.business.id)
-    )
+    order = await refresh_order(context, payload.order_id)
     order_id = order.id if order else None
     context.session.add(
         RejectedPayment(
@@ -90,17 +99,12 @@ async def apply_to_order(context: WriteContext, rejected: RejectedPayment, order
     return payment
 
 
-async def resolve_rejected_payment(
-    context: WriteContext, rejected_id: UUID, request: schemas.RejectedPaymentResolve
+async def post_resolution(
+    context: WriteContext, rejected: RejectedPayment, request: schemas.RejectedPaymentResolve
 ) -> None:
-    require_permission(context.actor, Permission.MANAGE_ACCOUNTS)
-    if await is_operation_posted(context, request.id):
-        return
-    rejected = await get_record(context.session, context.actor, RejectedPayment, rejected_id)
-    if rejected.resolution is not None:
-        raise ApplicationError(ErrorCode.ALREADY_RESOLVED, f"Payment {rejected_id} is already {rejected.resolution}")
     rejected.resolution, rejected.version = request.resolution, context.version
-    original = await context.session.get_one(LedgerEntry, rejected_id)
+    await refresh_order(context, rejected.order_id)
+    original = await context.session.get_one(LedgerEntry, rejected.id)
     account = get_entry_account(original)
     if request.resolution is Resolution.RETURNED_BY_OFFICE:
         account = get_own_account(context.actor, rejected.method)
@@ -119,3 +123,30 @@ async def resolve_rejected_payment(
     # No money moves, so both entries share one time and cancel out on every day of the ledger.
     opposite.at = payment.at
     await post_entries(context, request.id, build_payment_entry(LedgerKind.COLLECTION, account, payment), opposite)
+
+
+async def resolve_rejected_payment(
+    context: WriteContext, rejected_id: UUID, request: schemas.RejectedPaymentResolve
+) -> None:
+    require_permission(context.actor, Permission.MANAGE_ACCOUNTS)
+    if await is_operation_posted(context, request.id):
+        return
+    rejected = await get_record(context.session, context.actor, RejectedPayment, rejected_id)
+    if rejected.resolution is not None:
+        raise ApplicationError(ErrorCode.ALREADY_RESOLVED, f"Payment {rejected_id} is already {rejected.resolution}")
+    await post_resolution(context, rejected, request)
+
+
+async def apply_early_payments(context: WriteContext, order: Order) -> None:
+    """Apply the payments that were rejected before the new `order` existed, each only if it fits the balance."""
+    early_payments = await context.session.scalars(
+        select(RejectedPayment)
+        .filter_by(business_id=order.business_id, order_id=order.id, resolution=None)
+        .order_by(RejectedPayment.at, RejectedPayment.id)
+    )
+    for rejected in early_payments:
+        if rejected.amount <= order.balance:
+            request = schemas.RejectedPaymentResolve(
+                id=uuid5(rejected.id, Resolution.APPLIED), resolution=Resolution.APPLIED, order_id=order.id
+            )
+            await post_resolution(context, rejected, request)

@@ -8,11 +8,10 @@ from kirkit.features.reports import schemas
 from kirkit.features.reports.figures import list_figure_rows
 from kirkit.features.reports.open_accounts import list_open_accounts
 from kirkit.features.reports.revenue import build_revenue_report
-from kirkit.features.reports.texts import get_texts
+from kirkit.features.reports.texts import Texts, get_texts
 from kirkit.models.business import Business
 
 MAX_ROW_COUNT = 50_000
-Texts = dict[str | None, str]
 
 LEDGER_HEADERS = "date kind category method person order customer amount balance expected difference note"
 ACCOUNT_HEADERS = "customer phone balance delivered inProgress refundDue owedSince"

@@ -61,7 +61,7 @@ def select_payments() -> AnySelect:
         method=Payment.method,
         note=Payment.note,
         by_user_id=Payment.by_user_id,
-    )
+    ).where(~Payment.is_opening_balance)
 
 
 def select_billed_orders() -> AnySelect:

@@ -1,5 +1,6 @@
 from decimal import Decimal
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Subquery, func, select, text, tuple_, union_all
 from sqlalchemy.dialects.postgresql import aggregate_order_by
@@ -27,7 +28,7 @@ def sum_where(amount: ColumnElement[Any], condition: ColumnElement[bool]) -> Col
     return func.coalesce(func.sum(amount).filter(condition), ZERO)
 
 
-def select_accounts(business: Business) -> Subquery:
+def select_accounts(business_id: UUID) -> Subquery:
     """Return one row per customer with unsettled orders. Each half of the union has a partial index."""
     delivered_at = select(func.max(StageEvent.at)).where(
         StageEvent.order_id == Order.id, StageEvent.to_stage == OrderStage.DELIVERED
@@ -35,7 +36,7 @@ def select_accounts(business: Business) -> Subquery:
     # An opening balance has no stage events.
     owed_since = func.coalesce(delivered_at.scalar_subquery(), Order.created_at).label("owed_since")
     business_orders = select(Order.id, Order.customer_id, Order.stage, owed_since).where(
-        Order.business_id == business.id
+        Order.business_id == business_id
     )
     is_cancelled = Order.stage == OrderStage.CANCELLED
     orders = union_all(
@@ -52,6 +53,7 @@ def select_accounts(business: Business) -> Subquery:
             sum_where(due, is_billed).label("balance"),
             sum_where(due, is_delivered).label("delivered_amount"),
             sum_where(due, is_billed & ~is_delivered).label("in_progress_amount"),
+            sum_where(due, due > 0).label("due_amount"),
             sum_where(-due, due < 0).label("refund_due_amount"),
             func.min(orders.c.owed_since).filter(is_delivered, due > 0).label("owed_since"),
             func.array_agg(aggregate_order_by(orders.c.id, due.desc()))[1].label("order_id"),
@@ -65,7 +67,7 @@ async def sum_open_accounts(session: AsyncSession, business: Business) -> dict[D
     # The planner assumes that total <> paid holds for nearly every order. In a large business it would start
     # parallel workers for a few hundred rows, which takes 30 times as long as the query itself.
     await session.execute(text("SET LOCAL max_parallel_workers_per_gather = 0"))
-    accounts = select_accounts(business)
+    accounts = select_accounts(business.id)
     sums = [sum_where(accounts.c[field], accounts.c[field] > 0) for field in AMOUNT_FIELDS.values()]
     return dict(zip(AMOUNT_FIELDS, (await session.execute(select(*sums))).one(), strict=True))
 
@@ -74,7 +76,7 @@ async def list_open_accounts(
     session: AsyncSession, business: Business, kind: DebtKind, cursor: str | None, limit: int
 ) -> OpenAccountPage:
     """Return the customers with an amount of `kind`, largest first."""
-    accounts = select_accounts(business)
+    accounts = select_accounts(business.id)
     amount = accounts.c[AMOUNT_FIELDS[kind]]
 
     def select_customer_column(column: InstrumentedAttribute[str]) -> ColumnElement[str]:

@@ -2,6 +2,8 @@
 
 from kirkit.domain.languages import Language
 
+Texts = dict[str | None, str]
+
 # Each value holds the English and the Turkish text.
 TEXTS = {
     "advance": ("Cash advance", "Nakit avans"),
@@ -65,8 +67,7 @@ TEXTS = {
 }
 
 
-def get_texts(language: Language) -> dict[str | None, str]:
+def get_texts(language: Language, translations: dict[str, tuple[str, str]] = TEXTS) -> Texts:
     """None maps to an empty text, for a column without a value."""
-    texts: dict[str | None, str] = {None: ""}
-    texts.update((key, turkish if language is Language.TR else english) for key, (english, turkish) in TEXTS.items())
-    return texts
+    index = 1 if language is Language.TR else 0
+    return {None: "", **{key: pair[index] for key, pair in translations.items()}}
