@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DefaultButtonFooter, DefaultButtonScope } from './form/defaultButton';
 import { IconButton } from './IconButton';
 import { ConfirmOutlet } from './modal/ConfirmProvider';
 import { Overlay } from './modal/Overlay';
@@ -88,19 +89,25 @@ export function BottomSheet({
             />
           </View>
         </View>
-        {scrolls ? (
-          <ScrollView
-            {...focusedInputScrollProps}
-            keyboardShouldPersistTaps="handled"
-            className="grow-0"
-            contentContainerClassName="gap-3 px-5 pb-1 pt-2"
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        {!!footer && <View className="gap-2 px-5 pt-3">{footer}</View>}
+        <DefaultButtonScope>
+          {scrolls ? (
+            <ScrollView
+              {...focusedInputScrollProps}
+              keyboardShouldPersistTaps="handled"
+              className="grow-0"
+              contentContainerClassName="gap-3 px-5 pb-1 pt-2"
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {!!footer && (
+            <View className="gap-2 px-5 pt-3">
+              <DefaultButtonFooter>{footer}</DefaultButtonFooter>
+            </View>
+          )}
+        </DefaultButtonScope>
       </View>
       <ConfirmOutlet isActive={isVisible} />
     </Overlay>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { type ColorName, colors } from '../theme';
+import { useDefaultButton } from './form/defaultButton';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -46,6 +47,7 @@ export function Button({
   className = '',
 }: ButtonProps): ReactNode {
   const { isPending, handlePress } = useAsyncPress(onPress);
+  useDefaultButton(handlePress, variant === 'primary' && !isDisabled && !isLoading);
   const isBusy = isPending || isLoading;
   const { className: variantClassName, color } = VARIANTS[variant];
   const sizeClassName = size === 'large' ? 'min-h-[52px] px-4' : 'min-h-11 px-3';

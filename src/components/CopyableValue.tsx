@@ -25,21 +25,20 @@ export function CopyableValue({
   const { t } = useTranslation();
   const [isCopied, setIsCopied] = useState(false);
   return (
-    <View className="flex-row items-center gap-2 rounded-field bg-inset py-2 pl-4 pr-1">
-      <View className="flex-1">
-        <Text variant="caption" color="secondary">
-          {label}
-        </Text>
-        <Text variant={variant} selectable>
-          {value}
-        </Text>
-      </View>
+    <View className="gap-1.5 rounded-field bg-inset px-4 py-3">
+      <Text variant="caption" color="secondary" className="pr-8">
+        {label}
+      </Text>
+      <Text variant={variant} selectable>
+        {value}
+      </Text>
       <IconButton
         icon={isCopied ? 'checkmark' : 'copy-outline'}
         variant="plain"
         color={isCopied ? 'success' : 'primary'}
         label={t(isCopied ? 'clipboard.copied' : 'clipboard.copy', { label })}
         onPress={async () => setIsCopied(await setStringAsync(copiedText))}
+        className="absolute right-0 top-0"
       />
     </View>
   );

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { shadows } from '../theme';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsWide } from './useIsWide';
 
 /** The bottom padding that lets a list's last row scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = 88;
@@ -13,7 +15,9 @@ interface FloatingButtonProps {
   icon?: IconName;
 }
 
+/** On wide screens it is a labelled button, which `Screen` puts under the list, where it covers no row. */
 export function FloatingButton({ label, onPress, icon = 'add' }: FloatingButtonProps): ReactNode {
+  if (useIsWide()) return <Button label={label} icon={icon} onPress={onPress} />;
   return (
     <Touchable
       actsOnce

@@ -46,11 +46,11 @@ export function ItemRow({ item, module, photo, variant = 'saved', onPress }: Ite
         <ItemThumbnail item={item} module={module} photo={photo} />
       </View>
       <View className="flex-1">
-        <View className="flex-row justify-between gap-2">
-          <Text variant="strong" color={isCollected ? 'main' : 'muted'} className="shrink">
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="strong" color={isCollected ? 'main' : 'muted'} className="grow basis-1/2">
             {item.kind}
           </Text>
-          <Text variant="strong" weight="bold" color={hasTotal ? 'main' : 'muted'}>
+          <Text variant="strong" weight="bold" color={hasTotal ? 'main' : 'muted'} className="ml-auto">
             {hasTotal ? formatMoney(calculateLineTotal(item)) : '—'}
           </Text>
         </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { ColorName } from '../theme';
 import { Icon } from './Icon';
+import { needsFullRow } from './needsFullRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -41,28 +42,31 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text variant="strong" color={titleColor}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="small" color="muted">
-            {subtitle}
+      {/* A value that leaves the title too little width moves under it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className={`max-w-full grow ${needsFullRow(title) ? 'basis-44' : 'basis-1/2'}`}>
+          <Text variant="strong" color={titleColor}>
+            {title}
           </Text>
-        )}
-      </View>
-      {value !== undefined && (
-        <View className="items-end">
-          <Text variant="strong" weight="bold" color={valueColor}>
-            {value}
-          </Text>
-          {!!valueCaption && (
-            <Text variant="caption" color="muted">
-              {valueCaption}
+          {!!subtitle && (
+            <Text variant="small" color="muted">
+              {subtitle}
             </Text>
           )}
         </View>
-      )}
+        {value !== undefined && (
+          <View className="ml-auto max-w-full items-end">
+            <Text variant="strong" weight="bold" color={valueColor}>
+              {value}
+            </Text>
+            {!!valueCaption && (
+              <Text variant="caption" color="muted">
+                {valueCaption}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="icon" />}
     </>

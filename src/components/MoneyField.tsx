@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { colors, fontFamilies, textVariants } from '../theme';
 import { resetDoubleTap } from './doubleTap';
+import { Input } from './input/Input';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -55,7 +56,7 @@ function LargeMoneyField({ label, hint, error, onChangeText, ...inputProps }: Te
           >
             {inputProps.value || inputProps.placeholder}
           </Text>
-          <TextInput
+          <Input
             aria-label={label}
             allowFontScaling={false}
             placeholderTextColor={colors.muted}

@@ -21,6 +21,7 @@ import type { ColorName } from '../theme';
 import { Avatar } from './Avatar';
 import { Card, Divider } from './Card';
 import { Icon } from './Icon';
+import { needsFullRow } from './needsFullRow';
 import { StageBadge } from './StageBadge';
 import { SyncStatePill } from './SyncStatePill';
 import { Text } from './Text';
@@ -105,6 +106,13 @@ export function OrderCard({
   const paymentStatus = usePaymentStatus(order);
   const scheduleStatus = useScheduleStatus(order);
   const customerName = customer?.name || t('orders.unknownCustomer');
+  const title = showsCustomer ? customerName : formatOrderTitle(t, order);
+  const isTitleLong = needsFullRow(title);
+  const titleText = (
+    <Text variant="strong" numberOfLines={3}>
+      {title}
+    </Text>
+  );
 
   return (
     <Card isSelected={isSelected} isChecked={isChecked} onPress={onPress} onLongPress={onLongPress}>
@@ -119,33 +127,34 @@ export function OrderCard({
           </View>
         )}
         {showsCustomer && isChecked === undefined && <Avatar name={customerName} />}
-        <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
-            {showsCustomer ? customerName : formatOrderTitle(t, order)}
-          </Text>
-          <Text variant="small" color="muted">
-            {[
-              showsCustomer ? formatOrderNumber(t, order) : formatDate(order.createdAt),
-              address?.neighbourhood,
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
-        </View>
-        <View className="max-w-[45%] items-end gap-0.5">
-          <StageBadge stage={order.stage} />
-          {scheduleStatus && (
-            <Text variant="caption" color={scheduleStatus.color} className="text-right">
-              {scheduleStatus.text}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          {isTitleLong && <View className="w-full">{titleText}</View>}
+          <View className="grow basis-1/2">
+            {!isTitleLong && titleText}
+            <Text variant="small" color="muted">
+              {[
+                showsCustomer ? formatOrderNumber(t, order) : formatDate(order.createdAt),
+                address?.neighbourhood,
+              ]
+                .filter(Boolean)
+                .join(' · ')}
             </Text>
-          )}
+          </View>
+          <View className="ml-auto items-end gap-0.5">
+            <StageBadge stage={order.stage} />
+            {scheduleStatus && (
+              <Text variant="caption" color={scheduleStatus.color} className="max-w-24 text-right">
+                {scheduleStatus.text}
+              </Text>
+            )}
+          </View>
         </View>
       </View>
       <Divider className="my-3" />
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="flex-row items-center gap-1.5">
+        <View className="max-w-full flex-row items-center gap-1.5">
           <Icon name="layers-outline" size={14} color="muted" />
-          <Text variant="caption" weight="regular" color="secondary">
+          <Text variant="caption" weight="regular" color="secondary" className="shrink">
             {itemSummary}
           </Text>
         </View>

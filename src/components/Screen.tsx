@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout } from '../theme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { DefaultButtonFooter, DefaultButtonScope } from './form/defaultButton';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useAsyncPress } from './useAsyncPress';
 import { useIsWide } from './useIsWide';
@@ -52,52 +53,61 @@ export function Screen({
   } as const;
 
   return (
-    <View style={{ backgroundColor: colors[background] }} className="flex-1">
-      <ScreenHeader {...headerProps} />
-      <View className="flex-1">
-        {scrolls ? (
-          <KeyboardAwareScrollView
-            bottomOffset={(footer ? footerHeight : 0) + FIELD_CLEARANCE}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={
-              onRefresh && <RefreshControl refreshing={refresh.isPending} onRefresh={refresh.handlePress} />
-            }
-            contentContainerStyle={{
-              flexGrow: 1,
-              paddingBottom: contentInset + (floatingButton ? FLOATING_BUTTON_CLEARANCE : layout.gutter),
-            }}
-          >
-            <View style={columnStyle} className="grow gap-3 px-5 pt-4">
+    <DefaultButtonScope>
+      <View style={{ backgroundColor: colors[background] }} className="flex-1">
+        <ScreenHeader {...headerProps} />
+        <View className="flex-1">
+          {scrolls ? (
+            <KeyboardAwareScrollView
+              bottomOffset={(footer ? footerHeight : 0) + FIELD_CLEARANCE}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={
+                onRefresh && <RefreshControl refreshing={refresh.isPending} onRefresh={refresh.handlePress} />
+              }
+              contentContainerStyle={{
+                flexGrow: 1,
+                paddingBottom: contentInset + (floatingButton ? FLOATING_BUTTON_CLEARANCE : layout.gutter),
+              }}
+            >
+              <View style={columnStyle} className="grow gap-3 px-5 pt-4">
+                {children}
+              </View>
+            </KeyboardAwareScrollView>
+          ) : (
+            <View style={[columnStyle, { paddingBottom: contentInset }]} className="flex-1">
               {children}
             </View>
-          </KeyboardAwareScrollView>
-        ) : (
-          <View style={[columnStyle, { paddingBottom: contentInset }]} className="flex-1">
-            {children}
-          </View>
-        )}
-        {!!floatingButton && (
-          <View
-            style={{ bottom: contentInset, pointerEvents: 'box-none' }}
-            className="absolute right-0 h-20 w-20"
-          >
-            {floatingButton}
-          </View>
-        )}
-      </View>
-      {!!footer && (
-        <KeyboardStickyView offset={{ opened: isAboveTabBar ? tabBarHeight : bottomInset }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={{ paddingTop: FOOTER_PADDING, paddingBottom: FOOTER_PADDING + bottomInset }}
-            className="border-t border-control bg-card"
-          >
-            <View style={columnStyle} className="gap-2 px-5">
-              {footer}
+          )}
+          {!!floatingButton && !isWide && (
+            <View
+              style={{ bottom: contentInset, pointerEvents: 'box-none' }}
+              className="absolute right-0 h-20 w-20"
+            >
+              {floatingButton}
+            </View>
+          )}
+        </View>
+        {!!floatingButton && isWide && (
+          <View style={{ paddingBottom: contentInset }} className="border-t border-control bg-card">
+            <View style={columnStyle} className="px-5 py-3">
+              {floatingButton}
             </View>
           </View>
-        </KeyboardStickyView>
-      )}
-    </View>
+        )}
+        {!!footer && (
+          <KeyboardStickyView offset={{ opened: isAboveTabBar ? tabBarHeight : bottomInset }}>
+            <View
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              style={{ paddingTop: FOOTER_PADDING, paddingBottom: FOOTER_PADDING + bottomInset }}
+              className="border-t border-control bg-card"
+            >
+              <View style={columnStyle} className="gap-2 px-5">
+                <DefaultButtonFooter>{footer}</DefaultButtonFooter>
+              </View>
+            </View>
+          </KeyboardStickyView>
+        )}
+      </View>
+    </DefaultButtonScope>
   );
 }

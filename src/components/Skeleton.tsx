@@ -28,11 +28,11 @@ export function Skeleton({ width = '100%', height = 16, radius = 8 }: SkeletonPr
   );
 }
 
-/** Cards in the shape of a `ListRow` with an avatar, announced as "Loading". */
+/** Cards shaped like a `ListRow`, announced as "Loading". Focusable, so that a keyboard can scroll to them. */
 export function SkeletonList({ rowCount = 4 }: { rowCount?: number }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
+    <View accessible tabIndex={0} role="progressbar" aria-label={t('common.loading')} className="gap-3">
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} className="flex-row items-center gap-3">
           <Skeleton width={40} height={40} radius={20} />

@@ -1,11 +1,12 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, fontFamilies, textVariants } from '../theme';
 import { resetDoubleTap } from './doubleTap';
 import { FieldFrame, type FieldFrameProps, getFieldClassName } from './FieldFrame';
 import { IconButton } from './IconButton';
+import { Input } from './input/Input';
 import { Text } from './Text';
 
 export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style' | 'onChange'> {
@@ -50,7 +51,7 @@ export function TextField({
         className={`${getFieldClassName(error, isFocused)} ${inputProps.editable === false ? 'opacity-60' : ''}`}
       >
         {leading}
-        <TextInput
+        <Input
           aria-label={label}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={1.6}

@@ -22,7 +22,6 @@ function renderToast({ id, message, type }: { id: string; message: ReactNode; ty
   return (
     <View
       role="status"
-      pointerEvents="none"
       style={shadows.overlay}
       className={`mx-5 my-1 max-w-[90%] flex-row items-center gap-2 rounded-field px-4 py-3 ${type === 'danger' ? 'bg-danger' : 'bg-inverse'}`}
     >
@@ -40,14 +39,18 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const [headerTop, setHeaderTop] = useState(0);
   return (
     <SetHeaderTopContext value={setHeaderTop}>
-      <ToastProvider
-        placement="top"
-        offsetTop={headerTop + HEADER_HEIGHT}
-        swipeEnabled={false}
-        renderToast={renderToast}
-      >
-        {children}
-      </ToastProvider>
+      {children}
+      {/* The library's container would take the taps under a toast. */}
+      <View testID="toast-layer" pointerEvents="none" className="absolute inset-0">
+        <ToastProvider
+          placement="top"
+          offsetTop={headerTop + HEADER_HEIGHT}
+          swipeEnabled={false}
+          renderToast={renderToast}
+        >
+          {null}
+        </ToastProvider>
+      </View>
     </SetHeaderTopContext>
   );
 }

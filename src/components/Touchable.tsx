@@ -1,5 +1,5 @@
-import { type ReactNode, useId } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { type KeyboardEvent, type ReactNode, useId } from 'react';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { detectDoubleTap } from './doubleTap';
 
@@ -11,9 +11,13 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
   children?: ReactNode;
 }
 
-/** The base of every control: a button role, and feedback on press and hover. */
+const FOCUS_CLASS_NAME =
+  'web:focus-visible:outline web:focus-visible:outline-2 web:focus-visible:outline-offset-2 web:focus-visible:outline-primary';
+
+/** The base of every control: a button role, and feedback on press, hover and keyboard focus. */
 export function Touchable({
   onPress,
+  role = 'button',
   actsOnce = false,
   className = '',
   ...pressableProps
@@ -25,11 +29,19 @@ export function Touchable({
     if (!(actsOnce && isDoubleTap)) onPress();
   }
 
+  // react-native-web maps Space to a press only for the button role.
+  function handleKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    if (!event.repeat && !pressableProps.disabled) handlePress();
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: handleKeyDown })}
       onPress={handlePress}
-      className={`active:opacity-60 web:hover:brightness-[0.97] ${className}`}
+      className={`active:opacity-60 web:hover:brightness-[0.97] ${FOCUS_CLASS_NAME} ${className}`}
       {...pressableProps}
     />
   );

@@ -34,16 +34,19 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
             role="tab"
             aria-label={t(labelKey)}
             aria-selected={isActive}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={t(labelKey)}
             onPress={() => handlePress(name)}
             className="min-h-14 flex-1 items-center justify-center gap-0.5"
           >
             <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
+            {/* Five labels fill a small phone's width, so they keep their size, as in iOS's own tab bar. */}
             <Text
               variant="caption"
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={1}
             >
               {t(labelKey)}
             </Text>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { ToastProvider } from 'react-native-toast-notifications';
 
@@ -28,4 +28,13 @@ test('toasts appear under a header that the safe area and a banner have moved do
   fireEvent(screen.getByTestId('toast-anchor'), 'layout');
 
   expect(screen.UNSAFE_getByType(ToastProvider).props.offsetTop).toBe(167);
+});
+
+test('a toast lets taps through to the screen under it', async () => {
+  renderComponent(<ToastButton message="Saved" />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show Saved' }));
+
+  expect(await within(screen.getByTestId('toast-layer')).findByText('Saved')).toBeTruthy();
+  expect(screen.getByTestId('toast-layer')).toHaveProp('pointerEvents', 'none');
 });

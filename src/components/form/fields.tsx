@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { type FieldPath, type FieldValues, useController, type UseFormReturn } from 'react-hook-form';
+import { Platform } from 'react-native';
 
 import { DateField, type DateFieldProps } from '../DateField';
 import { FieldFrame, type FieldFrameProps } from '../FieldFrame';
@@ -10,6 +11,7 @@ import { SelectField, type SelectFieldProps } from '../SelectField';
 import { Stepper, type StepperProps } from '../Stepper';
 import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 import { TextField, type TextFieldProps } from '../TextField';
+import { usePressDefaultButton } from './defaultButton';
 
 interface Binding<Values extends FieldValues, Output> {
   /** The result of `useForm`. */
@@ -35,13 +37,21 @@ function bindTextField<Props extends TextFieldProps>(Field: ComponentType<TextFi
       field: { ref, value, onChange, onBlur },
       fieldState,
     } = useController({ control: form.control, name });
-    const returnKeyProps =
-      nextName &&
-      ({
-        returnKeyType: 'next',
-        submitBehavior: 'submit',
-        onSubmitEditing: () => form.setFocus(nextName),
-      } as const);
+    const pressDefaultButton = usePressDefaultButton();
+
+    function getReturnKeyProps(): Partial<TextFieldProps> {
+      if (nextName)
+        return {
+          returnKeyType: 'next',
+          submitBehavior: 'submit',
+          onSubmitEditing: () => form.setFocus(nextName),
+        };
+      if (fieldProps.multiline) return { returnKeyType: 'default' };
+      // A phone's Done key is how its keyboard is closed, so there it must not save.
+      if (Platform.OS !== 'web') return { returnKeyType: 'done' };
+      return { returnKeyType: 'go', submitBehavior: 'submit', onSubmitEditing: pressDefaultButton };
+    }
+
     return (
       <Field
         ref={ref}
@@ -49,8 +59,7 @@ function bindTextField<Props extends TextFieldProps>(Field: ComponentType<TextFi
         onChangeText={onChange}
         onBlur={onBlur}
         error={fieldState.error?.message}
-        returnKeyType={fieldProps.multiline ? 'default' : 'done'}
-        {...returnKeyProps}
+        {...getReturnKeyProps()}
         {...fieldProps}
       />
     );

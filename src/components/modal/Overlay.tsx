@@ -4,8 +4,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, layout } from '../../theme';
+import { layout } from '../../theme';
 import { ModalQueue, useModalQueue } from './ModalQueue';
+import { useDialogFocus } from './useDialogFocus';
 
 const OPEN_DURATION_MS = 220;
 const CLOSE_DURATION_MS = 160;
@@ -36,13 +37,16 @@ export function Overlay({
   // Dismissing an iOS view controller that presents another one dismisses only the other, and the
   // first then blocks every touch. So this modal stays until the one on top of it has left.
   const [hasNestedModal, setHasNestedModal] = useState(false);
+  const { contentRef, focusFirstField, restoreFocus } = useDialogFocus(isVisible);
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const isCentered = placement === 'center';
 
   function handleDismiss() {
     releaseQueue();
-    if (!isVisible) onHidden?.();
+    if (isVisible) return;
+    restoreFocus();
+    onHidden?.();
   }
 
   // On iOS, onModalHide fires before the view controller has been dismissed.
@@ -52,7 +56,15 @@ export function Overlay({
     <Modal
       isVisible={isPresented || hasNestedModal}
       aria-label={label}
-      onBackdropPress={onClose}
+      // The library's own backdrop takes the keyboard focus in a browser.
+      customBackdrop={
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          className="flex-1 bg-inverse"
+        />
+      }
+      onModalShow={focusFirstField}
       onBackButtonPress={onClose}
       animationIn={isCentered ? 'fadeIn' : 'slideInUp'}
       animationOut={isCentered ? 'fadeOut' : 'slideOutDown'}
@@ -60,7 +72,6 @@ export function Overlay({
       animationOutTiming={CLOSE_DURATION_MS}
       backdropTransitionInTiming={OPEN_DURATION_MS}
       backdropTransitionOutTiming={CLOSE_DURATION_MS}
-      backdropColor={colors.inverse}
       backdropOpacity={0.5}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
@@ -76,6 +87,7 @@ export function Overlay({
         style={{ flex: 1 }}
       >
         <View
+          ref={contentRef}
           pointerEvents="box-none"
           onAccessibilityEscape={onClose}
           style={{ paddingTop: insets.top + layout.gutter }}

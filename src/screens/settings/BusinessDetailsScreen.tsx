@@ -13,6 +13,7 @@ import {
   FormSegmentedControl,
   FormSelectField,
   FormTextField,
+  Notice,
   Screen,
   SectionLabel,
   useToast,
@@ -22,6 +23,7 @@ import { LANGUAGE_OPTIONS } from '../../containers/LanguageSheet';
 import { LocationField } from '../../containers/LocationField';
 import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
 import { useDiscardGuard } from '../../containers/useDiscardGuard';
+import { useFormDraft } from '../../containers/useFormDraft';
 import { playHapticFeedback } from '../../platform/haptics';
 import { useUpdateBusinessMutation } from '../../store/business/businessEndpoints';
 import { useBusiness, useCanWrite } from '../../store/session/sessionHooks';
@@ -44,6 +46,7 @@ export function BusinessDetailsScreen(): ReactNode {
     defaultValues: getBusinessValues(business),
   });
   const { field: location } = useController({ control: form.control, name: 'location' });
+  const { isDraftRestored } = useFormDraft(form, 'business', canEdit);
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
   const handleSave = form.handleSubmit(async (values) => {
@@ -70,6 +73,7 @@ export function BusinessDetailsScreen(): ReactNode {
       }
     >
       <ReadOnlyNotice />
+      {isDraftRestored && <Notice message={t('orderForm.draftRestored')} />}
       <View pointerEvents={canEdit ? 'auto' : 'none'} className="gap-3">
         <Card className="gap-4">
           <FormTextField

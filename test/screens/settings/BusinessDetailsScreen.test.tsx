@@ -1,8 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { BusinessDetailsScreen } from '../../../src/screens/settings/BusinessDetailsScreen';
 import { HttpError } from '../../support/FakeServer';
-import { fillFields, pressControl } from '../../support/interactions';
+import { fillField, fillFields, pressControl } from '../../support/interactions';
 import { PREVIOUS_ROUTE_NAME, renderScreen } from '../../support/renderScreen';
 
 test('saving sends the parsed values and goes back', async () => {
@@ -52,6 +53,41 @@ test.each([
   await pressControl(buttonName);
 
   expect(getCurrentRouteName()).toBe(expected);
+});
+
+/** Edits the name, and returns to the storage what a kill would have left there. */
+async function editNameAndKillApp(name: string) {
+  await renderScreen(BusinessDetailsScreen);
+  await fillField('Business name', name);
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  screen.unmount();
+  await AsyncStorage.multiSet(entries);
+}
+
+test('unsaved input survives the app being killed', async () => {
+  await editNameAndKillApp('Lale Halı');
+
+  await renderScreen(BusinessDetailsScreen);
+
+  expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Lale Halı');
+});
+
+test('a draft does not overwrite details that have changed since', async () => {
+  await editNameAndKillApp('Lale Halı');
+
+  await renderScreen(BusinessDetailsScreen, { business: { name: 'Gül Halı' } });
+
+  expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Gül Halı');
+});
+
+test('discarding removes the draft', async () => {
+  await renderScreen(BusinessDetailsScreen);
+  await fillField('Business name', 'Lale Halı');
+
+  await pressControl('Back');
+  await pressControl('Discard');
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
 test('nothing can be saved after the trial', async () => {
