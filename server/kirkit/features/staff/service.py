@@ -30,14 +30,15 @@ async def update_user(context: WriteContext, user_id: UUID, payload: schemas.Use
     if changes != {"active": False}:
         require_writable(context)
     user = await get_record(context.session, context.actor, User, user_id)
-    was_administrator = is_active_administrator(user)
+    was_active, was_administrator = user.active, is_active_administrator(user)
     set_fields(user, changes)
     user.version = context.version
     if was_administrator and not is_active_administrator(user):
         await require_administrator(context)
         # The user has seen these codes, and could join again with one.
         await context.session.execute(delete(Invitation).where(Invitation.business_id == context.business.id))
-    if not user.active:
+    # Until reactivation, `active` blocks the sign-ins, and each can still deliver its device's unsent payments.
+    if user.active and not was_active:
         await context.session.execute(delete(AuthSession).where(AuthSession.user_id == user.id))
     return user
 
