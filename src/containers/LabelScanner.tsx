@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton, Notice, TextField } from '../components';
-import { ScanFilter } from '../domain/ScanFilter';
 import { useLabelReader, type ScanFeedback, type ScanHandlers } from './scanner/useLabelReader';
 import { Viewfinder } from './scanner/Viewfinder';
 
@@ -12,6 +11,7 @@ export type { ScanFeedback };
 const NOTICE_STYLES = {
   success: { tone: 'success' },
   repeat: { tone: 'warning', icon: 'repeat' },
+  warning: { tone: 'warning' },
   wrong: { tone: 'danger' },
 } as const;
 
@@ -25,25 +25,20 @@ export function LabelScanner({ className = '-mx-5 -mt-4', ...handlers }: LabelSc
   const { t } = useTranslation();
   const [feedback, setFeedback] = useState<ScanFeedback | null>(null);
   const [typedCode, setTypedCode] = useState('');
-  const [scanFilter] = useState(() => new ScanFilter());
-  const readLabel = useLabelReader(handlers, (newFeedback) => {
+  const { readTypedCode, readCameraFrame } = useLabelReader(handlers, (newFeedback) => {
     setFeedback(newFeedback);
     if (newFeedback) AccessibilityInfo.announceForAccessibility(newFeedback.title);
   });
 
-  function handleCameraRead(text: string): void {
-    if (scanFilter.recordSighting(text, Date.now(), handlers.isPaused)) readLabel(text);
-  }
-
   function handleSubmit(): void {
-    if (typedCode.trim()) readLabel(typedCode);
+    if (typedCode.trim()) readTypedCode(typedCode);
     setTypedCode('');
   }
 
   return (
     <View className={`gap-3 ${className}`}>
       <Viewfinder
-        onRead={handleCameraRead}
+        onRead={readCameraFrame}
         renderCodeField={(isRequested) => (
           <TextField
             label={t('scanner.labelCode')}

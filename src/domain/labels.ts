@@ -20,8 +20,8 @@ const US_KEYS_BY_TURKISH_Q_CHARACTER: Record<string, string> = {
 export type LabelReference =
   /** A QR code. `shortCode` is null on a receipt, which names the order only. */
   | { kind: 'trackingLink'; trackingToken: string; shortCode: string | null }
-  /** A typed label code, normalised to the form `1042-2`. */
-  | { kind: 'labelCode'; labelCode: string; orderNumber: number; itemIndex: number }
+  /** A typed label code, such as `1042-2`. */
+  | { kind: 'labelCode'; orderNumber: number; itemIndex: number }
   /** The code of a label that was printed before the server numbered the item. */
   | { kind: 'shortCode'; shortCode: string };
 
@@ -33,6 +33,11 @@ export function getShortCode(itemId: string): string {
 /** Returns the code to print and show: the label code, or the short code until that is known. */
 export function getDisplayCode(item: { id: string; labelCode: string | null }): string {
   return item.labelCode || getShortCode(item.id).toUpperCase();
+}
+
+/** "1042-2 · Wool". */
+export function getItemTitle(item: { id: string; labelCode: string | null; kind: string }): string {
+  return `${getDisplayCode(item)} · ${item.kind}`;
 }
 
 export function buildTrackingUrl(trackingUrlPrefix: string, trackingToken: string): string {
@@ -57,7 +62,7 @@ export function parseLabelReference(text: string): LabelReference | null {
   if (labelCodeMatch) {
     const orderNumber = Number(labelCodeMatch[1]);
     const itemIndex = Number(labelCodeMatch[2]);
-    return { kind: 'labelCode', labelCode: `${orderNumber}-${itemIndex}`, orderNumber, itemIndex };
+    return { kind: 'labelCode', orderNumber, itemIndex };
   }
 
   const [, shortCode] = SHORT_CODE_PATTERN.exec(trimmedText) ?? [];

@@ -1,5 +1,6 @@
 import type { ErrorCode } from './errors';
-import type { Business, Order, OrderItem, OrderStage, Schemas } from './records';
+import { isOrderReady } from './orderSummary';
+import type { Business, Order, OrderItem, Schemas } from './records';
 
 export type Media = Schemas['Media'];
 export type MediaKind = Schemas['MediaKind'];
@@ -76,8 +77,11 @@ export function isVideoTooLong(durationSeconds: number | null): boolean {
   return (durationSeconds ?? 0) > MAX_VIDEO_SECONDS + DURATION_TOLERANCE_SECONDS;
 }
 
-export function getDefaultPhase(stage: OrderStage): MediaPhase {
-  return stage === 'distribution' || stage === 'delivered' ? 'after' : 'before';
+/** "After" once the item has been washed; with a null `itemId`, once every item of the order has. */
+export function getDefaultPhase(order: Order, itemId: string | null): MediaPhase {
+  const item = order.items.find(({ id }) => id === itemId);
+  const isWashed = item ? item.status === 'ready' || item.status === 'loaded' : isOrderReady(order);
+  return isWashed || order.stage === 'distribution' || order.stage === 'delivered' ? 'after' : 'before';
 }
 
 export function getFreeStorageMb({ storageQuotaMb, storageUsedMb }: Business): number {

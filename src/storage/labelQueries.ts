@@ -2,12 +2,14 @@ import { getShortCode, parseLabelReference, type LabelReference } from '../domai
 import { isOrderToReturn } from '../domain/orderSummary';
 import type { OrderItem } from '../domain/records';
 import { isStageFinished } from '../domain/stages';
-import { selectOrders, type OrderEntry } from './orderQueries';
+import { getOrder, selectOrders, type OrderEntry } from './orderQueries';
 import type { SqlCondition, SqlConnection } from './sql';
 
 export interface ItemEntry extends OrderEntry {
   item: OrderItem;
 }
+
+export type ItemKey = Pick<OrderItem, 'id' | 'orderId'>;
 
 export type LabelMatch =
   | { kind: 'item'; entry: ItemEntry }
@@ -51,4 +53,15 @@ export async function findLabel(connection: SqlConnection, text: string): Promis
   const [orderEntry] = orderEntries;
   if (!orderEntry || reference.kind !== 'trackingLink') return { kind: 'unknown' };
   return { kind: reference.shortCode === null ? 'receipt' : 'removed', entry: orderEntry };
+}
+
+/** Keeps the order of `itemKeys`, and leaves out an item that is no longer on the device. */
+export async function listItemEntries(connection: SqlConnection, itemKeys: ItemKey[]): Promise<ItemEntry[]> {
+  const itemEntries: ItemEntry[] = [];
+  for (const { id, orderId } of itemKeys) {
+    const entry = await getOrder(connection, orderId);
+    const item = entry?.order.items.find((candidate) => candidate.id === id);
+    if (entry && item) itemEntries.push({ ...entry, item });
+  }
+  return itemEntries;
 }

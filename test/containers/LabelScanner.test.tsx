@@ -26,8 +26,10 @@ async function renderScanner(handleScan = () => null, props = {}) {
 test('a label held in view is scanned once, offline', async () => {
   const listScannedCodes = await renderScanner();
 
-  for (const text of ['1042-2', '1042-2', '1043-1', '1042-2']) await showToCamera(text);
-  await flushLocalData();
+  for (const text of ['1042-2', '1042-2', '1043-1', '1042-2']) {
+    await showToCamera(text);
+    await flushLocalData();
+  }
 
   expect(listScannedCodes()).toEqual(['1042-2', '1043-1']);
 });
@@ -54,6 +56,7 @@ test('a code can be typed', async () => {
 test.each([
   ['success', 'success'],
   ['repeat', 'warning'],
+  ['warning', 'warning'],
   ['wrong', 'error'],
 ])('the outcome %s is shown with the haptic feedback %s', async (outcome, expected) => {
   await renderScanner(() => ({ outcome, title: 'The outcome' }));

@@ -58,7 +58,6 @@ test.each(['1042-2', ' #1042 - 2 ', '1042 2', '1042.2', '1042,2', '1042/2', '104
   (text) => {
     expect(parseLabelReference(text)).toEqual({
       kind: 'labelCode',
-      labelCode: '1042-2',
       orderNumber: 1042,
       itemIndex: 2,
     });

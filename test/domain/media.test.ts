@@ -2,10 +2,11 @@ import {
   findItemThumbnail,
   fitWithinEdge,
   type GalleryEntry,
+  getDefaultPhase,
   groupEntriesByItem,
   isVideoTooLong,
 } from '../../src/domain/media';
-import { buildItem } from '../support/records';
+import { buildItem, buildOrder } from '../support/records';
 
 function buildEntry(id: string, itemId: string | null, kind = 'photo') {
   return { id, itemId, kind, thumbnailUri: `${id}.jpg` } as GalleryEntry;
@@ -22,6 +23,18 @@ test.each([
 
 test('a camera may overshoot 30 seconds by a few frames', () => {
   expect([30.4, 45, null].map(isVideoTooLong)).toEqual([false, true, false]);
+});
+
+test.each([
+  ['washing', ['received', 'ready'], 'first', 'before'],
+  ['washing', ['ready', 'received'], 'first', 'after'],
+  ['washing', ['ready', 'received'], null, 'before'],
+  ['washing', ['ready', 'ready'], null, 'after'],
+  ['distribution', ['received', 'received'], 'first', 'after'],
+] as const)('in %s with statuses %j, a capture of item %s starts as %s', (stage, statuses, itemId, expected) => {
+  const items = [buildItem({ id: 'first', status: statuses[0] }), buildItem({ status: statuses[1] })];
+
+  expect(getDefaultPhase(buildOrder({ stage, items }), itemId)).toBe(expected);
 });
 
 test('the captures of a removed item join those of the whole order', () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { ActionSheet, BottomSheet, IconButton, type SheetAction, Text, useToast } from '../../components';
-import { getDisplayCode } from '../../domain/labels';
+import { getItemTitle } from '../../domain/labels';
 import { isItemCollected } from '../../domain/pricing';
 import { buildLabelsRequest } from '../../domain/printRequests';
 import type { Order } from '../../domain/records';
@@ -57,7 +57,7 @@ export function OrderPrintButton({ order }: { order: Order }): ReactNode {
     },
   ];
   const itemActions = items.map((item): SheetAction => ({
-    label: `${getDisplayCode(item)} · ${item.kind}`,
+    label: getItemTitle(item),
     icon: 'pricetag-outline',
     onPress: () => print({ kind: 'labels', orderId: order.id, itemIds: [item.id] }),
   }));

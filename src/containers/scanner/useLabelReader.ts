@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScanFilter } from '../../domain/ScanFilter';
 import { getErrorMessage } from '../../i18n/errors';
 import { playHapticFeedback } from '../../platform/haptics';
 import { subscribeToKeyboardScanner } from '../../platform/scanner/keyboardScanner';
@@ -10,7 +11,7 @@ import type { ItemEntry } from '../../storage/labelQueries';
 import type { OrderEntry } from '../../storage/orderQueries';
 import { useFindLabel } from '../../store/plant/plantHooks';
 
-const HAPTIC_FEEDBACK_BY_OUTCOME = { success: 'success', repeat: 'warning', wrong: 'error' } as const;
+const HAPTIC_FEEDBACK_BY_OUTCOME = { success: 'success', repeat: 'warning', warning: 'warning', wrong: 'error' } as const;
 
 export interface ScanFeedback {
   outcome: keyof typeof HAPTIC_FEEDBACK_BY_OUTCOME;
@@ -30,15 +31,23 @@ export interface ScanHandlers {
   isPaused?: boolean;
 }
 
-/** Listens to a keyboard-style scanner, and returns the function that takes a label from any other source. */
+interface LabelReader {
+  readTypedCode: (text: string) => void;
+  /** Takes every frame's result, and reads a label once for each time that it comes into view. */
+  readCameraFrame: (text: string) => void;
+}
+
+/** Listens to a keyboard-style scanner, and returns the functions that take a label from the other sources. */
 export function useLabelReader(
   handlers: ScanHandlers,
   onFeedback: (feedback: ScanFeedback | null) => void,
-): (text: string) => void {
+): LabelReader {
   const { t } = useTranslation();
   const findLabel = useFindLabel();
   const isListening = useIsFocused() && !handlers.isPaused;
   const queue = useRef(Promise.resolve());
+  const pendingScanCount = useRef(0);
+  const [scanFilter] = useState(() => new ScanFilter());
   const latestHandlers = useRef(handlers);
   useEffect(() => {
     latestHandlers.current = handlers;
@@ -62,6 +71,7 @@ export function useLabelReader(
       title: t('scanner.notSaved'),
       message: getErrorMessage(error),
     }));
+    pendingScanCount.current -= 1;
     onFeedback(feedback);
     const hapticFeedback = HAPTIC_FEEDBACK_BY_OUTCOME[feedback?.outcome ?? 'success'];
     playHapticFeedback(hapticFeedback);
@@ -69,7 +79,14 @@ export function useLabelReader(
   }
 
   function readLabel(text: string): void {
+    pendingScanCount.current += 1;
     queue.current = queue.current.then(() => processLabel(text));
+  }
+
+  function readCameraFrame(text: string): void {
+    // A pending scan may be waiting in a dialog, behind which the camera sees labels that nobody aimed at.
+    const isPaused = handlers.isPaused || pendingScanCount.current > 0;
+    if (scanFilter.recordSighting(text, Date.now(), isPaused)) readLabel(text);
   }
 
   const handleKeyboardScan = useEffectEvent(readLabel);
@@ -77,5 +94,5 @@ export function useLabelReader(
     if (isListening) return subscribeToKeyboardScanner((text) => handleKeyboardScan(text));
   }, [isListening]);
 
-  return readLabel;
+  return { readTypedCode: readLabel, readCameraFrame };
 }

@@ -9,6 +9,8 @@ export type ScanAction = 'measure' | 'ready' | 'loaded' | 'delivered';
 
 export type ScanRefusal = 'notCollected' | 'alreadyDelivered' | 'notPickedUp' | 'cancelled' | 'notMeasured';
 
+export type ScanWarning = 'notMeasured' | 'notWashed';
+
 /** "b4" and " B4 " are the same rack. */
 export function normalizeRack(text: string): string {
   return text.trim().replace(/\s+/g, ' ').toLocaleUpperCase('tr');
@@ -22,6 +24,13 @@ export function getScanRefusal(action: ScanAction, order: Order, item: OrderItem
   // A carpet can reach the plant before its driver's pickup has synced, and is then measured and racked.
   if (order.stage === 'pickup' && (action === 'loaded' || action === 'delivered')) return 'notPickedUp';
   return action === 'delivered' && needsMeasuring(item) ? 'notMeasured' : null;
+}
+
+/** Returns what staff should check before `item`, which gets `status` all the same, leaves their hands. */
+export function getScanWarning(status: 'ready' | 'loaded', order: Order, item: OrderItem): ScanWarning | null {
+  if (order.stage === 'cancelled') return null;
+  if (needsMeasuring(item)) return 'notMeasured';
+  return status === 'loaded' && item.status === 'received' ? 'notWashed' : null;
 }
 
 /** Returns no mutation when `item` has `status` and `rack` already. */

@@ -51,7 +51,6 @@ export const plant = {
   statusAndRack: 'Status and rack',
   markReady: 'Mark ready',
   reprintLabel: 'Print this label',
-  addPhoto: 'Add a photo or video',
   otherItems: 'Also on this order',
   openOrder: 'Open the order',
   toReturn: 'To return',
@@ -93,10 +92,14 @@ export const scanning = {
   scannedCount: 'Scanned · {{count}}',
   deliveringTo: 'Delivering to {{name}}',
   nextCustomer: 'Next customer',
+  warnings: {
+    notMeasured: 'It has no size, so it has no price yet. Measure it.',
+    notWashed: 'It was not marked as ready. Check that it is washed.',
+  },
   refusals: {
     notCollected: {
       title: '{{code}} is marked as not collected',
-      message: 'If it is here, open it and switch that off.',
+      message: 'If it is here, open it, tap Edit and switch that off.',
     },
     alreadyDelivered: {
       title: '{{code}} is recorded as delivered',

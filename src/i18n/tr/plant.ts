@@ -20,7 +20,7 @@ export const scanner: Translation<typeof english.scanner> = {
   failures: {
     unreadable: {
       title: 'Bu bir Kirkit etiketi değil',
-      message: 'Etiketteki QR kodu okutun veya 1042-2 gibi bir kod yazın.',
+      message: 'Etiketteki karekodu okutun veya 1042-2 gibi bir kod yazın.',
     },
     unknown: {
       title: 'Etiket tanınmadı',
@@ -28,7 +28,7 @@ export const scanner: Translation<typeof english.scanner> = {
     },
     ambiguous: {
       title: 'Bu kod birden fazla halıda var',
-      message: 'Bunun yerine QR kodu okutun.',
+      message: 'Bunun yerine karekodu okutun.',
     },
     receipt: { title: 'Bu bir fiş', message: 'Halının üzerindeki etiketi okutun.' },
     removed: {
@@ -52,9 +52,8 @@ export const plant: Translation<typeof english.plant> = {
   rack: 'Raf',
   rackPlaceholder: 'Örneğin B4',
   statusAndRack: 'Durum ve raf',
-  markReady: 'Hazır işaretle',
+  markReady: 'Rafa koy',
   reprintLabel: 'Bu etiketi yazdır',
-  addPhoto: 'Fotoğraf veya video ekle',
   otherItems: 'Siparişteki diğer ürünler',
   openOrder: 'Siparişi aç',
   toReturn: 'Geri verilecek',
@@ -77,7 +76,7 @@ export const scanning: Translation<typeof english.scanning> = {
     delivered: 'Halıları teslim et',
   },
   hints: {
-    open: 'Etiket halıyı, fiş ise siparişi açar.',
+    open: 'Etiketi okutunca halı, fişi okutunca sipariş açılır.',
     measure: 'Etiketi okutun, en ve boyu yazın, sıradakine geçin.',
     ready: 'Rafı yazın, yıkanan her halıyı rafa koyarken okutun.',
     loaded: 'Her halıyı araca yüklerken okutun.',
@@ -92,14 +91,18 @@ export const scanning: Translation<typeof english.scanning> = {
   handedBack: '{{code}} geri verildi',
   notDelivered: '{{code}} teslim edildi olarak işaretlenmedi',
   orderProgress: '{{doneCount}} / {{total}}',
-  orderComplete: 'Kalan yok',
+  orderComplete: 'Hepsi verildi',
   scannedCount: 'Okutulan · {{count}}',
-  deliveringTo: 'Teslim alan: {{name}}',
+  deliveringTo: 'Müşteri: {{name}}',
   nextCustomer: 'Sıradaki müşteri',
+  warnings: {
+    notMeasured: 'Ölçüsü yok, fiyatı da çıkmadı. Ölçmeyi unutmayın.',
+    notWashed: 'Hazır olarak işaretlenmemişti. Yıkandığını kontrol edin.',
+  },
   refusals: {
     notCollected: {
       title: '{{code}} “Alınmadı” olarak işaretli',
-      message: 'Halı buradaysa kaydını açıp bu işareti kaldırın.',
+      message: 'Halı buradaysa kaydını açın, Düzenle’den bu işareti kaldırın.',
     },
     alreadyDelivered: {
       title: '{{code}} teslim edilmiş görünüyor',

@@ -1,4 +1,4 @@
-import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +21,7 @@ import { MediaGrid } from '../../containers/media/MediaGrid';
 import { StorageMeter } from '../../containers/media/StorageMeter';
 import { UploadNotices } from '../../containers/media/UploadNotices';
 import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
+import { getItemTitle } from '../../domain/labels';
 import { type CaptureSource, filterByPhase, getDefaultPhase, MEDIA_PHASES } from '../../domain/media';
 import type { Order } from '../../domain/records';
 import { formatOrderTitle } from '../../i18n/orderText';
@@ -29,7 +30,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { useGalleryEntries } from '../../store/media/mediaHooks';
 import { captureMedia } from '../../store/media/mediaThunks';
 import { useIsReadOnly } from '../../store/session/sessionHooks';
-import type { AppStackParamList } from '../../types/navigation';
+import type { StackRoute } from '../../types/navigation';
 import { describeSubject } from './describeSubject';
 import { OrderLoader } from './OrderLoader';
 
@@ -38,11 +39,12 @@ function MediaCapture({ order, initialItemId }: { order: Order; initialItemId: s
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const columnCount = useIsWide() ? 5 : 3;
-  const [phase, setPhase] = useState(getDefaultPhase(order.stage));
+  const [phase, setPhase] = useState(getDefaultPhase(order, initialItemId));
   const [itemId, setItemId] = useState(initialItemId);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const [error, setError] = useState<unknown>(null);
   const entries = useGalleryEntries(order);
+  const item = order.items.find(({ id }) => id === itemId);
   const subjectEntries = entries.filter((entry) => entry.itemId === itemId);
   const shownEntries = filterByPhase(subjectEntries, phase);
 
@@ -58,7 +60,7 @@ function MediaCapture({ order, initialItemId }: { order: Order; initialItemId: s
   return (
     <Screen
       title={t('media.capture.title')}
-      subtitle={formatOrderTitle(t, order)}
+      subtitle={item ? getItemTitle(item) : formatOrderTitle(t, order)}
       onBack={navigation.goBack}
       actions={
         <IconButton
@@ -102,12 +104,12 @@ function MediaCapture({ order, initialItemId }: { order: Order; initialItemId: s
         <>
           <SectionLabel label={t('media.capture.subjectLabel')} className="-mb-2 mt-1" />
           <ChipRow>
-            {[null, ...order.items].map((item) => (
+            {[null, ...order.items].map((subject) => (
               <FilterChip
-                key={item?.id ?? order.id}
-                label={describeSubject(t, item)}
-                isSelected={itemId === (item?.id ?? null)}
-                onPress={() => setItemId(item?.id ?? null)}
+                key={subject?.id ?? order.id}
+                label={describeSubject(t, subject)}
+                isSelected={itemId === (subject?.id ?? null)}
+                onPress={() => setItemId(subject?.id ?? null)}
               />
             ))}
           </ChipRow>
@@ -140,7 +142,7 @@ export function MediaCaptureScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
-  const { orderId, itemId = null } = useRoute<RouteProp<AppStackParamList, 'MediaCapture'>>().params;
+  const { orderId, itemId = null } = useRoute<StackRoute<'MediaCapture'>>().params;
   if (isReadOnly) {
     return (
       <Screen title={t('media.capture.title')} onBack={navigation.goBack}>

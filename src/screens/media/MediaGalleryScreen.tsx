@@ -1,9 +1,10 @@
-import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, Card, EmptyState, Screen, Text, useIsWide } from '../../components';
+import { VirtualList } from '../../components/list/VirtualList';
 import { PhaseColumns } from '../../containers/media/PhaseColumns';
 import { UploadNotices } from '../../containers/media/UploadNotices';
 import { type GalleryGroup, groupEntriesByItem } from '../../domain/media';
@@ -12,15 +13,18 @@ import { formatOrderTitle } from '../../i18n/orderText';
 import { useGalleryEntries } from '../../store/media/mediaHooks';
 import { useCanWrite } from '../../store/session/sessionHooks';
 import { usePullToRefresh } from '../../store/sync/syncHooks';
-import type { AppStackParamList } from '../../types/navigation';
+import { layout } from '../../theme';
+import type { StackRoute } from '../../types/navigation';
 import { describeSubject } from './describeSubject';
 import { OrderLoader } from './OrderLoader';
+
+const LIST_STYLE = { paddingHorizontal: layout.gutter, paddingBottom: layout.gutter };
 
 function GroupCard({ group: { item, entries } }: { group: GalleryGroup }) {
   const { t } = useTranslation();
   const columnCount = useIsWide() ? 2 : 1;
   return (
-    <Card className="gap-3">
+    <Card className="mt-3 gap-3">
       <Text role="heading" variant="strong">
         {describeSubject(t, item)}
       </Text>
@@ -52,14 +56,14 @@ function MediaGallery({ order }: { order: Order }) {
         )
       }
     >
-      <FlatList
+      <VirtualList
         {...refreshProps}
         data={groupEntriesByItem(entries, order.items)}
         keyExtractor={({ item }) => item?.id ?? order.id}
         renderItem={({ item: group }) => <GroupCard group={group} />}
-        contentContainerClassName="grow gap-3 px-5 pb-5 pt-1"
+        contentContainerStyle={LIST_STYLE}
         ListHeaderComponent={
-          <View className="gap-3">
+          <View className="gap-3 pt-1">
             <UploadNotices entries={entries} />
           </View>
         }
@@ -72,6 +76,6 @@ function MediaGallery({ order }: { order: Order }) {
 }
 
 export function MediaGalleryScreen(): ReactNode {
-  const { orderId } = useRoute<RouteProp<AppStackParamList, 'MediaGallery'>>().params;
+  const { orderId } = useRoute<StackRoute<'MediaGallery'>>().params;
   return <OrderLoader orderId={orderId}>{(order) => <MediaGallery order={order} />}</OrderLoader>;
 }

@@ -1,5 +1,5 @@
-import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,9 +8,10 @@ import { EmptyState, IconButton, Screen, Text } from '../../components';
 import { groupEntriesByItem } from '../../domain/media';
 import type { Order } from '../../domain/records';
 import { useFormat } from '../../i18n';
+import { subscribeToKeyPresses } from '../../platform/keyPresses';
 import { useListUsersQuery } from '../../store/business/businessEndpoints';
 import { useGalleryEntries } from '../../store/media/mediaHooks';
-import type { AppStackParamList } from '../../types/navigation';
+import type { StackRoute } from '../../types/navigation';
 import { describeSubject } from './describeSubject';
 import { OrderLoader } from './OrderLoader';
 import { ViewerActions } from './ViewerActions';
@@ -26,6 +27,15 @@ function MediaViewer({ order, initialMediaId }: { order: Order; initialMediaId: 
   const entries = groupEntriesByItem(useGalleryEntries(order), order.items).flatMap((group) => group.entries);
   const index = entries.findIndex(({ id }) => id === mediaId);
   const entry = entries[index];
+  const handleStep = (step: number) => setMediaId(entries[index + step]?.id ?? mediaId);
+
+  const handleKeyPress = useEffectEvent((key: string) => {
+    if (!navigation.isFocused()) return;
+    if (key === 'ArrowLeft') handleStep(-1);
+    if (key === 'ArrowRight') handleStep(1);
+    if (key === 'Escape') navigation.goBack();
+  });
+  useEffect(() => subscribeToKeyPresses((key) => handleKeyPress(key)), []);
 
   if (!entry) {
     return (
@@ -37,11 +47,10 @@ function MediaViewer({ order, initialMediaId }: { order: Order; initialMediaId: 
 
   const item = order.items.find(({ id }) => id === entry.itemId);
   const author = users?.find(({ id }) => id === entry.stored?.byUserId);
-  const handleStep = (step: number) => setMediaId(entries[index + step]?.id ?? mediaId);
 
   function handleDeleted() {
-    const neighbour = entries[index + 1] ?? entries[index - 1];
-    if (neighbour) setMediaId(neighbour.id);
+    const adjacentEntry = entries[index + 1] ?? entries[index - 1];
+    if (adjacentEntry) setMediaId(adjacentEntry.id);
     else navigation.goBack();
   }
 
@@ -101,7 +110,7 @@ function MediaViewer({ order, initialMediaId }: { order: Order; initialMediaId: 
 }
 
 export function MediaViewerScreen(): ReactNode {
-  const { orderId, mediaId } = useRoute<RouteProp<AppStackParamList, 'MediaViewer'>>().params;
+  const { orderId, mediaId } = useRoute<StackRoute<'MediaViewer'>>().params;
   return (
     <OrderLoader orderId={orderId}>
       {(order) => <MediaViewer order={order} initialMediaId={mediaId} />}

@@ -10,7 +10,7 @@ import { LabelScanner, type ScanFeedback } from '../../containers/LabelScanner';
 import { useOrderEntry } from '../../containers/orders/useOrderEntry';
 import { useHandOver } from '../../containers/plant/useHandOver';
 import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
-import { getDisplayCode } from '../../domain/labels';
+import { getDisplayCode, getItemTitle } from '../../domain/labels';
 import { canHandOver, isFinalHandOver } from '../../domain/plant/handOver';
 import type { OrderItem } from '../../domain/records';
 import { listUndeliveredItems } from '../../domain/routes/routeMutations';
@@ -107,7 +107,7 @@ function HandOver({ entry }: { entry: OrderEntry }): ReactNode {
           <OptionRow
             key={item.id}
             role="checkbox"
-            label={`${getDisplayCode(item)} · ${item.kind}`}
+            label={getItemTitle(item)}
             description={`${formatItemSize(t, item)} · ${formatItemStatus(t, item)}`}
             leading={<ItemThumbnail item={item} module={order.module} />}
             isSelected={selectedIds.includes(item.id)}

@@ -14,14 +14,16 @@ import {
   Screen,
   SectionLabel,
   Text,
+  useIsWide,
 } from '../../components';
 import { ItemRow } from '../../components/ItemRow';
 import { NoteCard } from '../../components/NoteCard';
 import { OrderCard } from '../../components/OrderCard';
 import { PendingScreen } from '../../components/PendingScreen';
 import { OrderItemSheet } from '../../containers/items/OrderItemSheet';
+import { PhaseColumns } from '../../containers/media/PhaseColumns';
 import { useOrderEntry } from '../../containers/orders/useOrderEntry';
-import { ItemStatusSheet } from '../../containers/plant/ItemStatusField';
+import { ItemStatusSheet } from '../../containers/plant/ItemStatusSheet';
 import { PriceSmsOffer } from '../../containers/plant/PriceSmsOffer';
 import { RemainingItemsNotice } from '../../containers/plant/RemainingItemsNotice';
 import { usePrint } from '../../containers/printing/usePrint';
@@ -59,6 +61,8 @@ function ItemDetail({ item, ...entry }: ItemEntry): ReactNode {
   const canSetStatus = canWrite && order.stage !== 'delivered' && isItemCollected(item);
   const isUnmeasured = canEdit && needsMeasuring(item);
   const otherItems = order.items.filter(({ id }) => id !== item.id);
+  const itemMediaEntries = mediaEntries.filter(({ itemId }) => itemId === item.id);
+  const tileCount = useIsWide() ? 3 : 2;
   const params = { orderId: order.id, itemId: item.id };
   const handleClose = () => setOpenSheet(null);
 
@@ -71,7 +75,7 @@ function ItemDetail({ item, ...entry }: ItemEntry): ReactNode {
           {canAddMedia && (
             <IconButton
               icon="camera-outline"
-              label={t('plant.addPhoto')}
+              label={t('media.add')}
               onPress={() => navigation.navigate('MediaCapture', params)}
             />
           )}
@@ -122,6 +126,11 @@ function ItemDetail({ item, ...entry }: ItemEntry): ReactNode {
       <RemainingItemsNotice order={order} />
       <OrderCard {...entry} onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })} />
       <NoteCard label={t('orderForm.notes')} text={order.notes} />
+      {itemMediaEntries.length > 0 && (
+        <Card>
+          <PhaseColumns entries={itemMediaEntries} columnCount={tileCount} maxTileCount={tileCount} />
+        </Card>
+      )}
       {otherItems.length > 0 && (
         <>
           <SectionLabel label={t('plant.otherItems')} className="-mb-1 mt-1" />

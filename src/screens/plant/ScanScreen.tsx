@@ -11,7 +11,7 @@ import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
 import { useSheetTarget } from '../../containers/useSheetTarget';
 import { getDisplayCode } from '../../domain/labels';
 import { MAX_RACK_LENGTH, type ScanAction } from '../../domain/plant/scanRules';
-import type { ItemEntry } from '../../storage/labelQueries';
+import type { ItemEntry, ItemKey } from '../../storage/labelQueries';
 import { useCanWrite } from '../../store/session/sessionHooks';
 import { describeRefusal, getCustomerName } from './scanFeedback';
 import { ScannedItems } from './ScannedItems';
@@ -28,30 +28,30 @@ export function ScanScreen(): ReactNode {
   const canWrite = useCanWrite('editItems');
   const [selectedMode, setSelectedMode] = useState<ScanMode>('open');
   const [rackText, setRackText] = useState('');
-  const [scannedEntries, setScannedEntries] = useState<ItemEntry[]>([]);
+  const [scannedKeys, setScannedKeys] = useState<ItemKey[]>([]);
   const [measuredOrderId, setMeasuredOrderId] = useState<string | null>(null);
   const measureSheet = useSheetTarget<ItemEntry>();
   const openHandlers = useOpenHandlers();
-  const { applyStatus, openDelivery, closeDelivery } = useStatusScans();
+  const { applyStatus, openDelivery, closeDelivery } = useStatusScans(addScannedItem);
   const mode = canWrite ? selectedMode : 'open';
   const measuredEntry = measureSheet.target;
 
   function handleModeChange(newMode: ScanMode): void {
     if (newMode === mode) return;
     setSelectedMode(newMode);
-    setScannedEntries([]);
+    setScannedKeys([]);
     setMeasuredOrderId(null);
     closeDelivery();
   }
 
-  function addScannedEntry(entry: ItemEntry): void {
-    setScannedEntries((entries) => [entry, ...entries.filter(({ item }) => item.id !== entry.item.id)]);
+  function addScannedItem({ id, orderId }: ItemKey): void {
+    setScannedKeys((keys) => [{ id, orderId }, ...keys.filter((key) => key.id !== id)]);
   }
 
   function startMeasuring(entry: ItemEntry): ScanFeedback | null {
     if (entry.item.pricing === 'perPiece') {
       return {
-        outcome: 'repeat',
+        outcome: 'warning',
         title: t('measuring.pricedPerPiece', { code: getDisplayCode(entry.item) }),
       };
     }
@@ -62,10 +62,7 @@ export function ScanScreen(): ReactNode {
   async function applyAction(action: ScanAction, entry: ItemEntry): Promise<ScanFeedback | null> {
     const refusal = describeRefusal(t, action, entry);
     if (refusal) return refusal;
-    if (action === 'measure') return startMeasuring(entry);
-    const feedback = await applyStatus(action, entry, rackText);
-    if (feedback.outcome === 'success') addScannedEntry(entry);
-    return feedback;
+    return action === 'measure' ? startMeasuring(entry) : applyStatus(action, entry, rackText);
   }
 
   return (
@@ -113,12 +110,13 @@ export function ScanScreen(): ReactNode {
           action={{ label: t('scanning.nextCustomer'), onPress: closeDelivery }}
         />
       )}
-      {scannedEntries.length === 0 && (
+      {scannedKeys.length > 0 ? (
+        <ScannedItems itemKeys={scannedKeys} showsPrice={mode === 'measure'} />
+      ) : (
         <Text variant="small" color="secondary" className="px-5 py-2 text-center">
           {t(`scanning.hints.${mode}`)}
         </Text>
       )}
-      <ScannedItems entries={scannedEntries} showsPrice={mode === 'measure'} />
       {measuredEntry && (
         <OrderItemSheet
           isMeasuring
@@ -126,7 +124,7 @@ export function ScanScreen(): ReactNode {
           orderId={measuredEntry.order.id}
           itemId={measuredEntry.item.id}
           key={measuredEntry.item.id}
-          onSaved={() => addScannedEntry(measuredEntry)}
+          onSaved={() => addScannedItem(measuredEntry.item)}
           onOrderMeasured={() => setMeasuredOrderId(measuredEntry.order.id)}
           onClose={measureSheet.close}
         />

@@ -6,19 +6,24 @@ import { ListCard, ListRow, Pill, SectionLabel } from '../../components';
 import { getDisplayCode } from '../../domain/labels';
 import { useFormat } from '../../i18n';
 import { formatItemSize, formatItemStatus } from '../../i18n/itemText';
-import type { ItemEntry } from '../../storage/labelQueries';
-import { useGetOrderQuery } from '../../store/orders/orderEndpoints';
+import type { ItemEntry, ItemKey } from '../../storage/labelQueries';
+import { useListItemEntriesQuery } from '../../store/plant/plantEndpoints';
 import { getCustomerName } from './scanFeedback';
 
-// Each row is a query that runs again after every scan.
+// Every row is read again after each scan.
 const MAX_ROW_COUNT = 10;
+
+interface ScannedItemsProps {
+  /** The latest scan first. A key is added once its scan is saved, so its row never shows the earlier state. */
+  itemKeys: ItemKey[];
+  showsPrice: boolean;
+}
 
 function ScannedItemRow({ entry, showsPrice }: { entry: ItemEntry; showsPrice: boolean }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const navigation = useNavigation();
-  const { order } = useGetOrderQuery(entry.order.id).data ?? entry;
-  const item = order.items.find(({ id }) => id === entry.item.id) ?? entry.item;
+  const { order, item } = entry;
   return (
     <ListRow
       title={getDisplayCode(item)}
@@ -30,21 +35,15 @@ function ScannedItemRow({ entry, showsPrice }: { entry: ItemEntry; showsPrice: b
   );
 }
 
-/** `entries` has the latest scan first. */
-export function ScannedItems({
-  entries,
-  showsPrice,
-}: {
-  entries: ItemEntry[];
-  showsPrice: boolean;
-}): ReactNode {
+export function ScannedItems({ itemKeys, showsPrice }: ScannedItemsProps): ReactNode {
   const { t } = useTranslation();
+  const { data: entries = [] } = useListItemEntriesQuery(itemKeys.slice(0, MAX_ROW_COUNT));
   if (entries.length === 0) return null;
   return (
     <>
-      <SectionLabel label={t('scanning.scannedCount', { count: entries.length })} className="-mb-1 mt-1" />
+      <SectionLabel label={t('scanning.scannedCount', { count: itemKeys.length })} className="-mb-1 mt-1" />
       <ListCard>
-        {entries.slice(0, MAX_ROW_COUNT).map((entry) => (
+        {entries.map((entry) => (
           <ScannedItemRow key={entry.item.id} entry={entry} showsPrice={showsPrice} />
         ))}
       </ListCard>

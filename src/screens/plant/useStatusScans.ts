@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { ScanFeedback } from '../../containers/LabelScanner';
 import { useHandOver } from '../../containers/plant/useHandOver';
 import { getDisplayCode } from '../../domain/labels';
-import { buildStatusMutations, normalizeRack } from '../../domain/plant/scanRules';
+import { buildStatusMutations, getScanWarning, normalizeRack } from '../../domain/plant/scanRules';
+import type { OrderItem } from '../../domain/records';
 import { listUndeliveredItems } from '../../domain/routes/routeMutations';
 import type { ItemEntry } from '../../storage/labelQueries';
 import { useSaveMutations } from '../../store/sync/syncHooks';
@@ -20,7 +21,8 @@ interface StatusScans {
   closeDelivery: () => void;
 }
 
-export function useStatusScans(): StatusScans {
+/** `onSaved` is called for each item whose scan changed it. */
+export function useStatusScans(onSaved: (item: OrderItem) => void): StatusScans {
   const { t } = useTranslation();
   const saveMutations = useSaveMutations();
   const handOver = useHandOver();
@@ -40,6 +42,7 @@ export function useStatusScans(): StatusScans {
     if (!(await handOver(order, [item])))
       return { outcome: 'wrong', title: t('scanning.notDelivered', { code }) };
 
+    onSaved(item);
     const count = listUndeliveredItems(order).length - 1;
     setOpenDelivery(count > 0 ? entry : null);
     const progress = count > 0 ? t('handOver.remainingCount', { count }) : t('scanning.orderComplete');
@@ -57,6 +60,11 @@ export function useStatusScans(): StatusScans {
     const mutations = buildStatusMutations(item, { status, rack });
     if (mutations.length === 0) return describeRepeat(status, entry);
     await saveMutations(mutations);
+    onSaved(item);
+
+    const title = t(`scanning.applied.${status}`, { code: getDisplayCode(item) });
+    const warning = getScanWarning(status, order, item);
+    if (warning) return { outcome: 'warning', title, message: t(`scanning.warnings.${warning}`) };
 
     const items = listUndeliveredItems(order);
     const doneCount = items.filter(
@@ -69,11 +77,7 @@ export function useStatusScans(): StatusScans {
         ? t('plant.toReturn')
         : t('scanning.orderProgress', { doneCount, total: items.length }),
     ];
-    return {
-      outcome: 'success',
-      title: t(`scanning.applied.${status}`, { code: getDisplayCode(item) }),
-      message: details.filter(Boolean).join(' · '),
-    };
+    return { outcome: 'success', title, message: details.filter(Boolean).join(' · ') };
   }
 
   return { applyStatus, openDelivery, closeDelivery: () => setOpenDelivery(null) };

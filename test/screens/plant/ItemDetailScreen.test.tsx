@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ItemDetailScreen } from '../../../src/screens/plant/ItemDetailScreen';
 import { fillField, flushLocalData, listButtonNames, pressControl } from '../../support/interactions';
+import { buildMedia } from '../../support/media';
 import { renderScreen } from '../../support/renderScreen';
 import { buildPlantRecords, listPayloads, UNMEASURED } from './plantRecords';
 
@@ -42,14 +43,28 @@ test('a carpet that was handed over by mistake goes back into the van', async ()
 });
 
 test.each([
-  ['plant', ['Measure', 'Mark ready', 'Add a photo or video', 'Print this label']],
+  ['plant', ['Measure', 'Mark ready', 'Add photo or video', 'Print this label']],
   ['accounting', ['Print this label']],
 ])('the role %s has the actions %j', async (role, expected) => {
   await renderItem(UNMEASURED, { role });
 
-  expect(listButtonNames(['Measure', 'Mark ready', 'Add a photo or video', 'Print this label'])).toEqual(
+  expect(listButtonNames(['Measure', 'Mark ready', 'Add photo or video', 'Print this label'])).toEqual(
     expected,
   );
+});
+
+test("it shows the carpet's own photos only", async () => {
+  const { order, records } = buildPlantRecords();
+  const [item, otherItem] = order.items;
+  order.media = [
+    buildMedia(order, { itemId: item.id, phase: 'after' }),
+    buildMedia(order, { itemId: otherItem.id, phase: 'before' }),
+  ];
+
+  await renderScreen(ItemDetailScreen, { records, isOffline: true, params: { orderId: order.id, itemId: item.id } });
+  await flushLocalData();
+
+  expect(listButtonNames(['Photo, Before', 'Photo, After'])).toEqual(['Photo, After']);
 });
 
 test('a removed carpet says so', async () => {

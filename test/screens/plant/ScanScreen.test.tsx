@@ -84,6 +84,30 @@ describe('racking', () => {
   });
 });
 
+test("the row of a scanned carpet never shows the carpet's earlier state", async () => {
+  const { store } = await renderMode('Ready');
+  await scanLabels('1042-1');
+  let hasShownEarlierState = false;
+  store.subscribe(() => (hasShownEarlierState ||= screen.queryByText('Received') !== null));
+
+  await scanLabels('1042-2');
+
+  expect(screen.getByRole('heading', { name: 'Scanned · 2' })).toBeOnTheScreen();
+  expect(hasShownEarlierState).toBe(false);
+});
+
+test.each([
+  ['Ready', UNMEASURED, 'ready', 'It has no size, so it has no price yet. Measure it.'],
+  ['Load', { status: 'received' }, 'loaded', 'It was not marked as ready. Check that it is washed.'],
+])('%s saves a carpet with %j, and warns', async (mode, itemFields, expectedStatus, expectedWarning) => {
+  const { server } = await renderMode(mode, [itemFields]);
+
+  await scanLabels('1042-1');
+
+  expect(listPayloads(server)).toMatchObject([{ status: expectedStatus }]);
+  expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
+});
+
 test('a loaded carpet keeps its rack', async () => {
   const { server, order } = await renderMode('Load', [{ status: 'ready', rack: 'B4' }]);
 
@@ -127,6 +151,15 @@ describe('delivering', () => {
     await pressControl('Yes, delivered');
 
     expect(listPayloads(server)).toMatchObject([{ from: 'distribution', to: 'delivered' }]);
+  });
+
+  test('a label that passes the camera during the confirmation is not delivered', async () => {
+    const { server } = await renderMode('Deliver', [{}], { stage: 'distribution' });
+
+    await scanLabels('1042-1', '1043-1');
+    await pressControl('Yes, delivered');
+
+    expect(listPayloads(server)).toMatchObject([{ to: 'delivered' }]);
   });
 
   test("another customer's carpet is refused while an order is half delivered", async () => {
