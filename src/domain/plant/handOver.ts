@@ -3,11 +3,12 @@ import { isOrderToReturn } from '../orderSummary';
 import { isItemCollected } from '../pricing';
 import type { Order, OrderItem } from '../records';
 import { listUndeliveredItems } from '../routes/routeMutations';
+import { isStageFinished } from '../stages';
 import { buildStageMutations } from './stageAdvance';
 
 /** Whether the business holds items of `order` that the customer can be given. */
 export function canHandOver(order: Order): boolean {
-  if (order.stage === 'cancelled') return isOrderToReturn(order);
+  if (isStageFinished(order.stage)) return isOrderToReturn(order);
   return (
     (order.stage === 'washing' || order.stage === 'distribution') && listUndeliveredItems(order).length > 0
   );
@@ -16,10 +17,10 @@ export function canHandOver(order: Order): boolean {
 /** Whether handing over `items` leaves nothing, so that the order moves to Delivered. */
 export function isFinalHandOver(order: Order, items: readonly OrderItem[]): boolean {
   const isIncluded = ({ id }: OrderItem): boolean => items.some((item) => item.id === id);
-  return order.stage !== 'cancelled' && listUndeliveredItems(order).every(isIncluded);
+  return !isStageFinished(order.stage) && listUndeliveredItems(order).every(isIncluded);
 }
 
-/** Hands over some of an order's items, which puts it in Distribution, or hands back those of a cancelled one. */
+/** Hands over some of an order's items, which puts it in Distribution, or hands back those of a finished one. */
 export function buildHandOverMutations(order: Order, items: readonly OrderItem[]): MutationDraft[] {
   const itemUpdates = items.map(({ id }): MutationDraft => ({
     type: 'item.update',
@@ -33,5 +34,5 @@ export function buildHandOverMutations(order: Order, items: readonly OrderItem[]
 /** Returns what the customer still waits for after a partial delivery, and nothing for any other order. */
 export function listRemainingItems(order: Order): OrderItem[] {
   const isStarted = order.items.some((item) => isItemCollected(item) && item.status === 'delivered');
-  return isStarted && order.stage !== 'cancelled' ? listUndeliveredItems(order) : [];
+  return isStarted && !isStageFinished(order.stage) ? listUndeliveredItems(order) : [];
 }
