@@ -31,12 +31,16 @@ test('the camera opens the carpet behind a label, and nothing is fetched from an
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('the camera works on its first use without a connection', async ({ page, context, api, openApp }) => {
+  test('the camera works without a connection on the first visit', async ({
+    page,
+    context,
+    api,
+    openApp,
+  }) => {
     const [labelUrl] = await listLabelUrls(api, await api.createOrder());
     await installCamera(page);
     await openApp();
-    await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
-    await page.reload();
+    await page.waitForFunction('navigator.serviceWorker.controller');
     await expect(page.getByText('Ayşe Yılmaz')).toBeVisible();
     await context.setOffline(true);
 

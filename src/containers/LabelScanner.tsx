@@ -18,17 +18,29 @@ const NOTICE_STYLES = {
 interface LabelScannerProps extends ScanHandlers {
   /** Cancels the padding of a scrolling `Screen` whose first child this is, so that the camera spans it. */
   className?: string;
+  /** The last outcome is cleared when this changes. A React `key` would also restart the camera. */
+  feedbackKey?: string;
 }
 
 /** Reads labels from the camera, a typed code or a keyboard-style scanner, and shows each scan's outcome. */
-export function LabelScanner({ className = '-mx-5 -mt-4', ...handlers }: LabelScannerProps): ReactNode {
+export function LabelScanner({
+  className = '-mx-5 -mt-4',
+  feedbackKey,
+  ...handlers
+}: LabelScannerProps): ReactNode {
   const { t } = useTranslation();
   const [feedback, setFeedback] = useState<ScanFeedback | null>(null);
+  const [previousFeedbackKey, setPreviousFeedbackKey] = useState(feedbackKey);
   const [typedCode, setTypedCode] = useState('');
   const { readTypedCode, readCameraFrame } = useLabelReader(handlers, (newFeedback) => {
     setFeedback(newFeedback);
     if (newFeedback) AccessibilityInfo.announceForAccessibility(newFeedback.title);
   });
+
+  if (feedbackKey !== previousFeedbackKey) {
+    setPreviousFeedbackKey(feedbackKey);
+    setFeedback(null);
+  }
 
   function handleSubmit(): void {
     if (typedCode.trim()) readTypedCode(typedCode);

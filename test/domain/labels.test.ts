@@ -4,6 +4,7 @@ import {
   buildLabelUrl,
   buildTrackingUrl,
   getDisplayCode,
+  getItemTitle,
   parseLabelReference,
 } from '../../src/domain/labels';
 
@@ -20,6 +21,10 @@ test('a label URL is the tracking URL with the short code as its fragment', () =
 test('an item shows its short code until it has a label code', () => {
   expect(getDisplayCode({ id: ITEM_ID, labelCode: null })).toBe('A1B2C3');
   expect(getDisplayCode({ id: ITEM_ID, labelCode: '1042-2' })).toBe('1042-2');
+});
+
+test('an item without a label code is titled by its short code', () => {
+  expect(getItemTitle({ id: ITEM_ID, labelCode: null, kind: 'Wool' })).toBe('A1B2C3 · Wool');
 });
 
 test('every label URL parses back to its token and short code', () => {

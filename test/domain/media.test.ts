@@ -31,11 +31,14 @@ test.each([
   ['washing', ['ready', 'received'], null, 'before'],
   ['washing', ['ready', 'ready'], null, 'after'],
   ['distribution', ['received', 'received'], 'first', 'after'],
-] as const)('in %s with statuses %j, a capture of item %s starts as %s', (stage, statuses, itemId, expected) => {
-  const items = [buildItem({ id: 'first', status: statuses[0] }), buildItem({ status: statuses[1] })];
+] as const)(
+  'in %s with statuses %j, a capture of item %s starts as %s',
+  (stage, statuses, itemId, expected) => {
+    const items = [buildItem({ id: 'first', status: statuses[0] }), buildItem({ status: statuses[1] })];
 
-  expect(getDefaultPhase(buildOrder({ stage, items }), itemId)).toBe(expected);
-});
+    expect(getDefaultPhase(buildOrder({ stage, items }), itemId)).toBe(expected);
+  },
+);
 
 test('the captures of a removed item join those of the whole order', () => {
   const items = [buildItem({ id: 'kept' }), buildItem({ id: 'without photos' })];

@@ -11,7 +11,12 @@ import type { ItemEntry } from '../../storage/labelQueries';
 import type { OrderEntry } from '../../storage/orderQueries';
 import { useFindLabel } from '../../store/plant/plantHooks';
 
-const HAPTIC_FEEDBACK_BY_OUTCOME = { success: 'success', repeat: 'warning', warning: 'warning', wrong: 'error' } as const;
+const HAPTIC_FEEDBACK_BY_OUTCOME = {
+  success: 'success',
+  repeat: 'warning',
+  warning: 'warning',
+  wrong: 'error',
+} as const;
 
 export interface ScanFeedback {
   outcome: keyof typeof HAPTIC_FEEDBACK_BY_OUTCOME;

@@ -27,7 +27,11 @@ export function getScanRefusal(action: ScanAction, order: Order, item: OrderItem
 }
 
 /** Returns what staff should check before `item`, which gets `status` all the same, leaves their hands. */
-export function getScanWarning(status: 'ready' | 'loaded', order: Order, item: OrderItem): ScanWarning | null {
+export function getScanWarning(
+  status: 'ready' | 'loaded',
+  order: Order,
+  item: OrderItem,
+): ScanWarning | null {
   if (order.stage === 'cancelled') return null;
   if (needsMeasuring(item)) return 'notMeasured';
   return status === 'loaded' && item.status === 'received' ? 'notWashed' : null;

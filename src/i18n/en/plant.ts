@@ -64,6 +64,7 @@ export const plant = {
 
 export const scanning = {
   open: 'Scan a label',
+  modeLabel: 'What a scan does',
   modes: { open: 'Open', measure: 'Measure', ready: 'Ready', loaded: 'Load', delivered: 'Deliver' },
   titles: {
     open: 'Scan a label',

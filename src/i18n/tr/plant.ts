@@ -67,6 +67,7 @@ export const plant: Translation<typeof english.plant> = {
 
 export const scanning: Translation<typeof english.scanning> = {
   open: 'Etiket okut',
+  modeLabel: 'Okutunca yapılacak iş',
   modes: { open: 'Aç', measure: 'Ölç', ready: 'Hazır', loaded: 'Yükle', delivered: 'Teslim' },
   titles: {
     open: 'Etiket okut',

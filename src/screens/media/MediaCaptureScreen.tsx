@@ -11,24 +11,22 @@ import {
   ErrorNotice,
   FilterChip,
   IconButton,
-  PermissionDenied,
   Screen,
   SectionLabel,
   SegmentedControl,
   useIsWide,
 } from '../../components';
+import { CameraDenied } from '../../containers/media/CameraDenied';
 import { MediaGrid } from '../../containers/media/MediaGrid';
 import { StorageMeter } from '../../containers/media/StorageMeter';
 import { UploadNotices } from '../../containers/media/UploadNotices';
+import { useCapture } from '../../containers/media/useCapture';
 import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
 import { getItemTitle } from '../../domain/labels';
 import { type CaptureSource, filterByPhase, getDefaultPhase, MEDIA_PHASES } from '../../domain/media';
 import type { Order } from '../../domain/records';
 import { formatOrderTitle } from '../../i18n/orderText';
-import { playHapticFeedback } from '../../platform/haptics';
-import { useAppDispatch } from '../../store/hooks';
 import { useGalleryEntries } from '../../store/media/mediaHooks';
-import { captureMedia } from '../../store/media/mediaThunks';
 import { useIsReadOnly } from '../../store/session/sessionHooks';
 import type { StackRoute } from '../../types/navigation';
 import { describeSubject } from './describeSubject';
@@ -37,25 +35,15 @@ import { OrderLoader } from './OrderLoader';
 function MediaCapture({ order, initialItemId }: { order: Order; initialItemId: string | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const columnCount = useIsWide() ? 5 : 3;
   const [phase, setPhase] = useState(getDefaultPhase(order, initialItemId));
   const [itemId, setItemId] = useState(initialItemId);
-  const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const [error, setError] = useState<unknown>(null);
+  const { startCapture, isCameraDenied, error } = useCapture();
   const entries = useGalleryEntries(order);
   const item = order.items.find(({ id }) => id === itemId);
   const subjectEntries = entries.filter((entry) => entry.itemId === itemId);
   const shownEntries = filterByPhase(subjectEntries, phase);
-
-  async function handleCapture(source: CaptureSource) {
-    setError(null);
-    const outcome = await dispatch(captureMedia({ orderId: order.id, itemId, phase }, source)).catch(
-      setError,
-    );
-    setIsCameraDenied(outcome === 'cameraDenied');
-    if (outcome === 'queued') playHapticFeedback('success');
-  }
+  const handleCapture = (source: CaptureSource) => startCapture({ orderId: order.id, itemId, phase }, source);
 
   return (
     <Screen
@@ -116,13 +104,7 @@ function MediaCapture({ order, initialItemId }: { order: Order; initialItemId: s
         </>
       )}
       <UploadNotices entries={entries} />
-      {isCameraDenied && (
-        <PermissionDenied
-          icon="camera-outline"
-          title={t('media.capture.cameraDeniedTitle')}
-          message={t('media.capture.cameraDeniedMessage')}
-        />
-      )}
+      {isCameraDenied && <CameraDenied />}
       {shownEntries.length > 0 && <MediaGrid entries={shownEntries} columnCount={columnCount} />}
       {shownEntries.length === 0 && !isCameraDenied && (
         <EmptyState

@@ -14,14 +14,12 @@ import {
   Screen,
   SectionLabel,
   Text,
-  useIsWide,
 } from '../../components';
 import { ItemRow } from '../../components/ItemRow';
 import { NoteCard } from '../../components/NoteCard';
 import { OrderCard } from '../../components/OrderCard';
 import { PendingScreen } from '../../components/PendingScreen';
 import { OrderItemSheet } from '../../containers/items/OrderItemSheet';
-import { PhaseColumns } from '../../containers/media/PhaseColumns';
 import { useOrderEntry } from '../../containers/orders/useOrderEntry';
 import { ItemStatusSheet } from '../../containers/plant/ItemStatusSheet';
 import { PriceSmsOffer } from '../../containers/plant/PriceSmsOffer';
@@ -38,6 +36,7 @@ import { useGalleryEntries } from '../../store/media/mediaHooks';
 import { useCanWrite } from '../../store/session/sessionHooks';
 import type { Tone } from '../../theme';
 import type { StackRoute } from '../../types/navigation';
+import { ItemMediaCard } from './ItemMediaCard';
 
 const STATUS_TONES: Record<ItemStatus, Tone> = {
   received: 'info',
@@ -58,11 +57,10 @@ function ItemDetail({ item, ...entry }: ItemEntry): ReactNode {
   const canWrite = useCanWrite('editItems');
   const canAddMedia = useCanWrite('addMedia');
   const canEdit = canWrite && order.stage !== 'cancelled';
-  const canSetStatus = canWrite && order.stage !== 'delivered' && isItemCollected(item);
+  const isDelivered = order.stage === 'delivered' && item.status === 'delivered';
+  const canSetStatus = canWrite && !isDelivered && isItemCollected(item);
   const isUnmeasured = canEdit && needsMeasuring(item);
   const otherItems = order.items.filter(({ id }) => id !== item.id);
-  const itemMediaEntries = mediaEntries.filter(({ itemId }) => itemId === item.id);
-  const tileCount = useIsWide() ? 3 : 2;
   const params = { orderId: order.id, itemId: item.id };
   const handleClose = () => setOpenSheet(null);
 
@@ -126,11 +124,7 @@ function ItemDetail({ item, ...entry }: ItemEntry): ReactNode {
       <RemainingItemsNotice order={order} />
       <OrderCard {...entry} onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })} />
       <NoteCard label={t('orderForm.notes')} text={order.notes} />
-      {itemMediaEntries.length > 0 && (
-        <Card>
-          <PhaseColumns entries={itemMediaEntries} columnCount={tileCount} maxTileCount={tileCount} />
-        </Card>
-      )}
+      <ItemMediaCard item={item} orderEntries={mediaEntries} />
       {otherItems.length > 0 && (
         <>
           <SectionLabel label={t('plant.otherItems')} className="-mb-1 mt-1" />

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { ChipRow, FilterChip, Notice, Screen, Text, TextField } from '../../components';
+import { Notice, Screen, Text, TextField } from '../../components';
 import { OrderItemSheet } from '../../containers/items/OrderItemSheet';
 import { LabelScanner, type ScanFeedback } from '../../containers/LabelScanner';
 import { PriceSmsOffer } from '../../containers/plant/PriceSmsOffer';
@@ -14,13 +13,10 @@ import { MAX_RACK_LENGTH, type ScanAction } from '../../domain/plant/scanRules';
 import type { ItemEntry, ItemKey } from '../../storage/labelQueries';
 import { useCanWrite } from '../../store/session/sessionHooks';
 import { describeRefusal, getCustomerName } from './scanFeedback';
+import { type ScanMode, ScanModePicker } from './ScanModePicker';
 import { ScannedItems } from './ScannedItems';
 import { useOpenHandlers } from './useOpenHandlers';
 import { useStatusScans } from './useStatusScans';
-
-const MODES = ['open', 'measure', 'ready', 'loaded', 'delivered'] as const;
-
-type ScanMode = (typeof MODES)[number];
 
 export function ScanScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +33,6 @@ export function ScanScreen(): ReactNode {
   const measuredEntry = measureSheet.target;
 
   function handleModeChange(newMode: ScanMode): void {
-    if (newMode === mode) return;
     setSelectedMode(newMode);
     setScannedKeys([]);
     setMeasuredOrderId(null);
@@ -68,20 +63,7 @@ export function ScanScreen(): ReactNode {
   return (
     <Screen title={t(`scanning.titles.${mode}`)} onBack={navigation.goBack}>
       <ReadOnlyNotice />
-      {canWrite && (
-        <View className="-my-1">
-          <ChipRow>
-            {MODES.map((option) => (
-              <FilterChip
-                key={option}
-                label={t(`scanning.modes.${option}`)}
-                isSelected={option === mode}
-                onPress={() => handleModeChange(option)}
-              />
-            ))}
-          </ChipRow>
-        </View>
-      )}
+      {canWrite && <ScanModePicker value={mode} onChange={handleModeChange} />}
       {mode === 'ready' && (
         <TextField
           label={t('plant.rack')}
@@ -99,6 +81,7 @@ export function ScanScreen(): ReactNode {
       )}
       <LabelScanner
         {...(mode === 'open' ? openHandlers : { onScan: (entry) => applyAction(mode, entry) })}
+        feedbackKey={mode}
         isPaused={measureSheet.isVisible}
         className="-mx-5"
       />

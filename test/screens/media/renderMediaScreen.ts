@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Order } from '../../../src/domain/records';
+import { flushLocalData } from '../../support/interactions';
 import { FakeMediaDevice, serveMedia } from '../../support/media';
 import { buildCustomer } from '../../support/records';
 import { renderScreen, type RenderScreenOptions } from '../../support/renderScreen';
@@ -21,5 +22,6 @@ export async function renderMediaScreen(
       options.setUpServer?.(server);
     },
   });
+  await flushLocalData();
   return { ...app, mediaDevice };
 }

@@ -59,6 +59,17 @@ test("a cancelled order's carpets are handed back, measured or not", async () =>
   expect(listPayloads(server)).toMatchObject([{ status: 'delivered' }, { status: 'delivered' }]);
 });
 
+test('a carpet that was added to a delivered order is handed over without a stage move', async () => {
+  const { server } = await renderHandOver([{ status: 'delivered' }, { status: 'ready' }], {
+    stage: 'delivered',
+  });
+
+  await pressControl('Select all');
+  await pressControl('Hand over 1 of 1');
+
+  expect(listPayloads(server)).toMatchObject([{ status: 'delivered' }]);
+});
+
 test('an order that is not picked up has nothing to hand over', async () => {
   await renderHandOver([{}], { stage: 'pickup' });
 

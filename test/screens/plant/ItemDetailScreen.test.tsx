@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { ItemDetailScreen } from '../../../src/screens/plant/ItemDetailScreen';
 import { fillField, flushLocalData, listButtonNames, pressControl } from '../../support/interactions';
-import { buildMedia } from '../../support/media';
+import { buildMedia, getUploadRequests } from '../../support/media';
 import { renderScreen } from '../../support/renderScreen';
+import { renderMediaScreen } from '../media/renderMediaScreen';
 import { buildPlantRecords, listPayloads, UNMEASURED } from './plantRecords';
 
 async function renderItem(itemFields, { role = 'plant', itemId = undefined } = {}) {
@@ -61,10 +62,25 @@ test("it shows the carpet's own photos only", async () => {
     buildMedia(order, { itemId: otherItem.id, phase: 'before' }),
   ];
 
-  await renderScreen(ItemDetailScreen, { records, isOffline: true, params: { orderId: order.id, itemId: item.id } });
+  await renderScreen(ItemDetailScreen, {
+    records,
+    isOffline: true,
+    params: { orderId: order.id, itemId: item.id },
+  });
   await flushLocalData();
 
   expect(listButtonNames(['Photo, Before', 'Photo, After'])).toEqual(['Photo, After']);
+});
+
+test('"After" takes a photo of the carpet without another screen', async () => {
+  const { order } = buildPlantRecords();
+  const itemId = order.items[1].id;
+  const { server } = await renderMediaScreen(ItemDetailScreen, order, { params: { itemId } });
+
+  await pressControl('Take photo, After');
+
+  expect(await screen.findByRole('button', { name: 'Photo, After' })).toBeOnTheScreen();
+  expect(getUploadRequests(server)[0].body.get('itemId')).toBe(itemId);
 });
 
 test('a removed carpet says so', async () => {

@@ -51,6 +51,15 @@ test('accounting can only open labels', async () => {
   expect(screen.queryAllByRole('radio')).toEqual([]);
 });
 
+test('a change of mode clears the last outcome', async () => {
+  await renderMode('Ready');
+  await scanLabels('1042-1');
+
+  await pressControl('Load', 'radio');
+
+  expect(screen.queryByText('1042-1 is ready')).toBeNull();
+});
+
 describe('racking', () => {
   test('each scanned carpet becomes ready on the typed rack', async () => {
     const { server, order } = await renderMode('Ready');
@@ -88,9 +97,12 @@ test("the row of a scanned carpet never shows the carpet's earlier state", async
   const { store } = await renderMode('Ready');
   await scanLabels('1042-1');
   let hasShownEarlierState = false;
-  store.subscribe(() => (hasShownEarlierState ||= screen.queryByText('Received') !== null));
+  const unsubscribe = store.subscribe(
+    () => (hasShownEarlierState ||= screen.queryByText('Received') !== null),
+  );
 
   await scanLabels('1042-2');
+  unsubscribe();
 
   expect(screen.getByRole('heading', { name: 'Scanned · 2' })).toBeOnTheScreen();
   expect(hasShownEarlierState).toBe(false);

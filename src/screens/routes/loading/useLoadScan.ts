@@ -21,7 +21,8 @@ export function useLoadScan(entries: LoadEntry[]): (scan: ItemEntry) => Promise<
     if (isItemLoaded(item)) return { outcome: 'repeat', title: t('loadCheck.scannedAgain', { code }) };
     await saveMutations([buildLoadMutation(item, true)]);
     const title = t('loadCheck.scanned', { code });
-    if (item.status === 'received') return { outcome: 'warning', title, message: t('loadCheck.scannedUnwashed') };
+    if (item.status === 'received')
+      return { outcome: 'warning', title, message: t('loadCheck.scannedUnwashed') };
     return { outcome: 'success', title, message: customer?.name };
   };
 }
