@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import QRCode from 'qrcode';
 
 import { buildLabelUrl, buildTrackingUrl } from '../../src/domain/labels';
 import type { Order } from '../../src/domain/records';
+import { layout } from '../../src/theme/tokens';
 import type { BusinessApi } from './BusinessApi';
 
 /** The text of each item's QR code. */
@@ -31,6 +33,12 @@ export async function installCamera(page: Page): Promise<void> {
       return canvas.captureStream();
     };
   });
+}
+
+/** A wide screen starts with the camera off. */
+export async function turnCameraOn(page: Page, t: TFunction): Promise<void> {
+  if (page.viewportSize().width < layout.wideBreakpoint) return;
+  await page.getByRole('button', { name: t('scanner.useCamera') }).click();
 }
 
 export async function showToCamera(page: Page, text: string): Promise<void> {
