@@ -168,3 +168,15 @@ async def test_device_that_pulls_between_random_writes_ends_equal_to_the_server(
 
     expected = await field_client.get_json("/orders")
     assert device == {record["id"]: record for record in expected["items"] + expected["customers"]}
+
+
+async def test_staff_member_pulls_only_their_own_email_address(admin_client, accounting_client):
+    users = (await pull_changes(accounting_client))["users"]
+
+    assert {user["role"]: user["email"] for user in users} == {"admin": "", "accounting": accounting_client.email}
+
+
+async def test_administrator_pulls_every_email_address(admin_client, field_client):
+    users = (await pull_changes(admin_client))["users"]
+
+    assert {user["email"] for user in users} == {admin_client.email, field_client.email}

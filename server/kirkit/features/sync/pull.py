@@ -15,7 +15,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kirkit.core.cursors import decode_cursor, encode_cursor
 from kirkit.core.schemas import Schema
 from kirkit.core.settings import Settings
-from kirkit.domain.permissions import Actor, Role
+from kirkit.domain.permissions import Actor, Permission, Role, has_permission
+from kirkit.features.auth.schemas import User
 from kirkit.features.business.service import serialise_business
 from kirkit.features.common.collections import SyncedCollection
 from kirkit.features.customers.queries import load_customers
@@ -100,6 +101,11 @@ async def read_page(session: AsyncSession, actor: Actor, cursor: SyncCursor) -> 
     return records
 
 
+def redact_email(actor: Actor, user: User) -> User:
+    is_visible = user.id == actor.user_id or has_permission(actor, Permission.MANAGE_BUSINESS)
+    return user if is_visible else user.model_copy(update={"email": ""})
+
+
 async def pull_changes(session: AsyncSession, settings: Settings, actor: Actor, cursor_text: str | None) -> ChangePage:
     """`has_more` is false only when the device has every change that was committed before this request."""
     business = await session.get_one(Business, actor.business_id)
@@ -107,6 +113,7 @@ async def pull_changes(session: AsyncSession, settings: Settings, actor: Actor, 
     cursor = resumed_cursor or SyncCursor(epoch=business.sync_epoch, user_id=actor.user_id, role=actor.role)
     cursor.until = cursor.until or business.version
     records = await read_page(session, actor, cursor)
+    records["users"] = [redact_email(actor, user) for user in records["users"]]
     missing_customer_ids = {order.customer_id for order in records["orders"]}
     missing_customer_ids -= {customer.id for customer in records["customers"]}
     records["customers"] += await load_customers(session, list(missing_customer_ids))
