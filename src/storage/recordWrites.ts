@@ -50,7 +50,7 @@ async function loadServerCopies(
   return copies;
 }
 
-async function deleteRecords(
+export async function deleteRecords(
   connection: SqlConnection,
   collection: Collection,
   ids: string[],

@@ -12,6 +12,7 @@ import { rootReducer } from './rootReducer';
 import { createStoreServices } from './services';
 import { restoreSession } from './session/sessionThunks';
 import type { AppDispatch, AppThunk, RootState, StartListening } from './storeTypes';
+import { registerSyncListeners } from './sync/syncListeners';
 import { connectivityChanged } from './sync/syncSlice';
 
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
@@ -23,6 +24,7 @@ const LISTENER_REGISTRARS: ((startListening: StartListening) => void)[] = [
   registerMediaListeners,
   registerNotificationListeners,
   registerPrintingListeners,
+  registerSyncListeners,
 ];
 
 export function createAppStore(dependencies: AppDependencies): AppStore {
