@@ -1,5 +1,5 @@
 import { buildUploadForm, postMedia } from '../api/media/media.api';
-import { type ErrorCode, getErrorDetails, isConnectionError } from '../domain/errors';
+import { getErrorDetails, isConnectionError, isTransientError } from '../domain/errors';
 import { isTargetOnServer, type MediaUpload } from '../domain/media';
 import type { MediaDevice, MediaFileStore } from '../platform/media/types';
 import { deleteUpload, listUploads, updateUpload } from '../storage/mediaUploads';
@@ -7,14 +7,6 @@ import { getRecord } from '../storage/recordQueries';
 import type { UserSession } from './UserSession';
 
 const RETRY_DELAY_MS = 30_000;
-const TRANSIENT_ERROR_CODES: ErrorCode[] = [
-  'internal_error',
-  'network_unreachable',
-  'not_authenticated',
-  'service_unavailable',
-  'timeout',
-  'unexpected_error',
-];
 
 export interface UploadProgress {
   uploadId: string;
@@ -136,9 +128,9 @@ export class MediaUploader {
         onProgress({ uploadId: upload.id, ratio }),
       );
     } catch (error) {
-      const errorCode = getErrorDetails(error).code;
-      if (TRANSIENT_ERROR_CODES.includes(errorCode)) throw error;
-      return session.write((connection) => updateUpload(connection, { ...upload, errorCode }));
+      const details = getErrorDetails(error);
+      if (isTransientError(details) || details.code === 'not_authenticated') throw error;
+      return session.write((connection) => updateUpload(connection, { ...upload, errorCode: details.code }));
     }
     // Pull first, so that the stored copy replaces the waiting one without a gap.
     await session.synchronize();

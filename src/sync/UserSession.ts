@@ -6,6 +6,7 @@ import type { ErrorDetails } from '../domain/errors';
 import { getMutationTarget, type Mutation } from '../domain/mutations/applyMutation';
 import type { Business, User } from '../domain/records';
 import type { LocalDatabase } from '../storage/LocalDatabase';
+import { listUploads } from '../storage/mediaUploads';
 import { countEntries, type QueueCounts } from '../storage/mutationQueue';
 import { getRecord } from '../storage/recordQueries';
 import { enqueueMutations, storeServerRecords, type ServerRecords } from '../storage/recordWrites';
@@ -22,6 +23,8 @@ import { SyncEngine, type SyncProgress } from './SyncEngine';
 
 /** The part of the local database that every screen needs at once. */
 export interface LocalSummary extends QueueCounts {
+  /** Photos and videos that the server does not have yet. */
+  uploadCount: number;
   user: User;
   business: Business | null;
   /** False until the first pull has brought every page. */
@@ -134,6 +137,7 @@ export class UserSession {
   async publishLocalChange(progress?: SyncProgress): Promise<void> {
     const summary = await this.database.read(async (connection) => ({
       ...(await countEntries(connection)),
+      uploadCount: (await listUploads(connection)).length,
       user: (await getRecord(connection, 'users', this.user.id)) ?? this.user,
       business: await getSyncValue(connection, 'business'),
       hasCaughtUp: (await getSyncValue(connection, 'hasCaughtUp')) ?? false,

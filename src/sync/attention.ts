@@ -70,7 +70,7 @@ export function getAttentionActions({ entry, dependents }: AttentionItem): Atten
     entry.mutation.type === 'payment.create' ||
     (isCreation(entry.mutation) && dependents.some(({ mutation }) => isCreation(mutation)));
   if (isIndispensable) return ['retry'];
-  return FINAL_ERROR_CODES.includes(entry.errorCode) ? ['discard'] : ['retry', 'discard'];
+  return FINAL_ERROR_CODES.includes(entry.errorCode) ? ['acknowledge'] : ['retry', 'discard'];
 }
 
 async function findItem(

@@ -1,12 +1,25 @@
+import { listAllEntries } from '../../src/storage/mutationQueue';
+import { listPrintJobs, queuePrintJob } from '../../src/storage/printJobs';
+import { listRecords } from '../../src/storage/recordQueries';
 import { signIn, signOut } from '../../src/store/session/sessionThunks';
 import { saveMutations, synchronize } from '../../src/store/sync/syncThunks';
-import { HttpError } from '../support/FakeServer';
+import { HttpError, type FakeServer } from '../support/FakeServer';
 import { buildCustomer, buildOrder, buildPaymentMutation, buildUser, USER_ID } from '../support/records';
 import { startTestStore, waitForState } from '../support/testStore';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const CREDENTIALS = { email: 'selin@example.com', password: 'correct horse' };
+const DATABASE_NAME = `kirkit-${USER_ID}.db`;
+
+function refuseToken() {
+  throw new HttpError(401, 'not_authenticated');
+}
+
+function revokeTokens(server: FakeServer) {
+  for (const route of ['POST /sync', 'GET /sync/changes', 'POST /auth/refresh'])
+    server.on(route, refuseToken);
+}
 
 async function startWithOfflinePayment() {
   const order = buildOrder();
@@ -57,7 +70,7 @@ test('signing out removes the cached records', async () => {
 
   await store.dispatch(signOut());
 
-  const connection = await device.sqliteFiles.open(`kirkit-${USER_ID}.db`);
+  const connection = await device.sqliteFiles.open(DATABASE_NAME);
   expect(await connection.getAllAsync('SELECT id FROM records', [])).toEqual([]);
 });
 
@@ -66,7 +79,7 @@ test('signing out with nothing waiting deletes the database file', async () => {
 
   await store.dispatch(signOut());
 
-  const connection = await device.sqliteFiles.open(`kirkit-${USER_ID}.db`);
+  const connection = await device.sqliteFiles.open(DATABASE_NAME);
   expect(await connection.getAllAsync('SELECT name FROM sqlite_schema', [])).toEqual([]);
 });
 
@@ -95,9 +108,7 @@ test("another user does not send the first user's waiting change", async () => {
 
 test('a refused refresh token ends the session', async () => {
   const { store, server } = await startTestStore();
-  for (const route of ['GET /sync/changes', 'POST /auth/refresh']) {
-    server.on(route, () => Promise.reject(new HttpError(401, 'not_authenticated')));
-  }
+  revokeTokens(server);
 
   await store.dispatch(synchronize());
   await waitForState(store, ({ session }) => session.status === 'signedOut');
@@ -112,4 +123,66 @@ test('a role change on the server reaches the session', async () => {
   await waitForState(store, ({ sync }) => !sync.isSyncing);
 
   expect(store.getState().session.user.role).toBe('field');
+});
+
+test('signing out keeps a waiting print job', async () => {
+  const { store, device } = await startTestStore();
+  const connection = await device.sqliteFiles.open(DATABASE_NAME);
+  await queuePrintJob(connection, { kind: 'testPage' });
+
+  await store.dispatch(signOut());
+
+  expect(await listPrintJobs(await device.sqliteFiles.open(DATABASE_NAME))).toHaveLength(1);
+});
+
+describe('after a deactivation', () => {
+  async function reconnectDeactivated(handleUnsentPayments: () => unknown) {
+    const app = await startWithOfflinePayment();
+    revokeTokens(app.server);
+    app.server.on('POST /sync/unsent-payments', handleUnsentPayments);
+    app.device.setConnected(true);
+    return app;
+  }
+
+  test('a waiting payment is forwarded before the session ends', async () => {
+    const { store, server } = await reconnectDeactivated(() => null);
+
+    await waitForState(store, ({ session }) => session.status === 'signedOut');
+
+    expect(server.getRequests('POST /sync/unsent-payments')[0].body.mutations).toMatchObject([
+      { payload: { amount: '100.00' } },
+    ]);
+    expect(store.getState().session.hasForwardedPayments).toBe(true);
+  });
+
+  test('the session outlasts a server outage, and the next sync forwards the payment', async () => {
+    const attemptsPerRequest = 4;
+    let attemptCount = 0;
+    const { store } = await reconnectDeactivated(() => {
+      if (++attemptCount <= attemptsPerRequest) throw new HttpError(503, 'service_unavailable');
+    });
+
+    await waitForState(store, ({ session }) => session.status === 'signedOut');
+
+    expect(store.getState().session.hasForwardedPayments).toBe(true);
+  });
+
+  test('a refusal of the payments ends the session and keeps the queue', async () => {
+    const { store, device } = await reconnectDeactivated(refuseToken);
+
+    await waitForState(store, ({ session }) => session.status === 'signedOut');
+
+    expect(store.getState().session).toMatchObject({ hasExpired: true, hasForwardedPayments: false });
+    expect(await listAllEntries(await device.sqliteFiles.open(DATABASE_NAME))).toHaveLength(1);
+  });
+});
+
+test('a start deletes a settled order that is older than 30 days', async () => {
+  const longAgo = '2020-01-01T09:00:00Z';
+  const order = buildOrder({ stage: 'cancelled', createdAt: longAgo, updatedAt: longAgo });
+  const app = await startTestStore({ records: { orders: [order] } });
+
+  await app.restartApp();
+
+  expect(await listRecords(await app.device.sqliteFiles.open(DATABASE_NAME), 'orders')).toEqual([]);
 });

@@ -71,7 +71,7 @@ test.each([
     'a stage conflict',
     'stage_conflict',
     (order) => [buildMoveMutation(order, 'pickup', 'washing')],
-    [['discard']],
+    [['acknowledge']],
   ],
   [
     'a payment',

@@ -30,6 +30,9 @@ class UserClient(httpx.AsyncClient):
         self.headers["Authorization"] = f"Bearer {self.tokens['accessToken']}"
         return self
 
+    async def sign_in(self):
+        return await self.authenticate("/auth/login", {"email": self.email, "password": PASSWORD})
+
     async def get_json(self, path, **params):
         response = await self.get(path, params={name: value for name, value in params.items() if value is not None})
         assert response.status_code == 200, response.text
@@ -64,6 +67,11 @@ async def add_staff_client(admin_client, role, display_name="Hasan Aydın"):
             )
         )
     return await UserClient(admin_client.app).authenticate("/auth/login", {"email": email, "password": PASSWORD})
+
+
+async def set_user_active(admin_client, user_client, is_active):
+    response = await admin_client.patch(f"/users/{user_client.user_id}", json={"active": is_active})
+    assert response.is_success, response.text
 
 
 async def update_row(client, model, record_id, **values):

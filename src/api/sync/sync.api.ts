@@ -19,6 +19,18 @@ export async function postMutations(
   return results;
 }
 
+export function postUnsentPayments(
+  httpClient: HttpClient,
+  refreshToken: string,
+  mutations: Mutation[],
+): Promise<void> {
+  return httpClient.request({
+    method: 'POST',
+    url: '/sync/unsent-payments',
+    buildJsonBody: () => ({ refreshToken, mutations, sentAt: new Date().toISOString() }),
+  });
+}
+
 export function fetchChanges(httpClient: HttpClient, cursor: string | null): Promise<ChangePage> {
   return httpClient.request({ url: '/sync/changes', params: { cursor } });
 }

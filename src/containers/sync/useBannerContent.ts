@@ -34,13 +34,15 @@ export function useBannerContent(): BannerContent | null {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const isOffline = !useIsOnline();
-  const { waitingCount, attentionCount, sentCount, receivedCount, hasCaughtUp, lastError } = useSyncStatus();
+  const status = useSyncStatus();
+  const { attentionCount, sentCount, receivedCount, hasCaughtUp, lastError } = status;
+  const waitingCount = status.waitingCount + status.uploadCount;
   const needsAttention = attentionCount > 0;
   const isDownloading = !hasCaughtUp && receivedCount > 0;
   const isShown = useIsShown(isOffline || needsAttention || isDownloading, waitingCount > 0 || !hasCaughtUp);
   if (!isShown) return null;
 
-  if (!isOffline && !lastError && waitingCount > 0 && sentCount > 0) {
+  if (!isOffline && !lastError && status.waitingCount > 0 && sentCount > 0) {
     const totalCount = sentCount + waitingCount;
     const text = t('sync.sending', { sent: formatNumber(sentCount), total: formatNumber(totalCount) });
     return { icon: 'cloud-upload-outline', text, needsAttention, progress: sentCount / totalCount };

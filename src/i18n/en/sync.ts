@@ -11,6 +11,8 @@ export const sync = {
   downloading: 'Downloading your records',
   downloadingCount: 'Downloading your records · {{received}}',
   rejectionToast: 'A change was not accepted. Tap the bar at the top to see why.',
+  paymentsForwarded:
+    'This account has been switched off. Your unsent payments have gone to accounting. Tell your administrator about any other unsent work.',
 
   title: 'Waiting changes',
   offlineNotice: 'You can keep working. Your changes are saved on this device and sent when you are online.',
@@ -27,6 +29,7 @@ export const sync = {
   serverFailed: 'The server could not process this change.',
   failedAdvice: 'It is still saved on this device. Retry to send it again.',
   creationAdvice: 'It is kept on this device only. Open it and correct it, or retry it as it is.',
+  stageAdvice: 'Open the order to see where it stands. If you picked up or delivered it, tell the office.',
   paymentAdvice: 'The money was taken, so the payment has been passed to accounting. Do not record it again.',
   invalidPaymentAdvice: 'The server could not keep this payment. Tell accounting the amount yourself.',
   open: 'Open',
@@ -61,6 +64,7 @@ export const changes = {
   itemRemoved: 'Item removed',
   paymentTaken: 'Payment of {{amount}}',
   discountGiven: 'Discount of {{amount}}',
+  captureAdded: { photo: 'Photo added', video: 'Video added' },
   routeCreated: 'New route',
   routeReordered: 'Stops reordered',
   routeStates: { running: 'Route started', done: 'Route finished' },

@@ -14,6 +14,8 @@ export const sync: Translation<typeof english.sync> = {
   downloading: 'Kayıtlarınız indiriliyor',
   downloadingCount: 'Kayıtlarınız indiriliyor · {{received}}',
   rejectionToast: 'Bir değişiklik kabul edilmedi. Nedenini görmek için üstteki çubuğa dokunun.',
+  paymentsForwarded:
+    'Bu hesap kapatılmış. Bekleyen ödemeleriniz muhasebeye iletildi. Gönderilmemiş başka işiniz varsa yöneticinize bildirin.',
 
   title: 'Bekleyen değişiklikler',
   offlineNotice:
@@ -31,6 +33,8 @@ export const sync: Translation<typeof english.sync> = {
   serverFailed: 'Sunucu bu değişikliği işleyemedi.',
   failedAdvice: 'Değişiklik bu cihazda duruyor. Yeniden göndermek için tekrar deneyin.',
   creationAdvice: 'Bu kayıt yalnızca bu cihazda duruyor. Açıp düzeltin veya olduğu gibi tekrar deneyin.',
+  stageAdvice:
+    'Siparişi açıp son durumuna bakın. Ürünleri aldıysanız veya teslim ettiyseniz ofise haber verin.',
   paymentAdvice: 'Para alındığı için ödeme muhasebeye iletildi. Aynı ödemeyi yeniden girmeyin.',
   invalidPaymentAdvice: 'Sunucu bu ödemeyi kaydedemedi. Tutarı muhasebeye kendiniz bildirin.',
   open: 'Aç',
@@ -65,6 +69,7 @@ export const changes: Translation<typeof english.changes> = {
   itemRemoved: 'Ürün çıkarıldı',
   paymentTaken: '{{amount}} ödeme',
   discountGiven: '{{amount}} indirim',
+  captureAdded: { photo: 'Fotoğraf eklendi', video: 'Video eklendi' },
   routeCreated: 'Yeni rota',
   routeReordered: 'Durak sırası değişti',
   routeStates: { running: 'Rota başlatıldı', done: 'Rota bitirildi' },

@@ -24,6 +24,10 @@ interface AttentionCardProps {
 function getAdviceKey({ mutation, status, errorCode }: QueueEntry) {
   if (status === 'failed') return 'sync.failedAdvice';
   if (isCreation(mutation)) return 'sync.creationAdvice';
+  if (mutation.type === 'order.change_stage') {
+    // The office may believe that the items are somewhere else.
+    return 'sync.stageAdvice';
+  }
   if (mutation.type !== 'payment.create') return undefined;
   return errorCode === 'invalid_data' ? 'sync.invalidPaymentAdvice' : 'sync.paymentAdvice';
 }
@@ -64,16 +68,19 @@ export function AttentionCard({
   const { showError } = useToast();
   const { mutation, status, errorCode } = entry;
   const adviceKey = getAdviceKey(entry);
+  const description = describeMutation(mutation, t, format);
 
   function handleResolve(action: AttentionAction) {
     return dispatch(resolveAttentionItem(mutation.id, action)).catch(showError);
   }
 
   async function handleDiscard() {
-    const description = describeMutation(mutation, t, format).title;
     const question = isCreation(mutation)
       ? { title: t('sync.discardCreationTitle'), message: t('sync.discardCreationMessage') }
-      : { title: t('sync.discardTitle'), message: t('sync.discardMessage', { description }) };
+      : {
+          title: t('sync.discardTitle'),
+          message: t('sync.discardMessage', { description: description.title }),
+        };
     if (await confirm({ ...question, confirmLabel: t('sync.discardConfirm'), isDestructive: true })) {
       await handleResolve('discard');
     }
@@ -82,7 +89,7 @@ export function AttentionCard({
   const buttonProps = { size: 'small', className: 'grow' } as const;
   return (
     <Card className="gap-3">
-      <ChangeSummary mutation={mutation} subject={subject} tone="danger" />
+      <ChangeSummary description={description} subject={subject} tone="danger" />
       <Notice
         tone="danger"
         title={status === 'failed' ? t('sync.serverFailed') : getErrorMessage({ code: errorCode })}

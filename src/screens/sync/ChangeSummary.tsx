@@ -3,22 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconTile, Text } from '../../components';
-import type { Mutation } from '../../domain/mutations/applyMutation';
 import { useFormat } from '../../i18n';
 import type { QueueSubject } from '../../store/sync/queueEndpoints';
 import type { Tone } from '../../theme';
-import { describeMutation } from './describeMutation';
+import type { ChangeDescription } from './describeMutation';
 
 interface ChangeSummaryProps {
-  mutation: Mutation;
+  description: ChangeDescription;
   subject?: QueueSubject;
   tone: Tone;
 }
 
-export function ChangeSummary({ mutation, subject = {}, tone }: ChangeSummaryProps): ReactNode {
+export function ChangeSummary({ description, subject = {}, tone }: ChangeSummaryProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { icon, title, detail } = describeMutation(mutation, t, format);
+  const { icon, title, detail, occurredAt } = description;
   const { orderNumber, customerName } = subject;
   const orderName =
     orderNumber === null
@@ -37,7 +36,7 @@ export function ChangeSummary({ mutation, subject = {}, tone }: ChangeSummaryPro
           </Text>
         ))}
         <Text variant="caption" color="muted" className="mt-1">
-          {format.formatDateTime(mutation.occurredAt)}
+          {format.formatDateTime(occurredAt)}
         </Text>
       </View>
     </View>

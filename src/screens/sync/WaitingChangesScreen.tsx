@@ -15,6 +15,8 @@ import {
   SkeletonList,
 } from '../../components';
 import { VirtualList } from '../../components/list/VirtualList';
+import type { MediaUpload } from '../../domain/media';
+import { useFormat } from '../../i18n';
 import type { QueueEntry } from '../../storage/mutationQueue';
 import { useAppDispatch } from '../../store/hooks';
 import { useGetQueueOverviewQuery, type QueueOverview } from '../../store/sync/queueEndpoints';
@@ -23,20 +25,23 @@ import { synchronize } from '../../store/sync/syncThunks';
 import { layout } from '../../theme';
 import { AttentionCard } from './AttentionCard';
 import { ChangeSummary } from './ChangeSummary';
+import { describeMutation, describeUpload } from './describeMutation';
 
 type Row =
   | { kind: 'heading'; key: 'sync.needsAttention' | 'sync.waitingSection' }
   | { kind: 'attention'; key: string; item: QueueOverview['attentionItems'][number] }
-  | { kind: 'waiting'; key: string; entry: QueueEntry };
+  | { kind: 'waiting'; key: string; entry: QueueEntry }
+  | { kind: 'upload'; key: string; upload: MediaUpload };
 
 const LIST_PADDING = { paddingHorizontal: layout.gutter, paddingTop: 4, paddingBottom: layout.gutter };
 
-function buildRows({ attentionItems, waitingEntries }: QueueOverview): Row[] {
+function buildRows({ attentionItems, waitingEntries, uploads }: QueueOverview): Row[] {
   const rows: Row[] = [];
   if (attentionItems.length > 0) rows.push({ kind: 'heading', key: 'sync.needsAttention' });
   for (const item of attentionItems) rows.push({ kind: 'attention', key: item.entry.mutation.id, item });
-  if (waitingEntries.length > 0) rows.push({ kind: 'heading', key: 'sync.waitingSection' });
+  if (waitingEntries.length + uploads.length > 0) rows.push({ kind: 'heading', key: 'sync.waitingSection' });
   for (const entry of waitingEntries) rows.push({ kind: 'waiting', key: entry.mutation.id, entry });
+  for (const upload of uploads) rows.push({ kind: 'upload', key: upload.id, upload });
   return rows;
 }
 
@@ -59,6 +64,7 @@ function SyncNotice() {
 function QueueList({ overview }: { overview: QueueOverview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const format = useFormat();
   const refreshProps = usePullToRefresh();
 
   /** Undefined for a record that the device no longer has, or that has no screen of its own. */
@@ -69,8 +75,23 @@ function QueueList({ overview }: { overview: QueueOverview }) {
       : () => navigation.navigate('CustomerDetail', { customerId: recordId });
   }
 
+  function renderUpload(upload: MediaUpload) {
+    const { orderId, errorCode } = upload;
+    const subject = overview.subjects[orderId];
+    return (
+      <Card onPress={subject && (() => navigation.navigate('MediaGallery', { orderId }))}>
+        <ChangeSummary
+          description={describeUpload(upload, t)}
+          subject={subject}
+          tone={errorCode ? 'danger' : 'info'}
+        />
+      </Card>
+    );
+  }
+
   function renderRow(row: Row) {
     if (row.kind === 'heading') return <SectionLabel label={t(row.key)} className="pt-1" />;
+    if (row.kind === 'upload') return renderUpload(row.upload);
     const entry = row.kind === 'attention' ? row.item.entry : row.entry;
     const subject = overview.subjects[entry.recordId];
     if (row.kind === 'attention') {
@@ -78,7 +99,11 @@ function QueueList({ overview }: { overview: QueueOverview }) {
     }
     return (
       <Card onPress={getOpenHandler(entry)}>
-        <ChangeSummary mutation={entry.mutation} subject={subject} tone="info" />
+        <ChangeSummary
+          description={describeMutation(entry.mutation, t, format)}
+          subject={subject}
+          tone="info"
+        />
       </Card>
     );
   }

@@ -1,22 +1,26 @@
 import type { TFunction } from 'i18next';
 
 import type { IconName } from '../../components';
-import type { MutationDraft, MutationType } from '../../domain/mutations/applyMutation';
+import type { MediaUpload } from '../../domain/media';
+import type { Mutation, MutationType } from '../../domain/mutations/applyMutation';
 import type { MutationPayloads } from '../../domain/mutations/mutationRule';
 import { formatPhoneNumber } from '../../domain/phone';
-import type { Formatter } from '../../i18n';
+import { getErrorMessage, type Formatter } from '../../i18n';
 
-export interface MutationDescription {
+export interface ChangeDescription {
   icon: IconName;
   title: string;
   /** The values that were entered, so that a person can enter them again. */
   detail: string;
+  occurredAt: string;
 }
 
-type Detail = string | false | null | undefined;
-type Describer<Payload> = (payload: Payload, t: TFunction, format: Formatter) => MutationDescription;
+type PayloadDescription = Omit<ChangeDescription, 'occurredAt'>;
 
-function buildDescription(icon: IconName, title: string, ...details: Detail[]): MutationDescription {
+type Detail = string | false | null | undefined;
+type Describer<Payload> = (payload: Payload, t: TFunction, format: Formatter) => PayloadDescription;
+
+function buildDescription(icon: IconName, title: string, ...details: Detail[]): PayloadDescription {
   return { icon, title, detail: details.filter(Boolean).join(' · ') };
 }
 
@@ -123,9 +127,18 @@ const DESCRIBERS: { [Type in MutationType]: Describer<MutationPayloads[Type]> } 
 };
 
 export function describeMutation(
-  { type, payload }: MutationDraft,
+  { type, payload, occurredAt }: Mutation,
   t: TFunction,
   format: Formatter,
-): MutationDescription {
-  return (DESCRIBERS[type] as Describer<typeof payload>)(payload, t, format);
+): ChangeDescription {
+  return { ...(DESCRIBERS[type] as Describer<typeof payload>)(payload, t, format), occurredAt };
+}
+
+export function describeUpload(
+  { kind, errorCode, capturedAt }: MediaUpload,
+  t: TFunction,
+): ChangeDescription {
+  const icon = kind === 'photo' ? 'camera-outline' : 'videocam-outline';
+  const refusal = errorCode && getErrorMessage({ code: errorCode });
+  return { ...buildDescription(icon, t(`changes.captureAdded.${kind}`), refusal), occurredAt: capturedAt };
 }

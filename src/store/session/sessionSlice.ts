@@ -4,7 +4,7 @@ import type { ErrorDetails } from '../../domain/errors';
 import type { Business, User } from '../../domain/records';
 import type { LocalSummary } from '../../sync/UserSession';
 
-export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
+export type SessionEndReason = 'signedOut' | 'expired' | 'paymentsForwarded' | 'deleted';
 
 export interface SessionState {
   /** "failed" means that the stored session could not be opened; `error` has the cause. */
@@ -13,6 +13,8 @@ export interface SessionState {
   business: Business | null;
   /** True after the server ended the session, so that the sign-in screen can say why it is shown. */
   hasExpired: boolean;
+  /** True when the user was deactivated, and the server took their unsent payments for accounting. */
+  hasForwardedPayments: boolean;
   error: ErrorDetails | null;
 }
 
@@ -21,6 +23,7 @@ const initialState: SessionState = {
   user: null,
   business: null,
   hasExpired: false,
+  hasForwardedPayments: false,
   error: null,
 };
 
@@ -40,6 +43,7 @@ export const sessionSlice = createSlice({
     sessionStarted(state) {
       state.status = 'signedIn';
       state.hasExpired = false;
+      state.hasForwardedPayments = false;
       state.error = null;
     },
     sessionRestoreFailed(state, { payload }: PayloadAction<ErrorDetails>) {
@@ -49,7 +53,8 @@ export const sessionSlice = createSlice({
     sessionEnded: (_state, { payload }: PayloadAction<SessionEndReason>): SessionState => ({
       ...initialState,
       status: 'signedOut',
-      hasExpired: payload === 'expired',
+      hasExpired: payload === 'expired' || payload === 'paymentsForwarded',
+      hasForwardedPayments: payload === 'paymentsForwarded',
     }),
   },
 });

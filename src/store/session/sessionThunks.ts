@@ -9,12 +9,11 @@ import {
 import { fetchBusiness } from '../../api/business/business.api';
 import { getErrorDetails } from '../../domain/errors';
 import { createId } from '../../platform/random';
-import { countCardCharges } from '../../storage/cardCharges';
 import { openLocalDatabase } from '../../storage/LocalDatabase';
-import { listUploads } from '../../storage/mediaUploads';
-import { countEntries } from '../../storage/mutationQueue';
 import { clearCachedRecords } from '../../storage/recordWrites';
 import { getSyncValue, setSyncValue } from '../../storage/syncValues';
+import { hasUnsentWork } from '../../storage/unsentWork';
+import { forwardUnsentPayments } from '../../sync/forwardUnsentPayments';
 import { UserSession } from '../../sync/UserSession';
 import { LOCAL_DATA_TAG, localApi, remoteApi } from '../baseApi';
 import type { AppThunk } from '../storeTypes';
@@ -42,7 +41,7 @@ function createUserSession(tokens: AuthTokens): AppThunk<Promise<UserSession>> {
       getTime: () => new Date(),
       createId,
       saveTokens: (newTokens) => saveTokens(dependencies.secureStorage, newTokens),
-      onExpired: () => void dispatch(endSession('expired')),
+      onExpired: () => void dispatch(endRefusedSession()),
       onLocalChange: (summary) => {
         dispatch(localDataChanged(summary));
         dispatch(localApi.util.invalidateTags([LOCAL_DATA_TAG]));
@@ -107,16 +106,28 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
     await session.stop();
     await deleteTokens(dependencies.secureStorage);
     await session.database.write(clearCachedRecords);
-    const { waitingCount, attentionCount } = await session.database.read(countEntries);
-    const uploads = await session.database.read(listUploads);
-    const chargeCount = await session.database.read(countCardCharges);
+    const isDatabaseKept = reason !== 'deleted' && (await session.database.read(hasUnsentWork));
     await session.database.close();
     // In a browser expo-sqlite holds six files, which the users of a shared computer would otherwise fill.
-    if (reason === 'deleted' || waitingCount + attentionCount + uploads.length + chargeCount === 0)
-      await dependencies.deleteDatabase(getDatabaseName(session.user.id));
+    if (!isDatabaseKept) await dependencies.deleteDatabase(getDatabaseName(session.user.id));
     dispatch(sessionEnded(reason));
     dispatch(localApi.util.resetApiState());
     dispatch(remoteApi.util.resetApiState());
+  };
+}
+
+/** The tokens stay until the payments are forwarded: the next sync is refused too, and calls this again. */
+function endRefusedSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, services) => {
+    const { session, dependencies, publicHttpClient } = services;
+    const tokens = await loadTokens(dependencies.secureStorage);
+    if (!session || !tokens) return;
+    const reason = await forwardUnsentPayments(session.database, publicHttpClient, tokens.refreshToken).then(
+      (isForwarded): SessionEndReason => (isForwarded ? 'paymentsForwarded' : 'expired'),
+      () => null,
+    );
+    // Another user may have signed in during the request.
+    if (reason && services.session === session) await dispatch(endSession(reason));
   };
 }
 

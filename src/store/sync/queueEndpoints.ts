@@ -1,3 +1,5 @@
+import type { MediaUpload } from '../../domain/media';
+import { listUploads } from '../../storage/mediaUploads';
 import { listEntriesByStatus, type QueueEntry } from '../../storage/mutationQueue';
 import { listRecordsById } from '../../storage/recordQueries';
 import type { SqlConnection } from '../../storage/sql';
@@ -18,15 +20,15 @@ export interface QueueSubject {
 export interface QueueOverview {
   attentionItems: (AttentionItem & { actions: AttentionAction[] })[];
   waitingEntries: QueueEntry[];
+  uploads: MediaUpload[];
   /** By record ID, for the orders and customers that the device has. */
   subjects: Record<string, QueueSubject>;
 }
 
 async function loadSubjects(
   connection: SqlConnection,
-  entries: QueueEntry[],
+  recordIds: string[],
 ): Promise<QueueOverview['subjects']> {
-  const recordIds = entries.map(({ recordId }) => recordId);
   const orders = await listRecordsById(connection, 'orders', recordIds);
   const customerIds = [...recordIds, ...orders.map(({ customerId }) => customerId)];
   const subjects: QueueOverview['subjects'] = {};
@@ -41,12 +43,15 @@ async function loadSubjects(
 async function getQueueOverview(connection: SqlConnection): Promise<QueueOverview> {
   const attentionItems = await listAttentionItems(connection);
   const waitingEntries = await listEntriesByStatus(connection, ['queued']);
+  const uploads = await listUploads(connection);
   return {
     attentionItems: attentionItems.map((item) => ({ ...item, actions: getAttentionActions(item) })),
     waitingEntries,
+    uploads,
     subjects: await loadSubjects(connection, [
-      ...attentionItems.map(({ entry }) => entry),
-      ...waitingEntries,
+      ...attentionItems.map(({ entry }) => entry.recordId),
+      ...waitingEntries.map(({ recordId }) => recordId),
+      ...uploads.map(({ orderId }) => orderId),
     ]),
   };
 }

@@ -12,6 +12,7 @@ export interface SyncSliceState {
   lastError: ErrorDetails | null;
   waitingCount: number;
   attentionCount: number;
+  uploadCount: number;
   /** Mutations sent and records received since the last complete sync. */
   sentCount: number;
   receivedCount: number;
@@ -24,6 +25,7 @@ const initialState: SyncSliceState = {
   lastError: null,
   waitingCount: 0,
   attentionCount: 0,
+  uploadCount: 0,
   sentCount: 0,
   receivedCount: 0,
 };
@@ -54,6 +56,7 @@ export const syncSlice = createSlice({
       state.hasCaughtUp = payload.hasCaughtUp;
       state.waitingCount = payload.waitingCount;
       state.attentionCount = payload.attentionCount;
+      state.uploadCount = payload.uploadCount;
       if (!payload.progress) return;
       // The server has answered, so the device is online while the rest of the sync runs.
       state.lastError = null;

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SyncBanner } from '../../../src/containers/sync/SyncBanner';
+import { captureMedia } from '../../../src/store/media/mediaThunks';
 import { saveMutations, synchronize } from '../../../src/store/sync/syncThunks';
+import { FakeMediaDevice } from '../../support/media';
 import { buildCustomer, buildOrder, buildPaymentMutation } from '../../support/records';
 import { renderScreen } from '../../support/renderScreen';
 import { buildMoveMutation, buildNoteMutation } from '../../support/testSession';
@@ -34,6 +36,17 @@ test.each([
   await save(Array.from({ length: changeCount }, () => buildPaymentMutation(order, '10.00')));
 
   expect(screen.getByRole('button', { name: text })).toBeVisible();
+});
+
+test('a waiting photo counts as a change', async () => {
+  const dependencies = { mediaDevice: new FakeMediaDevice() };
+  const { store } = await renderBanner({ isOffline: true, dependencies });
+
+  await act(() =>
+    store.dispatch(captureMedia({ orderId: order.id, itemId: null, phase: 'before' }, 'photo')),
+  );
+
+  expect(screen.getByRole('button', { name: 'Offline · 1 change waiting' })).toBeVisible();
 });
 
 test('pressing it opens the waiting changes', async () => {

@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { WaitingChangesScreen } from '../../../src/screens/sync/WaitingChangesScreen';
+import { captureMedia } from '../../../src/store/media/mediaThunks';
 import { saveMutations, synchronize } from '../../../src/store/sync/syncThunks';
 import { pressControl } from '../../support/interactions';
+import { FakeMediaDevice } from '../../support/media';
 import { buildCustomer, buildOrder, buildPaymentMutation } from '../../support/records';
 import { renderScreen } from '../../support/renderScreen';
 import { buildMoveMutation, buildNoteMutation, buildOrderCreation } from '../../support/testSession';
@@ -80,12 +82,32 @@ test('discarding an order warns that it is the only copy, and Cancel keeps it', 
 });
 
 test('a confirmed discard removes the change', async () => {
-  await renderRejected(buildMoveMutation(order, 'pickup', 'washing'), 'stage_conflict');
+  await renderRejected(buildNoteMutation(order, 'Ring twice'), 'not_allowed');
 
   await pressControl('Discard');
   await pressControl('Yes, discard');
 
   expect(await screen.findByText('Everything is sent')).toBeVisible();
+});
+
+test('a stage conflict asks the user to tell the office, and is dismissed with one press', async () => {
+  await renderRejected(buildMoveMutation(order, 'pickup', 'washing'), 'stage_conflict');
+
+  expect(screen.getByText(/tell the office/)).toBeVisible();
+  await pressControl('Understood');
+
+  expect(await screen.findByText('Everything is sent')).toBeVisible();
+});
+
+test("a waiting photo is listed, and opens its order's gallery", async () => {
+  const app = await startTestStore({ records, dependencies: { mediaDevice: new FakeMediaDevice() } });
+  app.device.setConnected(false);
+  await app.store.dispatch(captureMedia({ orderId: order.id, itemId: null, phase: 'before' }, 'photo'));
+  const { navigations } = await renderScreen(WaitingChangesScreen, { app });
+
+  fireEvent.press(screen.getByText('Photo added'));
+
+  expect(navigations).toMatchObject([{ name: 'MediaGallery', params: { orderId: order.id } }]);
 });
 
 test('a rejected payment can only be acknowledged as passed to accounting', async () => {

@@ -40,6 +40,10 @@ class Command:
     origin: WriteOrigin
 
 
+def build_batch(runtime: Runtime, actor: Actor, request: SyncRequest) -> Batch:
+    return Batch(runtime, actor, request.device_id or uuid4(), request.sent_at, received_at=get_now())
+
+
 def parse_command(batch: Batch, mutation: Mutation) -> Command:
     try:
         header = MutationHeader.model_validate(mutation)
@@ -61,8 +65,12 @@ def build_result(processed: ProcessedMutation) -> MutationResult:
     return MutationResult(id=processed.id, status="rejected", error=error)
 
 
+async def get_processed_mutation(context: WriteContext, mutation_id: UUID) -> ProcessedMutation | None:
+    return await context.session.get(ProcessedMutation, {"user_id": context.actor.user_id, "id": mutation_id})
+
+
 async def find_stored_result(context: WriteContext, mutation_id: UUID) -> MutationResult | None:
-    processed = await context.session.get(ProcessedMutation, {"user_id": context.actor.user_id, "id": mutation_id})
+    processed = await get_processed_mutation(context, mutation_id)
     if processed is None:
         return None
     result = build_result(processed)
@@ -111,7 +119,7 @@ async def process_mutation(batch: Batch, mutation: Mutation) -> MutationResult:
 
 async def push_mutations(runtime: Runtime, actor: Actor, request: SyncRequest) -> list[MutationResult]:
     """Return one result per mutation. An unexpected error ends the list, and the device keeps the rest queued."""
-    batch = Batch(runtime, actor, request.device_id or uuid4(), request.sent_at, received_at=get_now())
+    batch = build_batch(runtime, actor, request)
     results = []
     for mutation in request.mutations:
         try:

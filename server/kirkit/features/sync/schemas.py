@@ -30,6 +30,10 @@ class SyncRequest(Schema):
     device_id: UUID | None = None
 
 
+class UnsentPaymentsRequest(SyncRequest):
+    refresh_token: Token
+
+
 class MutationResult(Schema):
     id: UUID
     status: Literal["applied", "rejected"]
