@@ -1,5 +1,7 @@
 import asyncio
 import os
+import time
+from functools import partial
 from itertools import permutations
 from uuid import UUID
 
@@ -10,6 +12,7 @@ from hypothesis import strategies as st
 
 from kirkit.core.errors import ApplicationError
 from kirkit.domain.geography import Coordinates, calculate_distance_m
+from kirkit.features.routes import optimiser
 from kirkit.features.routes.optimiser import optimise_stops
 from kirkit.features.routes.schemas import OptimiseRequest
 from kirkit.features.routes.solver import build_distance_matrix, calculate_path_length, find_shortest_path
@@ -119,6 +122,16 @@ async def test_timeout_is_reported_as_unavailable():
         await optimise_stops(OptimiseRequest(start=START, stops=build_stops(41.01)), timeout_s=0)
 
     assert (error.value.status_code, error.value.code) == (503, "service_unavailable")
+
+
+async def test_slow_worker_start_does_not_count_towards_the_timeout(monkeypatch):
+    request = OptimiseRequest(start=START, stops=build_stops(41.01))
+    await optimise_stops(request)
+    monkeypatch.setattr(optimiser, "prepare_worker", partial(time.sleep, 2.1))
+
+    response = await optimise_stops(request, timeout_s=2)
+
+    assert response.distance_m == 1112
 
 
 points = st.builds(Coordinates, st.floats(-90, 90), st.floats(-180, 180))
