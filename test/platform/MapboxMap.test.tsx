@@ -20,7 +20,7 @@ function renderMap() {
     <MapboxMap
       accessToken="pk.test"
       bounds={{ southWest: SOUTH_WEST, northEast: NORTH_EAST }}
-      markers={[{ id: 'stop', coordinates: NORTH_EAST, element: <Text>1</Text> }]}
+      markers={[{ id: 'stop', coordinates: NORTH_EAST, size: 28, element: <Text>1</Text> }]}
       lines={[
         { color: 'grey', points: [SOUTH_WEST] },
         { color: 'blue', points: [SOUTH_WEST, NORTH_EAST] },

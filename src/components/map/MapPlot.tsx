@@ -9,12 +9,14 @@ import {
   getScaleLengthM,
   projectCoordinates,
   unprojectPoint,
+  type ScreenPoint,
   type Size,
   type Viewport,
 } from '../../domain/mapViewport';
+import { separateMarkers } from '../../domain/markerLayout';
 import { useFormat } from '../../i18n';
 import { formatDistance } from '../../i18n/distances';
-import { MAP_LINE_WIDTH, MAP_PADDING, type MapScene } from '../../platform/map/mapScene';
+import { MAP_LINE_WIDTH, MAP_PADDING, type MapMarker, type MapScene } from '../../platform/map/mapScene';
 import { colors, textVariants } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -45,9 +47,17 @@ function buildGridPath({ width, height }: Size, cellSize: number): string {
   ].join('');
 }
 
-function buildPolylinePoints(points: Coordinates[], viewport: Viewport): string {
+/** A line through a marker's coordinates follows the marker to where it is drawn. */
+function buildPolylinePoints(
+  points: Coordinates[],
+  markers: (MapMarker & ScreenPoint)[],
+  viewport: Viewport,
+): string {
   return points
-    .map((point) => projectCoordinates(point, viewport))
+    .map(
+      (point) =>
+        markers.find(({ coordinates }) => coordinates === point) ?? projectCoordinates(point, viewport),
+    )
     .map(({ x, y }) => `${x},${y}`)
     .join(' ');
 }
@@ -72,10 +82,12 @@ export function MapPlot({
     : fittedViewport;
   const scaleLengthM = getScaleLengthM(viewport, MAX_SCALE_WIDTH);
   const scaleWidth = scaleLengthM / viewport.metresPerPixel;
-  const placedMarkers = markers.map((marker) => ({
+  const projectedMarkers = markers.map((marker) => ({
     ...marker,
     ...projectCoordinates(marker.coordinates, viewport),
   }));
+  // Picking a point needs every marker at its true position.
+  const placedMarkers = onPress ? projectedMarkers : separateMarkers(projectedMarkers, size);
   const zoomLevel = zoom?.level ?? 0;
 
   function handleZoom(step: number): void {
@@ -102,7 +114,7 @@ export function MapPlot({
           {lines.map(({ points, color }) => (
             <Polyline
               key={color}
-              points={buildPolylinePoints(points, viewport)}
+              points={buildPolylinePoints(points, placedMarkers, viewport)}
               fill="none"
               stroke={color}
               strokeWidth={MAP_LINE_WIDTH}

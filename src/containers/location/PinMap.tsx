@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../components';
-import { MarkerDot } from '../../components/map/MarkerDot';
 import type { AddressLocation, Coordinates } from '../../domain/geography';
 import { calculateBounds } from '../../domain/mapViewport';
 import type { NeighbourhoodCentre } from '../../domain/savedAddresses';
-import type { MapMarker } from '../../platform/map/mapScene';
+import { buildMapMarker } from './buildMapMarker';
 import { SceneMap, useHasStreetMap } from './SceneMap';
 
 const TURKEY_CORNERS = [
@@ -32,14 +31,13 @@ export function PinMap({ value, onChange, initialPoints, centres, plant }: PinMa
   const [bounds] = useState(() => calculateBounds(initialPoints.length > 0 ? initialPoints : TURKEY_CORNERS));
 
   const referenceCentres = hasStreetMap ? [] : centres.slice(0, MAX_REFERENCE_COUNT);
-  const markers: MapMarker[] = referenceCentres.map((centre) => ({
-    id: `centre ${centre.name}`,
-    coordinates: centre,
-    element: <MarkerDot variant="reference" size={12} />,
-  }));
-  if (plant)
-    markers.push({ id: 'plant', coordinates: plant, element: <MarkerDot variant="plant" size={26} /> });
-  if (value) markers.push({ id: 'pin', coordinates: value, element: <MarkerDot variant="pin" size={34} /> });
+  const markers = [
+    ...referenceCentres.map((centre) =>
+      buildMapMarker(`centre ${centre.name}`, centre, { variant: 'reference', size: 12 }),
+    ),
+    plant && buildMapMarker('plant', plant, { variant: 'plant', size: 26 }),
+    value && buildMapMarker('pin', value, { variant: 'pin', size: 34 }),
+  ].filter((marker) => marker !== null);
 
   return (
     <View className="gap-1.5">

@@ -10,6 +10,8 @@ export const MAPBOX_STYLE_URL = 'mapbox://styles/mapbox/streets-v12';
 export interface MapMarker {
   id: string;
   coordinates: Coordinates;
+  /** The diameter of `element`. */
+  size: number;
   /** Drawn centred on `coordinates`. */
   element: ReactElement;
 }

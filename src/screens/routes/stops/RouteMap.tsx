@@ -1,9 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MarkerDot, type MarkerVariant } from '../../../components/map/MarkerDot';
+import type { MarkerVariant } from '../../../components/map/MarkerDot';
+import { buildMapMarker } from '../../../containers/location/buildMapMarker';
 import { SceneMap } from '../../../containers/location/SceneMap';
-import type { Coordinates } from '../../../domain/geography';
+import { calculateDistanceM, type Coordinates } from '../../../domain/geography';
 import { calculateBounds, type Bounds } from '../../../domain/mapViewport';
 import {
   getLastVisitedPoint,
@@ -57,21 +58,24 @@ export function RouteMap({
   const bounds = useBounds(listPoints(start, end, ...placedStops.map((stop) => stop.coordinates)));
   const markerSize = placedStops.length > MAX_LARGE_MARKER_COUNT ? 22 : 28;
 
-  function buildMarker(stop: Stop & { coordinates: Coordinates }): MapMarker {
+  function buildStopMarker(stop: Stop & { coordinates: Coordinates }): MapMarker {
     const size = stop.orderId === currentOrderId ? 36 : markerSize;
     const label = String(numberedStops.indexOf(stop) + 1);
-    const element = <MarkerDot variant={getMarkerVariant(stop, currentOrderId)} size={size} label={label} />;
-    return { id: stop.orderId, coordinates: stop.coordinates, element };
+    const variant = getMarkerVariant(stop, currentOrderId);
+    return buildMapMarker(stop.orderId, stop.coordinates, { variant, size, label });
   }
 
   const [visitedStops, pendingStops] = [placedStops.filter(isStopVisited), placedStops.filter(isStopPending)];
   const markers = [
-    start && { id: 'start', coordinates: start, element: <MarkerDot variant="start" size={18} /> },
-    end && { id: 'end', coordinates: end, element: <MarkerDot variant="plant" size={26} /> },
-    ...visitedStops.map(buildMarker),
-    // Reversed, so that where markers overlap the earlier stop is on top.
-    ...pendingStops.map(buildMarker).reverse(),
-  ].filter((marker) => marker !== null);
+    // A round trip from the plant has one marker for both ends.
+    start &&
+      (!end || calculateDistanceM(start, end) > 0) &&
+      buildMapMarker('start', start, { variant: 'start', size: 18 }),
+    end && buildMapMarker('end', end, { variant: 'plant', size: 26 }),
+    ...visitedStops.map(buildStopMarker),
+    // Reversed, so that where markers overlap the earlier stop has priority.
+    ...pendingStops.map(buildStopMarker).reverse(),
+  ].filter((marker) => !!marker);
 
   return (
     <SceneMap
