@@ -1,8 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button, Card, ListCard, Notice, QuotaMeter, Screen } from '../../components';
+import { Button, Card, Notice, QuotaMeter, Screen } from '../../components';
+import { VirtualList } from '../../components/list/VirtualList';
 import { LabelScanner } from '../../containers/LabelScanner';
 import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
 import type { OrderItem } from '../../domain/records';
@@ -10,6 +12,7 @@ import { buildLoadMutation, listLoadEntries, type LoadEntry } from '../../domain
 import { buildStartMutations, isItemLoaded } from '../../domain/routes/routeMutations';
 import type { RouteEntry } from '../../domain/routes/stops';
 import { useCanWrite, useCurrentUser } from '../../store/session/sessionHooks';
+import { layout } from '../../theme';
 import type { StackRoute } from '../../types/navigation';
 import { LeaveBehindSheet } from './loading/LeaveBehindSheet';
 import { LoadRow } from './loading/LoadRow';
@@ -33,6 +36,7 @@ function LoadCheck({ entry: { route, stops } }: { entry: RouteEntry }): ReactNod
   const missingCount = entries.length - loadedCount;
   // A row that was ticked by hand stays where it is, so that the next row does not move under the finger.
   const isListedLast = ({ item }: LoadEntry) => wasLoadedByItemId[item.id] ?? isItemLoaded(item);
+  const listedEntries = [...entries.filter((entry) => !isListedLast(entry)), ...entries.filter(isListedLast)];
 
   function handleToggle(item: OrderItem): void {
     setWasLoadedByItemId({ [item.id]: isItemLoaded(item), ...wasLoadedByItemId });
@@ -44,10 +48,35 @@ function LoadCheck({ entry: { route, stops } }: { entry: RouteEntry }): ReactNod
     if (await trySave(buildStartMutations(route.id, stops, leftBehindOrderIds))) showRoutesTab();
   }
 
+  const header = (
+    <View className="gap-3 pb-3 pt-4">
+      {canWrite && entries.length > 0 && <LabelScanner onScan={handleScan} isPaused={isWarningVisible} />}
+      <ReadOnlyNotice />
+      {entries.length === 0 ? (
+        <Notice message={t('loadCheck.nothingToLoad')} />
+      ) : (
+        <Card>
+          <QuotaMeter
+            variant="progress"
+            label={t('loadCheck.progress', { loadedCount, total: entries.length })}
+            detail={
+              missingCount > 0
+                ? t('loadCheck.missingCount', { count: missingCount })
+                : t('loadCheck.complete')
+            }
+            used={loadedCount}
+            total={entries.length}
+          />
+        </Card>
+      )}
+    </View>
+  );
+
   return (
     <Screen
       title={t('loadCheck.title')}
       onBack={navigation.goBack}
+      scrolls={false}
       footer={
         canWrite &&
         isOwnDraft &&
@@ -60,39 +89,22 @@ function LoadCheck({ entry: { route, stops } }: { entry: RouteEntry }): ReactNod
         )
       }
     >
-      {canWrite && entries.length > 0 && <LabelScanner onScan={handleScan} isPaused={isWarningVisible} />}
-      <ReadOnlyNotice />
-      {entries.length === 0 ? (
-        <Notice message={t('loadCheck.nothingToLoad')} />
-      ) : (
-        <>
-          <Card>
-            <QuotaMeter
-              variant="progress"
-              label={t('loadCheck.progress', { loadedCount, total: entries.length })}
-              detail={
-                missingCount > 0
-                  ? t('loadCheck.missingCount', { count: missingCount })
-                  : t('loadCheck.complete')
-              }
-              used={loadedCount}
-              total={entries.length}
-            />
-          </Card>
-          <ListCard>
-            {[...entries.filter((entry) => !isListedLast(entry)), ...entries.filter(isListedLast)].map(
-              (entry) => (
-                <LoadRow
-                  key={entry.item.id}
-                  {...entry}
-                  isDisabled={!canWrite}
-                  onToggle={() => handleToggle(entry.item)}
-                />
-              ),
-            )}
-          </ListCard>
-        </>
-      )}
+      <VirtualList
+        data={listedEntries}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: entry, index }) => (
+          <LoadRow
+            {...entry}
+            isFirst={index === 0}
+            isLast={index === entries.length - 1}
+            isDisabled={!canWrite}
+            onToggle={() => handleToggle(entry.item)}
+          />
+        )}
+        ListHeaderComponent={header}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: layout.gutter, paddingBottom: layout.gutter }}
+      />
       <LeaveBehindSheet
         isVisible={isWarningVisible}
         stops={stops}

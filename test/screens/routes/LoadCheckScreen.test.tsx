@@ -25,11 +25,13 @@ const elif = buildDelivery('Elif', 41.03, {
 });
 const routeVisits = [ayse, murat, buildPickup('Sevgi', 41.04, { number: 1050 })];
 
-async function renderLoadCheck() {
+const RECORDS = buildVisitRecords([...routeVisits, elif], buildRoute(routeVisits, { state: 'draft' }));
+
+async function renderLoadCheck(records = RECORDS) {
   const app = await renderScreen(LoadCheckScreen, {
     role: 'field',
     params: { routeId: ROUTE_ID },
-    records: buildVisitRecords([...routeVisits, elif], buildRoute(routeVisits, { state: 'draft' })),
+    records,
   });
   await flushLocalData();
   return app;
@@ -42,6 +44,16 @@ it('lists the missing carpets by rack, then the loaded ones', async () => {
 
   expect(listCodes()).toEqual(['1044-1', '1042-1', '1042-2']);
   expect(screen.getByText('2 missing')).toBeOnTheScreen();
+});
+
+it('renders only the first rows of a long list', async () => {
+  const items = Array.from({ length: 200 }, () => buildItem({ status: 'ready' }));
+  const visits = [buildDelivery('Can', 41.01, { items })];
+
+  await renderLoadCheck(buildVisitRecords(visits, buildRoute(visits, { state: 'draft' })));
+
+  expect(screen.getByText('200 missing')).toBeOnTheScreen();
+  expect(screen.getAllByRole('checkbox').length).toBeLessThan(50);
 });
 
 it('ticks off a scanned carpet', async () => {

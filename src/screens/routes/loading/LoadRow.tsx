@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Pill, Text, Touchable } from '../../../components';
+import { Divider, Icon, Pill, Text, Touchable } from '../../../components';
 import { getDisplayCode } from '../../../domain/labels';
 import type { LoadEntry } from '../../../domain/routes/loadCheck';
 import { isItemLoaded } from '../../../domain/routes/routeMutations';
@@ -10,48 +10,55 @@ import { formatItemSize } from '../../../i18n/itemText';
 import { getStopName, joinDetails } from '../stops/routeText';
 
 interface LoadRowProps extends LoadEntry {
+  isFirst: boolean;
+  isLast: boolean;
   isDisabled: boolean;
   onToggle: () => void;
 }
 
-export function LoadRow({ stop, item, isDisabled, onToggle }: LoadRowProps): ReactNode {
+export function LoadRow({ stop, item, isFirst, isLast, isDisabled, onToggle }: LoadRowProps): ReactNode {
   const { t } = useTranslation();
   const isLoaded = isItemLoaded(item);
   // No-break spaces keep the size on one line.
   const size = formatItemSize(t, item).replace(/ /g, '\u00a0');
 
   return (
-    <Touchable
-      actsOnce
-      role="checkbox"
-      aria-checked={isLoaded}
-      disabled={isDisabled}
-      onPress={onToggle}
-      className="min-h-14 flex-row items-center gap-3 py-3"
+    <View
+      className={`border-x border-card bg-card px-4 ${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'rounded-b-card border-b' : ''}`}
     >
-      <Icon
-        name={isLoaded ? 'checkmark-circle' : 'ellipse-outline'}
-        size={28}
-        color={isLoaded ? 'success' : 'icon'}
-      />
-      <View className="flex-1">
-        <Text variant="strong" weight="bold">
-          {getDisplayCode(item)}
-        </Text>
-        <Text variant="small" color="muted">
-          {joinDetails(getStopName(t, stop), item.pricing === 'perPiece' && item.kind, size)}
-        </Text>
-      </View>
-      {isLoaded ? (
-        <Text variant="small" color="muted">
-          {t('loadCheck.loaded')}
-        </Text>
-      ) : (
-        <Pill
-          label={item.rack ? t('orderItems.rack', { rack: item.rack }) : t('loadCheck.noRack')}
-          className="max-w-[40%]"
+      {!isFirst && <Divider />}
+      <Touchable
+        actsOnce
+        role="checkbox"
+        aria-checked={isLoaded}
+        disabled={isDisabled}
+        onPress={onToggle}
+        className="min-h-14 flex-row items-center gap-3 py-3"
+      >
+        <Icon
+          name={isLoaded ? 'checkmark-circle' : 'ellipse-outline'}
+          size={28}
+          color={isLoaded ? 'success' : 'icon'}
         />
-      )}
-    </Touchable>
+        <View className="flex-1">
+          <Text variant="strong" weight="bold">
+            {getDisplayCode(item)}
+          </Text>
+          <Text variant="small" color="muted">
+            {joinDetails(getStopName(t, stop), item.pricing === 'perPiece' && item.kind, size)}
+          </Text>
+        </View>
+        {isLoaded ? (
+          <Text variant="small" color="muted">
+            {t('loadCheck.loaded')}
+          </Text>
+        ) : (
+          <Pill
+            label={item.rack ? t('orderItems.rack', { rack: item.rack }) : t('loadCheck.noRack')}
+            className="max-w-[40%]"
+          />
+        )}
+      </Touchable>
+    </View>
   );
 }
