@@ -11,8 +11,8 @@ import { useSaveMutations } from '../../store/sync/syncHooks';
 interface RouteCommands {
   /** Resolves with whether the mutations were saved. A failure is shown in a toast. */
   trySave: (mutations: MutationDraft[]) => Promise<boolean>;
-  /** Opens the load check of a route with deliveries, and starts any other. `saveMutations` create the route. */
-  beginRoute: (routeId: string, stops: Stop[], saveMutations?: MutationDraft[]) => Promise<void>;
+  /** Saves `createMutations` like `trySave`, then opens the load check of a route with deliveries, or starts any other. */
+  beginRoute: (routeId: string, stops: Stop[], createMutations?: MutationDraft[]) => Promise<boolean>;
   showRoutesTab: () => void;
 }
 
@@ -36,13 +36,14 @@ export function useRouteCommands(): RouteCommands {
   async function beginRoute(
     routeId: string,
     stops: Stop[],
-    saveMutations: MutationDraft[] = [],
-  ): Promise<void> {
-    if (listPendingDeliveries(stops).length === 0) {
-      if (await trySave([...saveMutations, ...buildStartMutations(routeId, stops)])) showRoutesTab();
-    } else if (saveMutations.length === 0 || (await trySave(saveMutations))) {
-      navigation.navigate('LoadCheck', { routeId });
-    }
+    createMutations: MutationDraft[] = [],
+  ): Promise<boolean> {
+    const needsLoadCheck = listPendingDeliveries(stops).length > 0;
+    const mutations = [...createMutations, ...(needsLoadCheck ? [] : buildStartMutations(routeId, stops))];
+    if (mutations.length > 0 && !(await trySave(mutations))) return false;
+    if (needsLoadCheck) navigation.navigate('LoadCheck', { routeId });
+    else showRoutesTab();
+    return true;
   }
 
   return { trySave, beginRoute, showRoutesTab };

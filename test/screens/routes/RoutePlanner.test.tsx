@@ -1,8 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, within } from '@testing-library/react-native';
 
+import { addDays } from '../../../src/domain/dates';
 import { RoutesScreen } from '../../../src/screens/routes/RoutesScreen';
 import { HttpError } from '../../support/FakeServer';
-import { fillField, listAppliedDrafts, listButtonNames, pressControl } from '../../support/interactions';
+import {
+  fillField,
+  flushLocalData,
+  listAppliedDrafts,
+  listButtonNames,
+  pressControl,
+} from '../../support/interactions';
+import { TODAY, USER_ID } from '../../support/records';
 import { renderScreen, type RenderScreenOptions } from '../../support/renderScreen';
 import {
   buildDelivery,
@@ -105,6 +114,44 @@ describe('the plan', () => {
     await renderPlanner(undefined, { language: 'tr' });
 
     expect(screen.getByText('4 durak · yaklaşık 10 km')).toBeOnTheScreen();
+  });
+});
+
+describe('an unsaved plan', () => {
+  async function restartPlanner(app) {
+    screen.unmount();
+    await renderScreen(RoutesScreen, { app: await app.restartApp() });
+    await flushLocalData();
+  }
+
+  it('keeps its order after a restart', async () => {
+    const app = await renderPlanner();
+    await pressControl('Optimise');
+
+    await restartPlanner(app);
+
+    expect(listStopNames()).toEqual(['Murat', 'Ayşe', 'Elif']);
+  });
+
+  it('is dropped once its date has passed', async () => {
+    const app = await renderPlanner();
+    await pressControl('Optimise');
+    await AsyncStorage.mergeItem(`routeDraft:${USER_ID}:plan`, JSON.stringify({ date: addDays(TODAY, -1) }));
+
+    await restartPlanner(app);
+
+    expect(listStopNames()).toEqual(['Ayşe', 'Murat', 'Elif']);
+  });
+
+  it('forgets the stops that were taken off once it is saved', async () => {
+    const app = await renderPlanner();
+    await pressControl(/Murat/);
+    await pressControl('Take off the route');
+    await pressControl('Start route');
+
+    await restartPlanner(app);
+
+    expect(listStopNames()).toEqual(['Murat']);
   });
 });
 

@@ -17,7 +17,8 @@ import { groupByNeighbourhood } from '../../../domain/savedAddresses';
 import { usePermission, useToday } from '../../../store/session/sessionHooks';
 import { joinDetails } from '../stops/routeText';
 import { useDriverName } from '../useDriverName';
-import { CLEARED_SELECTION, type RoutePlan } from './useRoutePlan';
+import { CLEARED_SELECTION } from './usePlanChoices';
+import type { RoutePlan } from './useRoutePlan';
 
 const ROUTE_TYPES = ['pickup', 'delivery', 'mixed'] as const;
 

@@ -67,7 +67,7 @@ export function PlanStops({ plan, trip }: { plan: RoutePlan; trip: Stop[] }): Re
       <EstimateNote stops={trip} {...plan.ends} />
       <StartPointSheet
         isVisible={isChoosingStart}
-        onSelect={plan.chooseStartPoint}
+        onSelect={(chosenStartPoint) => plan.updateChoices({ chosenStartPoint, orderIds: [] })}
         onClose={() => setIsChoosingStart(false)}
       />
     </>

@@ -20,7 +20,8 @@ import { ExcludedStops } from './ExcludedStops';
 import { PlanFilters } from './PlanFilters';
 import { PlanStops } from './PlanStops';
 import { SavedRoutes } from './SavedRoutes';
-import { CLEARED_SELECTION, useRoutePlan } from './useRoutePlan';
+import { CLEARED_SELECTION } from './usePlanChoices';
+import { useRoutePlan } from './useRoutePlan';
 
 export function RoutePlanner({ onBack }: { onBack?: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -52,9 +53,11 @@ export function RoutePlanner({ onBack }: { onBack?: () => void }): ReactNode {
   async function handleSave(): Promise<void> {
     if (!driverId) return setIsChoosingDriver(true);
     const { firstRouteId, mutations } = plan.buildSave(driverId);
-    if (startsNow) return beginRoute(firstRouteId, trips[0] ?? [], mutations);
-    if (!(await trySave(mutations))) return;
-    showSuccess(t('planning.saved', { count: trips.length }));
+    const isSaved = await (startsNow
+      ? beginRoute(firstRouteId, trips[0] ?? [], mutations)
+      : trySave(mutations));
+    if (!isSaved) return;
+    if (!startsNow) showSuccess(t('planning.saved', { count: trips.length }));
     plan.updateChoices({ ...CLEARED_SELECTION, ...(driverId !== user.id && { driverId: null }) });
   }
 

@@ -15,7 +15,7 @@ import {
 } from '../../../store/routes/addressEndpoints';
 import { useBusiness } from '../../../store/session/sessionHooks';
 import { joinDetails } from '../stops/routeText';
-import type { StartPoint } from './useStartPoint';
+import type { StartPoint } from './usePlanChoices';
 
 const SEARCH_DELAY_MS = 200;
 

@@ -1,14 +1,7 @@
-import { useState } from 'react';
-
 import type { LocalDate } from '../../../domain/dates';
 import type { MutationDraft } from '../../../domain/mutations/applyMutation';
 import { getCoordinates } from '../../../domain/geography';
-import {
-  listCandidateStops,
-  selectStops,
-  type ExcludedStop,
-  type PlanFilter,
-} from '../../../domain/routes/planning';
+import { listCandidateStops, selectStops, type ExcludedStop } from '../../../domain/routes/planning';
 import { buildSaveMutations } from '../../../domain/routes/routeMutations';
 import {
   arrangeStops,
@@ -21,30 +14,21 @@ import {
 import { splitIntoTrips } from '../../../domain/routes/trips';
 import { createId } from '../../../platform/random';
 import { useListUsersQuery } from '../../../store/business/businessEndpoints';
-import { useBusiness, useCurrentUser, usePermission, useToday } from '../../../store/session/sessionHooks';
-import { useStartPoint, type StartPoint } from './useStartPoint';
+import { useBusiness, useCurrentUser, usePermission } from '../../../store/session/sessionHooks';
+import { useDefaultStartPoint } from './useDefaultStartPoint';
+import { usePlanChoices, type PlanChoices, type StartPoint } from './usePlanChoices';
 
-interface PlanChoices
-  extends Partial<Pick<PlanFilter, 'date' | 'driverId'>>, Omit<PlanFilter, 'date' | 'driverId'> {
-  endsAtPlant: boolean;
-  /** Set by hand or by the optimiser. Empty while the stops are sorted by distance. */
-  orderIds: string[];
-}
-
-export interface RoutePlan extends PlanFilter, Pick<PlanChoices, 'endsAtPlant' | 'orderIds'> {
+export interface RoutePlan extends PlanChoices {
   candidates: Stop[];
   trips: Stop[][];
   excludedStops: ExcludedStop[];
   startPoint: StartPoint | null;
   ends: RouteEnds;
-  chooseStartPoint: (startPoint: StartPoint) => void;
   updateChoices: (choices: Partial<PlanChoices>) => void;
   setStopsIncluded: (stops: Stop[], isIncluded: boolean) => void;
   /** Returns the mutations that save each trip as a route, with the ID of the first. */
   buildSave: (driverId: string) => { firstRouteId: string; mutations: MutationDraft[] };
 }
-
-export const CLEARED_SELECTION = { neighbourhoodKeys: [], isIncludedByOrderId: {}, orderIds: [] };
 
 /** The office chooses a driver, unless the business has none. */
 function useDefaultDriverId(): string | null {
@@ -64,14 +48,9 @@ function getNextTripNumber(entries: RouteEntry[], driverId: string, date: LocalD
 export function useRoutePlan(visits: Visit[], entries: RouteEntry[]): RoutePlan {
   const user = useCurrentUser();
   const plant = getCoordinates(useBusiness());
-  const [choices, setChoices] = useState<PlanChoices>({
-    type: 'mixed',
-    endsAtPlant: false,
-    ...CLEARED_SELECTION,
-  });
-  const filter = { date: useToday(), driverId: useDefaultDriverId(), ...choices };
-  const updateChoices = (changes: Partial<PlanChoices>): void =>
-    setChoices((previous) => ({ ...previous, ...changes }));
+  const { choices, updateChoices } = usePlanChoices();
+  const defaultDriverId = useDefaultDriverId();
+  const filter = { ...choices, driverId: choices.driverId ?? defaultDriverId };
 
   const candidates = listCandidateStops(
     visits,
@@ -79,9 +58,10 @@ export function useRoutePlan(visits: Visit[], entries: RouteEntry[]): RoutePlan 
     filter,
   );
   const { includedStops, excludedStops } = selectStops(candidates, filter);
-  const { startPoint, setStartPoint } = useStartPoint(
+  const defaultStartPoint = useDefaultStartPoint(
     candidates.length > 0 && (filter.driverId === user.id || !plant),
   );
+  const startPoint = choices.chosenStartPoint ?? defaultStartPoint;
   const ends = { start: getCoordinates(startPoint), end: choices.endsAtPlant ? plant : null };
   const trips = splitIntoTrips(includedStops, ends.start).map((trip) =>
     putUnplacedLast(arrangeStops(trip, choices.orderIds)),
@@ -95,10 +75,6 @@ export function useRoutePlan(visits: Visit[], entries: RouteEntry[]): RoutePlan 
     startPoint,
     ends,
     updateChoices,
-    chooseStartPoint(chosenPoint) {
-      setStartPoint(chosenPoint);
-      updateChoices({ orderIds: [] });
-    },
     setStopsIncluded(stops, isIncluded) {
       const changes = Object.fromEntries(stops.map((stop) => [stop.orderId, isIncluded]));
       updateChoices({ isIncludedByOrderId: { ...choices.isIncludedByOrderId, ...changes } });

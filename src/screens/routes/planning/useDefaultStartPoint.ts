@@ -5,21 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { usePosition } from '../../../containers/location/usePosition';
 import { getCoordinates, type Coordinates } from '../../../domain/geography';
 import { useBusiness } from '../../../store/session/sessionHooks';
+import type { StartPoint } from './usePlanChoices';
 
-export interface StartPoint extends Coordinates {
-  label: string;
-}
-
-/** The chosen point; otherwise the device's position, if `usesPosition` and it is known; otherwise the plant. */
-export function useStartPoint(usesPosition: boolean): {
-  startPoint: StartPoint | null;
-  setStartPoint: (point: StartPoint) => void;
-} {
+/** The device's position, if `usesPosition` and it is known; otherwise the plant. */
+export function useDefaultStartPoint(usesPosition: boolean): StartPoint | null {
   const { t } = useTranslation();
   const plant = getCoordinates(useBusiness());
   const { readPosition, failure } = usePosition();
   const [position, setPosition] = useState<Coordinates | null>(null);
-  const [chosenPoint, setStartPoint] = useState<StartPoint | null>(null);
 
   // The tab stays mounted for days, so the position is read each time that it is shown.
   const shouldReadPosition = usesPosition && failure !== 'denied';
@@ -29,9 +22,6 @@ export function useStartPoint(usesPosition: boolean): {
     }, [shouldReadPosition, readPosition]),
   );
 
-  const positionPoint = usesPosition && position ? { ...position, label: t('startPoint.myPosition') } : null;
-  return {
-    startPoint: chosenPoint ?? positionPoint ?? (plant && { ...plant, label: t('startPoint.plant') }),
-    setStartPoint,
-  };
+  if (usesPosition && position) return { ...position, label: t('startPoint.myPosition') };
+  return plant && { ...plant, label: t('startPoint.plant') };
 }
