@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -18,7 +19,7 @@ import { formatPhoneNumber } from '../domain/phone';
 import type { SmsTemplateType } from '../domain/sms';
 import { useFormat } from '../i18n';
 import { useGetOrderQuery } from '../store/orders/orderEndpoints';
-import { useBusiness } from '../store/session/sessionHooks';
+import { useBusiness, usePermission } from '../store/session/sessionHooks';
 import { useGetSmsOptionsQuery } from '../store/sms/smsEndpoints';
 import { ConnectionNotice } from './ConnectionNotice';
 import { LowCreditNotice } from './sms/LowCreditNotice';
@@ -48,6 +49,8 @@ export function SmsSheet({
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { smsCredits } = useBusiness();
+  const navigation = useNavigation();
+  const canBuy = usePermission('manageBusiness');
   const { isOffline } = useRequiresConnection();
   const { data: entry } = useGetOrderQuery(isVisible ? orderId : skipToken);
   const query = useGetSmsOptionsQuery(isVisible ? orderId : skipToken);
@@ -67,6 +70,11 @@ export function SmsSheet({
   );
   const canCompose = !!options?.isGatewayConfigured && options.to !== null;
 
+  function handleBuy() {
+    onClose();
+    navigation.navigate('Plan');
+  }
+
   function renderContent() {
     if (query.error && !query.isFetching) return <ErrorState error={query.error} onRetry={query.refetch} />;
     if (!options) return isOffline ? <ConnectionNotice /> : <Skeleton height={160} radius={12} />;
@@ -77,7 +85,9 @@ export function SmsSheet({
     return (
       <>
         <ConnectionNotice />
-        <LowCreditNotice />
+        <LowCreditNotice
+          action={canBuy && smsCredits === 0 ? { label: t('sms.buyShort'), onPress: handleBuy } : undefined}
+        />
         {options.drafts.length > 0 && (
           <ChipRow wraps>
             {options.drafts.map((draft) => (

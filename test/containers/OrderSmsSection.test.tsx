@@ -19,7 +19,7 @@ async function renderSection({ smsLogs = [], smsOptions = {}, templateType = und
     ) : (
       <OrderSmsSection order={order} />
     );
-  const { server } = await renderScreen(Subject, {
+  const { server, navigations } = await renderScreen(Subject, {
     business: { smsCredits: 20 },
     records: { customers: [buildCustomer()], orders: [order] },
     setUpServer(fakeServer) {
@@ -32,6 +32,7 @@ async function renderSection({ smsLogs = [], smsOptions = {}, templateType = und
   });
   return {
     server,
+    navigations,
     listSent: () => server.getRequests(`POST /orders/${order.id}/sms`).map(({ body }) => body),
   };
 }
@@ -74,6 +75,15 @@ test('without credits, sending is blocked with "No SMS credits"', async () => {
 
   expect(await screen.findByText('No SMS credits')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('without credits, an administrator can go on to buy some', async () => {
+  const { navigations } = await renderSection({ business: { smsCredits: 0 } });
+
+  await pressControl(/Send an SMS/);
+  await pressControl('Buy');
+
+  expect(navigations).toMatchObject([{ name: 'Plan' }]);
 });
 
 test('sending the same text again after a failure keeps its ID', async () => {

@@ -40,8 +40,8 @@ export function SmsLogRow({ log }: { log: SmsLog }): ReactNode {
         </Text>
       )}
       {log.failure && (
-        <View className="flex-row items-center gap-3">
-          <Text variant="small" color={isResendable(log) ? 'danger' : 'muted'} className="flex-1">
+        <View className="items-start gap-2">
+          <Text variant="small" color={isResendable(log) ? 'danger' : 'muted'}>
             {log.isResent ? t('sms.resent') : t(`sms.failures.${log.failure}`)}
           </Text>
           {canResend && (

@@ -15,6 +15,7 @@ export const sms = {
   creditsLeft_one: '{{count}} credit left',
   creditsLeft_other: '{{count}} credits left',
   buy: 'Buy SMS credits',
+  buyShort: 'Buy',
   creditsTitle: 'SMS credits',
   lowCredits_one: 'Only {{count}} SMS credit is left.',
   lowCredits_other: 'Only {{count}} SMS credits are left.',

@@ -18,6 +18,7 @@ export const sms: Translation<typeof english.sms> = {
   creditsLeft_one: '{{count}} kredi kaldı',
   creditsLeft_other: '{{count}} kredi kaldı',
   buy: 'SMS kredisi satın al',
+  buyShort: 'Satın al',
   creditsTitle: 'SMS kredisi',
   lowCredits_one: 'Yalnızca {{count}} SMS krediniz kaldı.',
   lowCredits_other: 'Yalnızca {{count}} SMS krediniz kaldı.',
@@ -26,8 +27,8 @@ export const sms: Translation<typeof english.sms> = {
   notEnoughCredits_other: '{{count}} krediniz var. Mesajı kısaltın: bir kredi 160 karaktere yeter.',
   orderAdds_one: 'Her sipariş {{count}} kredi ekler',
   orderAdds_other: 'Her sipariş {{count}} kredi ekler',
-  orderUses_one: 'Mesajları {{count}} kredi harcar',
-  orderUses_other: 'Mesajları {{count}} kredi harcar',
+  orderUses_one: 'Otomatik mesajlar {{count}} kredi harcar',
+  orderUses_other: 'Otomatik mesajlar {{count}} kredi harcar',
   statuses: { queued: 'Sırada', sent: 'Gönderildi', failed: 'Başarısız', skipped: 'Gönderilmedi' },
   failures: {
     gateway: 'Gönderilemedi. Kredi iade edildi.',
