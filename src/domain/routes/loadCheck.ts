@@ -31,12 +31,6 @@ export function listIncompleteDeliveries(
     .filter(({ missingItems }) => missingItems.length > 0);
 }
 
-/** Returns the items that the load check missed. Empty when the driver ticked off none of the order's items. */
-export function listItemsLeftAtPlant({ order }: Stop): OrderItem[] {
-  const items = listUndeliveredItems(order);
-  return items.some(isItemLoaded) ? items.filter((item) => !isItemLoaded(item)) : [];
-}
-
 export function buildLoadMutation({ id, orderId }: OrderItem, isLoaded: boolean): MutationDraft {
   return { type: 'item.update', payload: { id, orderId, status: isLoaded ? 'loaded' : 'ready' } };
 }

@@ -2,9 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { addDays } from '../../../src/domain/dates';
+import { i18n } from '../../../src/i18n/i18n';
 import { saveMapsApp } from '../../../src/platform/mapsApp';
 import { RoutesScreen } from '../../../src/screens/routes/RoutesScreen';
-import { flushLocalData, listAppliedDrafts, pressControl } from '../../support/interactions';
+import { fillField, flushLocalData, listAppliedDrafts, pressControl } from '../../support/interactions';
 import { buildItem, buildPayment, TODAY } from '../../support/records';
 import { renderScreen, type RenderScreenOptions } from '../../support/renderScreen';
 import {
@@ -204,6 +205,95 @@ describe('Done', () => {
   });
 });
 
+describe('a partial delivery', () => {
+  const buildPartlyDelivered = () =>
+    buildDelivery('Elif', 41.03, {
+      stage: 'distribution',
+      items: [buildItem({ status: 'delivered' }), buildItem({ status: 'loaded' })],
+    });
+
+  it('opens the hand-over screen from a stop with several carpets', async () => {
+    const visit = buildDelivery('Elif', 41.03, { stage: 'distribution', items: [buildItem(), buildItem()] });
+    const { navigations } = await renderDriving([visit]);
+
+    await pressControl(i18n.t('handOver.handOverSome'));
+
+    expect(navigations).toMatchObject([{ name: 'HandOver', params: { orderId: visit.order.id } }]);
+  });
+
+  it('counts only the remaining carpets', async () => {
+    await renderDriving([buildPartlyDelivered()]);
+
+    expect(screen.getByText('Moda Cd. 14/3 · Moda · 1 carpet')).toBeOnTheScreen();
+  });
+
+  it('completes the stop without delivering the remaining carpet', async () => {
+    const { server } = await renderDriving([buildPartlyDelivered()]);
+
+    await pressControl('Done');
+    await pressControl('Leave the rest for later');
+    await pressControl('Record ₺600.00');
+
+    expect(listTypes(server)).toEqual(['payment.create', 'route.resolve_stop']);
+  });
+
+  it('is finished on a later visit', async () => {
+    const { server } = await renderDriving([buildPartlyDelivered()]);
+
+    await pressControl('Done');
+    await pressControl('Hand over everything');
+    await pressControl('Deliver without payment');
+
+    expect(listTypes(server)).toEqual(['order.change_stage', 'route.resolve_stop']);
+  });
+
+  it('asks for the size of a loaded carpet that is not measured', async () => {
+    const items = [buildItem({ status: 'loaded', widthCm: null, lengthCm: null }), buildItem()];
+    await renderDriving([buildDelivery('Elif', 41.03, { stage: 'distribution', items })]);
+
+    await pressControl('Done');
+    await pressControl('Hand over only what is in the van');
+
+    expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+});
+
+describe('a pickup', () => {
+  it('opens the camera for its order', async () => {
+    const { navigations } = await renderDriving([pickup]);
+
+    await pressControl('Done');
+    await pressControl('Photo');
+
+    expect(navigations).toMatchObject([{ name: 'MediaCapture', params: { orderId: pickup.order.id } }]);
+  });
+
+  it('offers its labels as a PDF without a printer', async () => {
+    const { store } = await renderDriving([pickup]);
+
+    await pressControl('Done');
+    await pressControl('Labels');
+
+    expect(store.getState().printing.exportRequest).toMatchObject({
+      kind: 'labels',
+      orderId: pickup.order.id,
+    });
+  });
+
+  it('takes a deposit and stays pending', async () => {
+    const { server } = await renderDriving([pickup]);
+
+    await pressControl('Done');
+    await pressControl('Deposit');
+    await fillField('Amount', '100');
+    await pressControl('Record ₺100.00');
+
+    expect(listAppliedDrafts(server)).toMatchObject([
+      { type: 'payment.create', payload: { amount: '100.00' } },
+    ]);
+  });
+});
+
 describe('Skip', () => {
   it('records the reason and the new date', async () => {
     const { server } = await renderDriving([delivery, pickup]);
@@ -274,6 +364,15 @@ describe('a running route', () => {
 
     expect(server.getRequests('POST /routes/optimise')[0].body.start).toEqual({ lat: 41.05, lng: 29 });
     expect(screen.getByText('Collect ₺300.00')).toBeOnTheScreen();
+  });
+
+  it('shows the cash that the driver carries after the last stop', async () => {
+    await renderDriving([delivery], { isOffline: true });
+
+    await pressControl('Done');
+    await pressControl('Record ₺300.00');
+
+    expect(await screen.findByRole('button', { name: /Cash that you carry/ })).toHaveTextContent(/₺300.00/);
   });
 
   it('returns to planning once it is finished', async () => {

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionFooter, Button, Card, IconButton, Notice, Text, Touchable } from '../../../components';
+import { RemainingItemsNotice } from '../../../containers/plant/RemainingItemsNotice';
 import { useNavigateToAddress } from '../../../containers/useNavigateToAddress';
 import { useOpenLink } from '../../../containers/useOpenLink';
 import { calculatePathDistanceM } from '../../../domain/geography';
+import { listUndeliveredItems } from '../../../domain/routes/routeMutations';
 import {
   getLastVisitedPoint,
   listNumberedStops,
@@ -48,6 +50,7 @@ export function CurrentStopCard({
     distanceM > 0 && `≈ ${formatDistance(distanceM, format.language)}`,
   );
   const task = describeTask(t, format, stop);
+  const canDeliverPartly = stop.kind === 'delivery' && listUndeliveredItems(order).length > 1;
   const notes = [address?.directions, order.notes, customer?.notes].filter(Boolean).join('\n');
 
   return (
@@ -81,6 +84,7 @@ export function CurrentStopCard({
         )}
       </View>
       {!!notes && <Notice tone="neutral" message={notes} />}
+      <RemainingItemsNotice order={order} />
       {address && (
         <Button icon="navigate" label={t('driving.navigate')} onPress={() => navigateToAddress(address)} />
       )}
@@ -89,6 +93,16 @@ export function CurrentStopCard({
           <Button variant="secondary" label={t('driving.skip')} onPress={onSkip} />
           <Button variant="dark" icon="checkmark" label={t('driving.done')} onPress={onDone} />
         </ActionFooter>
+      )}
+      {canWrite && canDeliverPartly && (
+        <Button
+          variant="text"
+          size="small"
+          icon="layers-outline"
+          label={t('handOver.handOverSome')}
+          onPress={() => navigation.navigate('HandOver', { orderId: order.id })}
+          className="-mb-2 -mt-1"
+        />
       )}
       {canWrite && address && <DoorPositionPrompt key={address.id} address={address} />}
     </Card>

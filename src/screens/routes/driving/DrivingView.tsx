@@ -20,6 +20,9 @@ import { FinishCard } from './FinishCard';
 import { SkipSheet } from './SkipSheet';
 import { useStopCompletion } from './useStopCompletion';
 
+// A longer list would cover the current stop. The list of stops flags each new one.
+const MAX_NAMED_STOP_COUNT = 2;
+
 function NewStopsNotice({ routeId, stops }: { routeId: string; stops: Stop[] }): ReactNode {
   const { t } = useTranslation();
   const { trySave } = useRouteCommands();
@@ -28,7 +31,9 @@ function NewStopsNotice({ routeId, stops }: { routeId: string; stops: Stop[] }):
     <Notice
       icon="add-circle"
       title={t('driving.newStops', { count: stops.length })}
-      message={stops.map((stop) => joinDetails(getStopName(t, stop), stop.address?.neighbourhood)).join('\n')}
+      message={
+        stops.length > MAX_NAMED_STOP_COUNT ? undefined : stops.map((stop) => getStopName(t, stop)).join(', ')
+      }
       action={{
         label: t('driving.acknowledge'),
         onPress: () => trySave([{ type: 'route.acknowledge', payload: { id: routeId, orderIds } }]),

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,13 +9,17 @@ import { OrderItemSheet } from '../../../containers/items/OrderItemSheet';
 import { useSheetTarget } from '../../../containers/useSheetTarget';
 import { hasUnmeasuredItems } from '../../../domain/orderSummary';
 import { isCompletedOnSite } from '../../../domain/plant/stageAdvance';
+import { listItemsInScope, type DeliveryScope } from '../../../domain/routes/completion';
 import type { Stop } from '../../../domain/routes/stops';
+import { useAppSelector } from '../../../store/hooks';
 import { formatItemCount, getStopName } from '../stops/routeText';
 import { DoorPositionPrompt } from './DoorPositionPrompt';
+import { PickupActions } from './PickupActions';
 
 interface StopItemsSheetProps {
   isVisible: boolean;
   stop: Stop;
+  scope: DeliveryScope;
   onPickUp: () => unknown;
   onHandOver: () => unknown;
   onClose: () => void;
@@ -27,16 +32,19 @@ interface StopItemsSheetProps {
 export function StopItemsSheet({
   isVisible,
   stop,
+  scope,
   onPickUp,
   onHandOver,
   onClose,
 }: StopItemsSheetProps): ReactNode {
   const { t } = useTranslation();
   const itemSheet = useSheetTarget<string>();
+  const isFocused = useIsFocused();
+  const isExporting = useAppSelector((state) => state.printing.exportRequest !== null);
   const { order, address } = stop;
   const isPickup = stop.kind === 'pickup';
   const canHandOver = !isPickup || isCompletedOnSite(order);
-  const needsMeasuring = canHandOver && hasUnmeasuredItems(order);
+  const needsMeasuring = canHandOver && hasUnmeasuredItems({ items: listItemsInScope(order, scope) });
   const itemCount = formatItemCount(t, stop);
   const pickupLabel = itemCount
     ? t('driving.confirmPickup', { items: itemCount })
@@ -44,7 +52,8 @@ export function StopItemsSheet({
 
   return (
     <BottomSheet
-      isVisible={isVisible}
+      // Hidden while the camera screen or the labels' PDF is shown, and visible again afterwards.
+      isVisible={isVisible && isFocused && !isExporting}
       title={t(isPickup ? 'driving.pickupTitle' : 'driving.measureTitle')}
       subtitle={getStopName(t, stop)}
       onClose={onClose}
@@ -85,6 +94,7 @@ export function StopItemsSheet({
           onPress={() => itemSheet.open(null)}
         />
       )}
+      {isPickup && <PickupActions order={order} />}
       {address && <DoorPositionPrompt address={address} />}
       <OrderItemSheet
         isVisible={itemSheet.isVisible}

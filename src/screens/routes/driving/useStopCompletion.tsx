@@ -1,16 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, useConfirm, useToast } from '../../../components';
+import { useConfirm, useToast } from '../../../components';
 import { PaymentSheet } from '../../../containers/payment/PaymentSheet';
-import { getDisplayCode } from '../../../domain/labels';
 import { isPositiveMoney } from '../../../domain/money';
+import type { MutationDraft } from '../../../domain/mutations/applyMutation';
 import { getAmountDue, hasUnmeasuredItems } from '../../../domain/orderSummary';
-import { listItemsLeftAtPlant } from '../../../domain/routes/loadCheck';
-import { buildCompletionMutations, type VisitOutcome } from '../../../domain/routes/completion';
+import {
+  buildDeliveryMutations,
+  buildPickupMutations,
+  listDeliveryScopes,
+  listItemsInScope,
+  type DeliveryScope,
+} from '../../../domain/routes/completion';
 import { isStopPending, type RouteEntry, type Stop } from '../../../domain/routes/stops';
 import { getStopName } from '../stops/routeText';
 import { useRouteCommands } from '../useRouteCommands';
+import { DeliveryScopeSheet } from './DeliveryScopeSheet';
 import { StopItemsSheet } from './StopItemsSheet';
 
 interface StopCompletion {
@@ -21,8 +27,8 @@ interface StopCompletion {
 
 interface CompletionState {
   orderId?: string;
-  openSheet?: 'items' | 'missingItems' | 'payment';
-  outcome?: VisitOutcome;
+  openSheet?: 'items' | 'scope' | 'payment';
+  scope?: DeliveryScope;
 }
 
 export function useStopCompletion({ route, stops }: RouteEntry): StopCompletion {
@@ -33,83 +39,64 @@ export function useStopCompletion({ route, stops }: RouteEntry): StopCompletion 
   const [state, setState] = useState<CompletionState>({});
   const closeSheet = (): void => setState((previous) => ({ ...previous, openSheet: undefined }));
 
-  async function saveCompletion(stop: Stop, outcome: VisitOutcome): Promise<void> {
+  async function saveCompletion(stop: Stop, mutations: MutationDraft[]): Promise<void> {
     closeSheet();
-    const isSaved = await trySave(buildCompletionMutations(route.id, stop, outcome));
-    if (isSaved) showSuccess(t('driving.stopDone', { name: getStopName(t, stop) }));
+    if (await trySave(mutations)) showSuccess(t('driving.stopDone', { name: getStopName(t, stop) }));
   }
 
-  async function handOver(stop: Stop, outcome: VisitOutcome): Promise<void> {
+  async function deliverItems(stop: Stop, scope: DeliveryScope): Promise<void> {
     const { orderId, order } = stop;
-    const isLoadedOnly = outcome === 'loadedItemsDelivered';
     const isReturn = order.stage === 'cancelled';
-    if (!isReturn && !isLoadedOnly && hasUnmeasuredItems(order))
-      return setState({ orderId, openSheet: 'items' });
-    if (isPositiveMoney(getAmountDue(order))) return setState({ orderId, openSheet: 'payment', outcome });
+    if (!isReturn && hasUnmeasuredItems({ items: listItemsInScope(order, scope) }))
+      return setState({ orderId, openSheet: 'items', scope });
+    if (isPositiveMoney(getAmountDue(order))) return setState({ orderId, openSheet: 'payment', scope });
     closeSheet();
     const isConfirmed =
-      isLoadedOnly ||
+      scope !== 'allItems' ||
       (await confirm({
         title: t(isReturn ? 'driving.returnTitle' : 'stageMoves.deliverTitle'),
         message: t('stageMoves.deliverMessage'),
         confirmLabel: t(isReturn ? 'driving.returnConfirm' : 'stageMoves.deliverConfirm'),
       }));
-    if (isConfirmed) await saveCompletion(stop, outcome);
+    if (isConfirmed) await saveCompletion(stop, buildDeliveryMutations(route.id, stop, scope));
   }
 
   function completeStop(stop: Stop): unknown {
     const { orderId } = stop;
     if (stop.kind === 'pickup') return setState({ orderId, openSheet: 'items' });
-    if (listItemsLeftAtPlant(stop).length > 0) return setState({ orderId, openSheet: 'missingItems' });
-    return handOver(stop, 'delivered');
+    if (listDeliveryScopes(stop.order).length > 1) return setState({ orderId, openSheet: 'scope' });
+    return deliverItems(stop, 'allItems');
   }
 
   function renderSheets(stop: Stop): ReactNode {
-    const name = getStopName(t, stop);
-    const { outcome = 'delivered' } = state;
+    const { openSheet, scope = 'allItems' } = state;
+    const deliveryMutations = buildDeliveryMutations(route.id, stop, scope);
+    const subtitleKey = scope === 'allItems' ? 'driving.paymentSubtitle' : 'driving.partialPaymentSubtitle';
     return (
       <>
         <StopItemsSheet
           // The office can cancel or complete the order while the sheet is open.
-          isVisible={state.openSheet === 'items' && isStopPending(stop)}
+          isVisible={openSheet === 'items' && isStopPending(stop)}
           stop={stop}
-          onPickUp={() => saveCompletion(stop, 'pickedUp')}
-          onHandOver={() => handOver(stop, 'delivered')}
+          scope={scope}
+          onPickUp={() => saveCompletion(stop, buildPickupMutations(route.id, stop))}
+          onHandOver={() => deliverItems(stop, scope)}
           onClose={closeSheet}
         />
-        <ActionSheet
-          isVisible={state.openSheet === 'missingItems'}
-          title={t('driving.notLoadedTitle')}
-          subtitle={t('loadCheck.missingCodes', {
-            codes: listItemsLeftAtPlant(stop).map(getDisplayCode).join(', '),
-          })}
-          actions={[
-            {
-              label: t('driving.handOverLoaded'),
-              icon: 'remove-circle-outline',
-              onPress: () => handOver(stop, 'loadedItemsDelivered'),
-            },
-            {
-              label: t('driving.handOverAll'),
-              icon: 'checkmark-done',
-              onPress: () => handOver(stop, 'delivered'),
-            },
-          ]}
+        <DeliveryScopeSheet
+          isVisible={openSheet === 'scope'}
+          order={stop.order}
+          onSelect={(selectedScope) => deliverItems(stop, selectedScope)}
           onClose={closeSheet}
         />
         <PaymentSheet
-          isVisible={state.openSheet === 'payment'}
+          isVisible={openSheet === 'payment'}
           orderId={stop.orderId}
-          subtitle={t(
-            outcome === 'loadedItemsDelivered' ? 'driving.partialPaymentSubtitle' : 'driving.paymentSubtitle',
-            {
-              name,
-            },
-          )}
-          followingMutations={buildCompletionMutations(route.id, stop, outcome)}
+          subtitle={t(subtitleKey, { name: getStopName(t, stop) })}
+          followingMutations={deliveryMutations}
           secondaryAction={{
             label: t('driving.deliverUnpaid'),
-            onPress: () => saveCompletion(stop, outcome),
+            onPress: () => saveCompletion(stop, deliveryMutations),
           }}
           onClose={closeSheet}
         />

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { isPositiveMoney } from '../../../domain/money';
 import { countItems, getAmountDue, hasUnmeasuredItems } from '../../../domain/orderSummary';
 import type { Route } from '../../../domain/routes/route';
+import { listUndeliveredItems } from '../../../domain/routes/routeMutations';
 import { estimateRoute, listNumberedStops, type RouteEnds, type Stop } from '../../../domain/routes/stops';
 import type { Formatter } from '../../../i18n';
 import { formatDistance } from '../../../i18n/distances';
@@ -16,8 +17,9 @@ export function getStopName(t: TFunction, { customer }: Stop): string {
   return customer?.name || t('orders.unknownCustomer');
 }
 
+/** Counts the items to pick up, or those that the customer has yet to receive. */
 export function formatItemCount(t: TFunction, { order }: Stop): string | null {
-  const count = countItems(order);
+  const count = countItems({ items: listUndeliveredItems(order) });
   return count > 0 ? t(`orders.itemCount.${order.module}`, { count }) : null;
 }
 
