@@ -2,6 +2,7 @@ from kirkit.domain.permissions import Permission, has_permission
 from kirkit.features.common.writes import MutationHandler, MutationHandlers, WriteContext
 from kirkit.features.orders import service as order_service
 from kirkit.features.orders.schemas import OrderCreate, OrderUpdate
+from kirkit.features.payments import mutations as payment_mutations
 from kirkit.features.routes import schemas, service
 from kirkit.features.routes.assignments import join_later_assignments, update_order_routes
 
@@ -17,7 +18,7 @@ async def create_route(context: WriteContext, payload: schemas.RouteCreate) -> N
 
 
 async def create_order(context: WriteContext, payload: OrderCreate) -> None:
-    order = await order_service.create_order(context, payload)
+    order = await payment_mutations.create_order(context, payload)
     if order.driver_id is not None:
         await update_order_routes(context, order.id, is_rescheduled=False, is_seen=is_change_seen(context))
 
