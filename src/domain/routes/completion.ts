@@ -2,6 +2,7 @@ import type { MutationDraft } from '../mutations/applyMutation';
 import { buildHandOverMutations } from '../plant/handOver';
 import { buildStageMutations } from '../plant/stageAdvance';
 import type { Order, OrderItem } from '../records';
+import { isStageFinished } from '../stages';
 import { buildResolveMutation, isItemLoaded, listUndeliveredItems } from './routeMutations';
 import type { Stop } from './stops';
 
@@ -32,7 +33,7 @@ export function buildDeliveryMutations(
   scope: DeliveryScope,
 ): MutationDraft[] {
   const orderMutations =
-    scope === 'allItems' && order.stage !== 'cancelled'
+    scope === 'allItems' && !isStageFinished(order.stage)
       ? buildStageMutations(order, 'delivered')
       : buildHandOverMutations(order, listItemsInScope(order, scope));
   return [...orderMutations, buildResolveMutation(routeId, order.id, 'done')];

@@ -49,8 +49,8 @@ export function buildPendingStop(orderId: string, kind: StopKind): RouteStop {
 /** The order's stage can change outside the route, for example on its own screen. */
 function getStopStatus({ kind, status }: RouteStop, order: Order): Stop['status'] {
   if (status !== 'pending') return status;
-  if (order.stage === 'cancelled')
-    return kind === 'delivery' && isOrderToReturn(order) ? 'pending' : 'cancelled';
+  if (kind === 'delivery' && isOrderToReturn(order)) return 'pending';
+  if (order.stage === 'cancelled') return 'cancelled';
   if (kind === 'pickup') return order.stage === 'pickup' ? 'pending' : 'done';
   if (order.stage === 'pickup') return 'cancelled';
   return order.stage === 'delivered' ? 'done' : 'pending';

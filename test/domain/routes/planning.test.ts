@@ -32,7 +32,7 @@ describe('listCandidateStops', () => {
     buildDelivery('ready', 41),
     buildDelivery('unwashed', 41, { items: [buildItem()] }),
     buildDelivery('in distribution', 41, { stage: 'distribution' }),
-    buildDelivery('delivered', 41, { stage: 'delivered' }),
+    buildDelivery('delivered', 41, { stage: 'delivered', items: [buildItem({ status: 'delivered' })] }),
     buildReturn('to return', 41),
   ];
 

@@ -14,9 +14,15 @@ describe('a stop whose order changed elsewhere', () => {
     ['delivery', 'pickup', 'cancelled'],
     ['delivery', 'washing', 'pending'],
   ] as const)('reads a %s in stage %s as %s', (kind, stage, expected) => {
-    const visit = buildPickup('Ayşe', 41, { stage });
+    const visit = buildPickup('Ayşe', 41, { stage, items: [] });
 
     expect(buildStop(buildPendingStop(visit.order.id, kind), visit).status).toBe(expected);
+  });
+
+  it('keeps a delivery pending while its delivered order has a carpet on hand', () => {
+    const visit = buildPickup('Ayşe', 41, { stage: 'delivered' });
+
+    expect(buildStop(buildPendingStop(visit.order.id, 'delivery'), visit).status).toBe('pending');
   });
 });
 

@@ -195,6 +195,18 @@ describe('Done', () => {
     ]);
   });
 
+  it('hands over a carpet that was added to a delivered order', async () => {
+    const { server } = await renderDriving([buildDelivery('Elif', 41.03, { stage: 'delivered' })]);
+
+    await pressControl('Done');
+    await pressControl('Deliver without payment');
+
+    expect(listAppliedDrafts(server)).toMatchObject([
+      { type: 'item.update', payload: { status: 'delivered' } },
+      { type: 'route.resolve_stop' },
+    ]);
+  });
+
   it('asks for the size of an unmeasured carpet before the delivery', async () => {
     const items = [buildItem({ widthCm: null, lengthCm: null })];
     await renderDriving([buildDelivery('Elif', 41.03, { stage: 'distribution', items })]);
@@ -376,7 +388,9 @@ describe('a running route', () => {
   });
 
   it('returns to planning once it is finished', async () => {
-    await renderDriving([buildDelivery('Elif', 41.03, { stage: 'delivered' })]);
+    await renderDriving([
+      buildDelivery('Elif', 41.03, { stage: 'delivered', items: [buildItem({ status: 'delivered' })] }),
+    ]);
 
     await pressControl('Finish route');
 

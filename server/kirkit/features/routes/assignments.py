@@ -10,7 +10,7 @@ from kirkit.domain.pricing import ItemStatus
 from kirkit.domain.routes import MAX_STOP_COUNT, RouteState, RouteType, StopKind, StopStatus
 from kirkit.domain.stages import OrderStage
 from kirkit.features.common.writes import WriteContext
-from kirkit.features.orders.collections import build_to_return_condition
+from kirkit.features.orders.returns import build_to_return_condition
 from kirkit.features.routes.schemas import RouteStop
 from kirkit.features.routes.service import get_stops, set_stops
 from kirkit.models.order import Order, OrderItem
@@ -18,7 +18,7 @@ from kirkit.models.route import Route
 
 
 async def get_visit_kind(context: WriteContext, order: Order) -> StopKind | None:
-    """A delivery is an order that is ready, in Distribution, or cancelled with carpets to return."""
+    """A delivery is an order that is ready, in Distribution, or finished with carpets to return."""
     if order.stage is OrderStage.PICKUP:
         return StopKind.PICKUP
     statuses = set(await context.session.scalars(select(OrderItem.status).where(OrderItem.order_id == order.id)))
@@ -26,7 +26,7 @@ async def get_visit_kind(context: WriteContext, order: Order) -> StopKind | None
     match order.stage:
         case OrderStage.WASHING:
             is_delivery = bool(statuses) and ItemStatus.RECEIVED not in statuses
-        case OrderStage.CANCELLED:
+        case OrderStage.CANCELLED | OrderStage.DELIVERED:
             statement = select(Order.id).where(Order.id == order.id, build_to_return_condition())
             is_delivery = await context.session.scalar(statement) is not None
         case _:
