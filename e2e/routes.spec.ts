@@ -1,17 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { createDelivery, createPickup, locatePlant, VISITS } from './support/routes';
+import { createDelivery, createPickup, locatePlant, pressButton, VISITS } from './support/routes';
 
 // The service worker lets the page reload offline.
 test.use({ serviceWorkers: 'allow' });
 
 function getStopNames(page: Page) {
   return page.getByTestId('stop-sequence').getByText(/^(Murat|Ayşe|Elif|İsmail|Sevgi) /);
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 test('acceptance check 9: Optimise reorders four stops and lists one as Unplaced', async ({
@@ -45,6 +41,7 @@ test('a route that is driven offline survives a restart and reaches the office',
   const pickup = await createPickup(api, VISITS.ayse);
   await createPickup(api, VISITS.ismail);
   await openApp('routes');
+  await expect(getStopNames(page)).toHaveCount(3);
   await pressButton(page, 'Start route');
   await page.getByRole('textbox', { name: 'Label code' }).fill(delivery.items[0].labelCode);
   await page.keyboard.press('Enter');
@@ -68,6 +65,36 @@ test('a route that is driven offline survives a restart and reaches the office',
   await expect(officePage.getByText('2 of 3 stops')).toBeVisible();
   expect(await api.getOrder(delivery.id)).toMatchObject({ stage: 'delivered', paid: '300.00' });
   expect((await api.getOrder(pickup.id)).stage).toBe('washing');
+});
+
+test('a partial delivery from the driving screen leaves the other carpet on hand', async ({
+  page,
+  api,
+  openApp,
+  t,
+}) => {
+  const order = await createDelivery(api, VISITS.murat, 2);
+  await openApp('routes');
+  await pressButton(page, 'Start route');
+  await expect(page.getByText('0 of 2 loaded')).toBeVisible();
+  await pressButton(page, 'Start route');
+  await pressButton(page, 'Start anyway');
+
+  await pressButton(page, t('handOver.handOverSome'));
+  await page.getByRole('checkbox', { name: /^1-1/ }).click();
+  await pressButton(page, t('handOver.confirm.delivery', { selectedCount: 1, total: 2 }));
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Leave the rest for later');
+  await pressButton(page, 'Record ₺600.00');
+
+  await expect(page.getByText('No stops left')).toBeVisible();
+  await expect
+    .poll(() => api.getOrder(order.id))
+    .toMatchObject({
+      stage: 'distribution',
+      paid: '600.00',
+      items: [{ status: 'delivered' }, { status: 'ready' }],
+    });
 });
 
 test('an order assigned during the day joins the running route', async ({ page, api, openApp }) => {

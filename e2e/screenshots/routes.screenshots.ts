@@ -1,85 +1,149 @@
+import type { Page } from '@playwright/test';
+
 import { BusinessApi } from '../support/BusinessApi';
-import { createDelivery, createPickup, locatePlant, VISITS } from '../support/routes';
+import { waitPastDoubleTap } from '../support/doubleTap';
+import { createDelivery, createPickup, locatePlant, pressButton, VISITS } from '../support/routes';
+import { addStaffMember } from '../support/staff';
 import { expect, getSampleCredentials, test } from './fixtures';
 
+const LONG_NAME = 'Abdurrahman Muhammed Karaosmanoğlu Şahin';
+const CHANGES_URL = '**/sync/changes*';
+
+function endTrial(page: Page): Promise<unknown> {
+  return page.route(/\/(sync\/changes|business|auth\/)/, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(/("trialEndsAt":")\d{4}/g, '$12020');
+    await route.fulfill({ response, body });
+  });
+}
+
 test('planning in the office', async ({ page, t, openApp, captureScreen }) => {
-  await openApp('routes');
+  await openApp('routes', getSampleCredentials('callcenter'));
   await expect(page.getByTestId('stop-sequence')).toBeVisible();
   await captureScreen('plan');
 
-  await page.getByRole('button', { name: t('optimiser.optimise') }).click();
+  await page.getByRole('button', { name: t('planning.neighbourhoods') }).click();
+  await page.getByRole('checkbox').first().click();
+  await captureScreen('neighbourhoods');
+  await pressButton(page, t('planning.showAll'));
+  await pressButton(page, t('planning.chooseDriver'));
+  await captureScreen('driver');
+  await pressButton(page, t('common.close'));
+
+  await pressButton(page, t('optimiser.optimise'));
   await expect(page.getByText(t('optimiser.saved', { distance: '\n' }).split('\n')[1])).toBeVisible();
-  await page.getByRole('button', { name: t('stops.reorder') }).click();
+  await pressButton(page, t('stops.reorder'));
   await page.getByRole('switch', { name: t('planning.endAtPlant') }).scrollIntoViewIfNeeded();
   await captureScreen('plan-reorder');
 
   await page.getByRole('button', { name: t('startPoint.title') }).click();
+  await pressButton(page, t('locations.useMyPosition'));
+  await expect(page.getByText(t('locations.positionDenied'))).toBeVisible();
+  await captureScreen('start-point-denied');
+  await page.getByLabel(t('startPoint.search')).fill('zzz');
+  await expect(page.getByText(t('startPoint.noMatch'))).toBeVisible();
+  await captureScreen('start-point-no-results');
   await page.getByLabel(t('startPoint.search')).fill('moda cd');
   await expect(page.getByRole('button', { name: 'Moda Cd. 14/3' })).toBeVisible();
   await captureScreen('start-point');
 });
 
-test('a saved route', async ({ page, t, openApp, captureScreen }) => {
+test('a saved route, after the trial', async ({ page, t, openApp, captureScreen }) => {
+  await endTrial(page);
   await openApp('routes', getSampleCredentials('driver'));
   await page.getByRole('button', { name: t('routes.states.draft') }).click();
   await expect(page.getByRole('heading', { name: t('routes.titles.delivery') })).toBeVisible();
-  await captureScreen('saved-route');
+  await captureScreen('saved-route-read-only');
 });
 
-test('driving', async ({ page, request, t, openApp, captureScreen }) => {
+test('a first plan', async ({ page, context, request, t, openApp, captureScreen }) => {
   const api = await BusinessApi.register(request);
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const firstPull = Promise.withResolvers<void>();
+  await page.route(CHANGES_URL, (route) =>
+    firstPull.promise.then(() => route.fulfill({ status: 400, json: { code: 'unexpected', message: '' } })),
+  );
   await openApp('routes', api.credentials);
+  await expect(page.getByRole('heading', { name: t('tabs.routes') })).toBeVisible();
+  await captureScreen('loading');
+  firstPull.resolve();
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await captureScreen('error');
+  await page.unroute(CHANGES_URL);
+  await page.reload();
   await expect(page.getByText(t('planning.emptyTitles.mixed'))).toBeVisible();
   await captureScreen('empty');
 
   await locatePlant(api);
-  await createDelivery(api, VISITS.murat, 2);
-  await createDelivery(api, { ...VISITS.ayse, directions: 'Eczanenin üstü, 3. kat.' }, 3);
-  await createPickup(api, VISITS.elif, { items: [{ widthCm: null, lengthCm: null }] });
-  await createDelivery(api, { ...VISITS.ismail, name: 'Abdurrahman Muhammed Karaosmanoğlu Şahin' });
-  await createPickup(api, VISITS.sevgi);
-  await pressButton(t('stops.addLocationFor', { name: VISITS.sevgi.name }));
+  for (const visit of [VISITS.murat, VISITS.ayse, VISITS.sevgi]) await createPickup(api, visit);
+  await pressButton(page, t('stops.addLocationFor', { name: VISITS.sevgi.name }));
   await page.getByRole('radio', { name: t('locations.pin') }).click();
   await page.getByLabel(t('locations.pinMap')).click({ position: { x: 200, y: 100 } });
   await captureScreen('location');
-  await pressButton(t('common.remove'));
-  await pressButton(t('common.close'));
+  await pressButton(page, t('common.save'));
 
-  await pressButton(t('routes.start'));
+  await context.setOffline(true);
+  await pressButton(page, t('optimiser.optimise'));
+  await expect(page.getByText(t('optimiser.offline'))).toBeVisible();
+  await captureScreen('plan-offline');
+});
+
+test('driving', async ({ page, context, request, t, openApp, captureScreen }) => {
+  test.slow();
+  const api = await BusinessApi.register(request);
+  const driver = await addStaffMember(api, 'field');
+  const assignment = { driverId: driver.id };
+  const expectStop = (name: string) => expect(page.getByTestId('current-stop')).toContainText(name);
+  await locatePlant(api);
+  await createDelivery(api, VISITS.murat, 2, assignment);
+  await createDelivery(api, { ...VISITS.ayse, name: LONG_NAME, directions: 'Eczanenin üstü, 3. kat.' }, 1, {
+    ...assignment,
+    items: [{ status: 'ready', pricing: 'perPiece', unitPrice: '1234567.89' }],
+  });
+  await createPickup(api, VISITS.elif, { ...assignment, items: [{}, { widthCm: null, lengthCm: null }] });
+  await openApp('routes', driver.credentials);
+  await expect(page.getByText(VISITS.elif.name)).toBeVisible();
+
+  await pressButton(page, t('routes.start'));
   await page.getByRole('checkbox', { name: VISITS.murat.name }).first().click();
   await expect(page.getByText(t('loadCheck.loaded'), { exact: true })).toBeVisible();
   await captureScreen('load-check');
-  await pressButton(t('routes.start'));
+  await pressButton(page, t('routes.start'));
   await captureScreen('leave-behind');
-  await pressButton(t('loadCheck.startAnyway'));
-
-  await pressButton(t('driving.done'));
-  await captureScreen('missing-carpet');
-  await pressButton(t('driving.handOverLoaded'));
-  await expect(page.getByText(t('driving.deliverUnpaid'))).toBeVisible();
-  await captureScreen('payment');
-  await pressButton(t('driving.deliverUnpaid'));
-  await expect(page.getByText('Eczanenin üstü')).toBeVisible();
+  await pressButton(page, t('loadCheck.startAnyway'));
+  await expectStop(VISITS.murat.name);
   await captureScreen('driving');
 
-  await pressButton(t('driving.skip'));
+  await pressButton(page, t('driving.done'));
+  await captureScreen('missing-carpet');
+  await pressButton(page, t('driving.scopes.loadedItems'));
+  await expect(page.getByText(t('driving.deliverUnpaid'))).toBeVisible();
+  await captureScreen('payment');
+  await page.getByRole('button', { name: t('paymentSheet.recordAmount', { amount: '' }).trim() }).click();
+  await expectStop(LONG_NAME);
+  await createPickup(api, { ...VISITS.ismail, name: 'Can Özdemir' }, assignment);
+  await expect(page.getByText(t('driving.newStops', { count: 1 }))).toBeVisible();
+  await captureScreen('new-stop-long-text');
+  await pressButton(page, t('driving.acknowledge'));
+
+  await context.setOffline(true);
+  await pressButton(page, t('driving.skip'));
   await page.getByRole('radio', { name: t('skipStop.reasons.notHome') }).click();
   await captureScreen('skip');
-  await pressButton(t('skipStop.confirm'));
-
-  await createPickup(
-    api,
-    { ...VISITS.elif, name: 'Can Özdemir', lat: 40.99, lng: 29.07 },
-    { driverId: api.tokens.user.id },
-  );
-  await expect(page.getByText(t('driving.newStops', { count: 1 }))).toBeVisible();
-  await captureScreen('new-stop');
-  await pressButton(t('driving.done'));
+  await pressButton(page, t('skipStop.confirm'));
+  await expectStop(VISITS.elif.name);
+  await pressButton(page, t('driving.done'));
   await captureScreen('pickup');
-  await pressButton(t('common.close'));
+  await pressButton(page, t('driving.confirmPickup', { items: t('orders.itemCount.carpet', { count: 2 }) }));
+  await expectStop('Can Özdemir');
+  await captureScreen('driving-offline');
 
-  await pressButton(t('driving.allStops'));
-  await expect(page.getByRole('progressbar')).toBeVisible();
+  await pressButton(page, t('driving.allStops'));
+  await page.getByRole('button', { name: 'Can Özdemir' }).last().click();
+  await captureScreen('stop-actions');
+  await pressButton(page, t('stops.remove'));
+  await waitPastDoubleTap(page);
   await captureScreen('progress');
+  await pressButton(page, t('common.back'));
+  await expect(page.getByText(t('driving.heldCash'))).toBeVisible();
+  await captureScreen('finish');
 });

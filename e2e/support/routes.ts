@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import type { components } from '../../src/types/openapi';
@@ -49,6 +50,10 @@ export const VISITS = {
 type Visit = (typeof VISITS)[keyof typeof VISITS] & { directions?: string };
 type OrderFields = Parameters<BusinessApi['createOrder']>[0];
 
+export function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
 export async function locatePlant(api: BusinessApi): Promise<void> {
   await api.call('PATCH', '/business', { data: PLANT });
 }
@@ -67,9 +72,11 @@ export async function createDelivery(
   api: BusinessApi,
   visit: Visit,
   carpetCount = 1,
+  fields: OrderFields = {},
 ): Promise<Schemas['Order']> {
   const order = await createPickup(api, visit, {
     items: Array(carpetCount).fill({ status: 'ready', rack: 'B4' }),
+    ...fields,
   });
   await api.changeStages(order.id, 'washing');
   return order;

@@ -65,6 +65,7 @@ export function CurrentStopCard({
       </View>
       <View className="flex-row items-center gap-3">
         <Touchable
+          testID="current-stop"
           accessibilityHint={t('stops.openOrder')}
           onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
           className="min-h-11 flex-1"
