@@ -16,7 +16,7 @@ export interface DraftStorage<Values> {
 }
 
 /** The forms that keep a draft. A draft is not encrypted, so none of them holds a password or a payment. */
-export type DraftKind = 'order' | 'customer' | 'business';
+export type DraftKind = 'order' | 'customer' | 'business' | 'route';
 
 // A draft is a backup, so a failure of its storage must not stop the form.
 const ignoreStorageError = () => null;
