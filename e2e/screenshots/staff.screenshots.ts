@@ -1,5 +1,5 @@
-import { BusinessApi, buildCredentials } from '../support/BusinessApi';
-import { createInvitation } from '../support/staff';
+import { BusinessApi } from '../support/BusinessApi';
+import { addStaffMember } from '../support/staff';
 import { expect, test } from './fixtures';
 
 test('staff', async ({ page, t, openApp, captureScreen }) => {
@@ -32,56 +32,25 @@ test('selection', async ({ page, t, openApp, captureScreen }) => {
   await captureScreen('driver-picker');
 });
 
-test('a new business', async ({ page, request, t, openApp, captureScreen }) => {
-  await openApp('orders', (await BusinessApi.register(request)).credentials);
-  const setupCard = page.getByRole('button', { name: t('setup.title') });
-  await expect(setupCard).toBeVisible();
-  await captureScreen('first-run');
+test('a new team', async ({ page, context, request, t, openApp, captureScreen }) => {
+  const longName = 'Abdurrahman Muhammed Karaosmanoğlu Şahin';
+  const api = await BusinessApi.register(request);
+  await openApp('settings/staff', api.credentials);
+  await expect(page.getByText(t('staff.emptyTitle'))).toBeVisible();
+  await captureScreen('staff-empty');
 
-  await setupCard.click();
-  await captureScreen('setup');
+  await addStaffMember(api, 'field', longName);
+  await page.getByRole('button', { name: longName }).click();
+  await captureScreen('member-long-name');
 
-  await page.goto('/app/settings/plan');
-  const buyButton = page.getByRole('button', { name: t('plan.buy') }).first();
-  await expect(buyButton).toBeVisible();
-  await captureScreen('plan');
+  const deactivateButton = page.getByRole('button', { name: t('staff.deactivate') });
+  await deactivateButton.click();
+  await expect(deactivateButton).toHaveCount(2);
+  await captureScreen('deactivate');
 
-  await buyButton.click();
-  await expect(page.getByText(t('plan.transferTitle'))).toBeVisible();
-  await captureScreen('transfer');
-});
-
-test('profile', async ({ page, t, openApp, captureScreen }) => {
-  await openApp('settings/profile');
-  await expect(page.getByText(t('profile.access'))).toBeVisible();
-  await captureScreen('profile');
-
-  await page.getByRole('button', { name: t('deletion.title') }).click();
-  await captureScreen('deletion');
-});
-
-test('signed out', async ({ page, request, t, captureScreen }) => {
-  const { code } = await createInvitation(
-    await BusinessApi.register(request),
-    buildCredentials().email,
-    'field',
-  );
-  await page.goto('/app/');
-  const joinButton = page.getByRole('button', { name: t('join.link') });
-  await expect(joinButton).toBeVisible();
-  await captureScreen('welcome');
-
-  await joinButton.click();
-  await page.getByRole('textbox', { name: t('join.code') }).fill(code);
-  await captureScreen('join-code');
-
-  await page.getByRole('button', { name: t('common.continue') }).click();
-  await expect(page.getByLabel(t('auth.displayName'))).toBeVisible();
-  await captureScreen('join-account');
-
-  await page.goto('/app/reset-password');
-  await page.getByLabel(t('auth.email')).fill(buildCredentials().email);
-  await page.getByRole('button', { name: t('passwordReset.sendCode') }).click();
-  await expect(page.getByText(t('passwordReset.codeHeadline'))).toBeVisible();
-  await captureScreen('password-reset');
+  await deactivateButton.last().click();
+  await expect(page.getByRole('heading', { name: t('staff.deactivated') })).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByText(t('sync.connectionNotice'))).toBeVisible();
+  await captureScreen('staff-offline');
 });

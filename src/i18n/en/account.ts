@@ -42,6 +42,7 @@ export const deletion = {
     staff: 'All staff accounts are deleted, with yours.',
     plan: 'Remaining plan days and SMS credits are lost.',
   },
+  exportFirst: 'Download your records first',
   nameHint: 'To confirm, type {{name}}',
   nameMismatch: 'This is not the name of your business',
   submit: 'Delete everything',

@@ -7,6 +7,10 @@ export const setup = {
   completeMessage: 'You can change any of these in Settings.',
   hide: 'Hide this from Orders',
   steps: {
+    details: {
+      title: 'Enter your phone and address',
+      description: 'For receipts and the start of routes',
+    },
     logo: {
       title: 'Add your logo',
       description: 'For labels, receipts and tracking',

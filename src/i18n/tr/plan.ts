@@ -18,8 +18,8 @@ export const plan: Translation<typeof english.plan> = {
     expired:
       'Süreniz {{date}} tarihinde doldu. Hiçbir şey silinmedi: kayıtlarınıza bakabilirsiniz, müşteriler de siparişlerini takip edebilir. Değişiklik yapmak için abonelik alın.',
   },
-  endingSoon_one: 'Kirkit bir gün içinde salt okunur olacak.',
-  endingSoon_other: 'Kirkit {{count}} gün sonra salt okunur olacak.',
+  endingSoon_one: 'Süreniz bir gün içinde doluyor; ardından yeni kayıt giremezsiniz.',
+  endingSoon_other: 'Süreniz {{count}} gün sonra doluyor; ardından yeni kayıt giremezsiniz.',
   smsCredits: 'SMS kredisi',
   freeStorage: 'Boş alan',
   kinds: {

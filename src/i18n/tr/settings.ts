@@ -5,7 +5,7 @@ export const settings: Translation<typeof english.settings> = {
   groups: { business: 'İşletme', data: 'Veriler', device: 'Bu cihaz', account: 'Hesap' },
   language: 'Dil',
   activePlan: 'Abonelik aktif',
-  readOnly: 'Salt okunur',
+  readOnly: 'Kayıt girişi kapalı',
   signOut: 'Çıkış yap',
   signOutTitle: 'Çıkış yapılsın mı?',
   signOutMessage: 'Yeniden girmek için şifreniz ve internet bağlantısı gerekir.',

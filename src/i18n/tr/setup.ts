@@ -10,6 +10,10 @@ export const setup: Translation<typeof english.setup> = {
   completeMessage: "Hepsini Ayarlar'dan değiştirebilirsiniz.",
   hide: 'Siparişler ekranında gösterme',
   steps: {
+    details: {
+      title: 'Telefon ve adresinizi girin',
+      description: 'Fişler ve rota başlangıcı için',
+    },
     logo: {
       title: 'Logonuzu ekleyin',
       description: 'Etiket, fiş ve takip sayfası için',

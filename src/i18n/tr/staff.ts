@@ -5,7 +5,7 @@ export const staff: Translation<typeof english.staff> = {
   title: 'Personel',
   team: 'Ekip',
   invited: 'Davet edildi, henüz katılmadı',
-  deactivated: 'Kapatılan hesaplar',
+  deactivated: 'Erişimi kapatılanlar',
   you: 'Siz',
   emptyTitle: 'Ekibinizi davet edin',
   emptyMessage: 'Herkes kendi telefonundan girer ve yalnızca işi için gerekeni görür.',
@@ -35,11 +35,11 @@ export const staff: Translation<typeof english.staff> = {
   saveRole: 'Görevi kaydet',
   stepDownTitle: 'Yöneticiliği bırakıyor musunuz?',
   stepDownMessage: 'Bu yetkiyi size yalnızca başka bir yönetici geri verebilir.',
-  deactivate: 'Hesabı kapat',
-  deactivateTitle: '{{name}} hesabı kapatılsın mı?',
+  deactivate: 'Erişimi kapat',
+  deactivateTitle: '{{name}} için erişim kapatılsın mı?',
   deactivateMessage:
     'Oturumu hemen kapanır, geçmiş kayıtları kalır. Önce telefonundaki bekleyen değişiklikler gönderilsin; açık siparişlerini de başkasına atayın.',
-  reactivate: 'Hesabı yeniden aç',
+  reactivate: 'Erişimi yeniden aç',
 };
 
 export const clipboard: Translation<typeof english.clipboard> = {

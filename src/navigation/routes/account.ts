@@ -1,6 +1,4 @@
 import { DeleteBusinessScreen } from '../../screens/account/DeleteBusinessScreen';
-import { JoinScreen } from '../../screens/account/JoinScreen';
-import { PasswordResetScreen } from '../../screens/account/PasswordResetScreen';
 import { ProfileScreen } from '../../screens/account/ProfileScreen';
 import { PlanScreen } from '../../screens/plan/PlanScreen';
 import { SetupScreen } from '../../screens/setup/SetupScreen';
@@ -13,8 +11,6 @@ const FOR_ADMINISTRATORS: Pick<StackRouteDefinition, 'kind' | 'permissions'> = {
 };
 
 export const accountRoutes: RouteDefinition[] = [
-  { kind: 'signedOut', name: 'Join', path: 'join', component: JoinScreen },
-  { kind: 'signedOut', name: 'PasswordReset', path: 'reset-password', component: PasswordResetScreen },
   { kind: 'signedIn', name: 'Profile', path: 'settings/profile', component: ProfileScreen },
   { ...FOR_ADMINISTRATORS, name: 'Staff', path: 'settings/staff', component: StaffScreen },
   { ...FOR_ADMINISTRATORS, name: 'Plan', path: 'settings/plan', component: PlanScreen },

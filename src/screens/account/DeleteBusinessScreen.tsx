@@ -22,7 +22,7 @@ import { deleteBusiness } from '../../store/account/accountThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { useBusiness } from '../../store/session/sessionHooks';
 import { PASSWORD_INPUT_PROPS } from '../auth/authForms';
-import { useRequestForm } from './accountForms';
+import { useRequestForm } from '../auth/useRequestForm';
 
 const CONSEQUENCES = ['records', 'media', 'staff', 'plan'] as const;
 
@@ -81,6 +81,13 @@ export function DeleteBusinessScreen(): ReactNode {
           </View>
         ))}
       </Card>
+      <Button
+        label={t('deletion.exportFirst')}
+        icon="cloud-download-outline"
+        variant="secondary"
+        size="small"
+        onPress={() => navigation.navigate('ExportData')}
+      />
       <FormTextField
         form={form}
         name="businessName"

@@ -15,7 +15,7 @@ import { useSheetForm } from '../../containers/useSheetForm';
 import { useChangePasswordMutation, useUpdateProfileMutation } from '../../store/account/accountEndpoints';
 import { useCurrentUser } from '../../store/session/sessionHooks';
 import { PASSWORD_INPUT_PROPS } from '../auth/authForms';
-import { NewPasswordField } from './NewPasswordField';
+import { NewPasswordField } from '../auth/NewPasswordField';
 
 interface ProfileSheetProps {
   isVisible: boolean;

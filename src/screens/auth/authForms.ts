@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
-import { object, type ObjectSchema, string } from 'yup';
+import { type AnyObjectSchema, object, string, type StringSchema } from 'yup';
 
-import type { RegisterRequest, SignInRequest } from '../../api/auth/auth.api';
 import { buildEmailRule, buildNewPasswordRule, buildTextRule } from '../../components';
 
-export type RegisterValues = Pick<RegisterRequest, 'businessName' | 'displayName' | 'email' | 'password'>;
+const CODE_LENGTH = 10;
 
 export const EMAIL_INPUT_PROPS = {
   inputMode: 'email',
@@ -21,7 +20,22 @@ export const PASSWORD_INPUT_PROPS = {
   returnKeyType: 'go',
 } as const;
 
-export function buildRegisterSchema(t: TFunction): ObjectSchema<RegisterValues> {
+export const CODE_INPUT_PROPS = {
+  placeholder: 'XXXXX-XXXXX',
+  autoCapitalize: 'characters',
+  autoComplete: 'one-time-code',
+  autoCorrect: false,
+} as const;
+
+/** Also accepts a pasted message or link that holds a code. The server ignores case and punctuation. */
+export function buildCodeRule(t: TFunction): StringSchema<string> {
+  return string()
+    .defined()
+    .transform((text: string) => /\b[0-9A-Z]{5}-[0-9A-Z]{5}\b/.exec(text)?.[0] ?? text.trim())
+    .test('code', t('join.codeInvalid'), (code) => code.replace(/[\s-]/g, '').length === CODE_LENGTH);
+}
+
+export function buildRegisterSchema(t: TFunction): AnyObjectSchema {
   return object({
     businessName: buildTextRule(t),
     displayName: buildTextRule(t),
@@ -30,6 +44,6 @@ export function buildRegisterSchema(t: TFunction): ObjectSchema<RegisterValues> 
   });
 }
 
-export function buildSignInSchema(t: TFunction): ObjectSchema<SignInRequest> {
+export function buildSignInSchema(t: TFunction): AnyObjectSchema {
   return object({ email: buildEmailRule(t), password: string().required(t('validation.required')) });
 }

@@ -27,6 +27,7 @@ import { useFormDraft } from '../../containers/useFormDraft';
 import { playHapticFeedback } from '../../platform/haptics';
 import { useUpdateBusinessMutation } from '../../store/business/businessEndpoints';
 import { useBusiness, useCanWrite } from '../../store/session/sessionHooks';
+import { LogoCard } from '../printing/LogoCard';
 import {
   buildBusinessSchema,
   buildBusinessUpdate,
@@ -74,6 +75,7 @@ export function BusinessDetailsScreen(): ReactNode {
     >
       <ReadOnlyNotice />
       {isDraftRestored && <Notice message={t('orderForm.draftRestored')} />}
+      <LogoCard />
       <View pointerEvents={canEdit ? 'auto' : 'none'} className="gap-3">
         <Card className="gap-4">
           <FormTextField

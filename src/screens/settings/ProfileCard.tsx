@@ -16,11 +16,11 @@ function PlanPill(): ReactNode {
   );
 }
 
-export function ProfileCard(): ReactNode {
+export function ProfileCard({ onPress }: { onPress?: () => void }): ReactNode {
   const { t } = useTranslation();
   const { displayName, email, role } = useCurrentUser();
   return (
-    <Card className="flex-row items-center gap-4">
+    <Card onPress={onPress} className="flex-row items-center gap-4">
       <Avatar name={displayName} size="large" />
       <View className="flex-1">
         <Text variant="heading">{displayName}</Text>

@@ -4,7 +4,16 @@ import { type ReactNode, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListCard, Screen, SectionLabel, SettingsRow, Text, useConfirm, useToast } from '../../components';
+import {
+  ListCard,
+  Screen,
+  SectionLabel,
+  SettingsRow,
+  Text,
+  useConfirm,
+  useIsWide,
+  useToast,
+} from '../../components';
 import { LanguageSheet } from '../../containers/LanguageSheet';
 import { hasPermission } from '../../domain/permissions';
 import { LANGUAGE_NAMES, useFormat } from '../../i18n';
@@ -14,7 +23,13 @@ import { useBusiness, useCurrentUser } from '../../store/session/sessionHooks';
 import { signOut } from '../../store/session/sessionThunks';
 import { useSyncStatus } from '../../store/sync/syncHooks';
 import { ProfileCard } from './ProfileCard';
-import { SETTINGS_ENTRIES, SETTINGS_GROUPS, type SettingsGroup } from './settingsEntries';
+import { SETTINGS_ENTRIES, type SettingsGroup } from './settingsEntries';
+
+/** Side by side on wide screens, and one after the other on phones. */
+const GROUP_COLUMNS: SettingsGroup[][] = [
+  ['business', 'data'],
+  ['device', 'account'],
+];
 
 function SignOutRow(): ReactNode {
   const { t } = useTranslation();
@@ -46,6 +61,7 @@ export function SettingsScreen(): ReactNode {
   const { language } = useFormat();
   const navigation = useNavigation();
   const { role } = useCurrentUser();
+  const isWide = useIsWide();
   const business = useBusiness();
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
 
@@ -62,30 +78,38 @@ export function SettingsScreen(): ReactNode {
     account: <SignOutRow />,
   };
 
+  function renderGroup(group: SettingsGroup) {
+    const groupEntries = entries.filter((entry) => entry.group === group);
+    if (groupEntries.length === 0 && !lastRows[group]) return null;
+    return (
+      <View key={group} className="mt-1 gap-2">
+        <SectionLabel label={t(`settings.groups.${group}`)} />
+        <ListCard>
+          {groupEntries.map(({ routeName, icon, labelKey }) => (
+            <SettingsRow
+              key={routeName}
+              icon={icon}
+              tone={group === 'business' ? 'info' : 'neutral'}
+              label={t(labelKey)}
+              onPress={() => navigation.dispatch(CommonActions.navigate(routeName))}
+            />
+          ))}
+          {lastRows[group]}
+        </ListCard>
+      </View>
+    );
+  }
+
   return (
     <Screen title={t('tabs.settings')} subtitle={business.name}>
-      <ProfileCard />
-      {SETTINGS_GROUPS.map((group) => {
-        const groupEntries = entries.filter((entry) => entry.group === group);
-        if (groupEntries.length === 0 && !lastRows[group]) return null;
-        return (
-          <View key={group} className="mt-1 gap-2">
-            <SectionLabel label={t(`settings.groups.${group}`)} />
-            <ListCard>
-              {groupEntries.map(({ routeName, icon, labelKey }) => (
-                <SettingsRow
-                  key={routeName}
-                  icon={icon}
-                  tone={group === 'business' ? 'info' : 'neutral'}
-                  label={t(labelKey)}
-                  onPress={() => navigation.dispatch(CommonActions.navigate(routeName))}
-                />
-              ))}
-              {lastRows[group]}
-            </ListCard>
+      <ProfileCard onPress={() => navigation.navigate('Profile')} />
+      <View className={isWide ? 'flex-row gap-5' : 'gap-3'}>
+        {GROUP_COLUMNS.map((groups) => (
+          <View key={groups[0]} className={`gap-3 ${isWide ? 'flex-1' : ''}`}>
+            {groups.map(renderGroup)}
           </View>
-        );
-      })}
+        ))}
+      </View>
       <Text variant="caption" color="muted" className="mt-2 text-center">
         Kirkit {Constants.expoConfig?.version}
       </Text>

@@ -4,9 +4,7 @@ import type { IconName } from '../../components';
 import type { Permission } from '../../domain/permissions';
 import type { StackParams } from '../../types/navigation';
 
-export const SETTINGS_GROUPS = ['business', 'data', 'device', 'account'] as const;
-
-export type SettingsGroup = (typeof SETTINGS_GROUPS)[number];
+export type SettingsGroup = 'business' | 'data' | 'device' | 'account';
 
 type RouteWithoutParams = {
   [Name in keyof StackParams]: undefined extends StackParams[Name] ? Name : never;

@@ -9,15 +9,15 @@ import { useGetDeviceSetupQuery } from '../../store/setup/setupEndpoints';
 const INITIAL_VERSION = 1;
 
 interface SetupStep {
-  name: 'logo' | 'prices' | 'customers' | 'staff' | 'printer';
+  name: 'details' | 'logo' | 'prices' | 'customers' | 'staff' | 'printer';
   icon: IconName;
-  routeName: 'Printing' | 'PriceList' | 'ImportCustomers' | 'Staff' | 'PairPrinter';
+  routeName: 'BusinessDetails' | 'PriceList' | 'ImportCustomers' | 'Staff' | 'PairPrinter';
   isDone: boolean;
 }
 
 /** Each step is ticked by its result in the business's data, so no progress is stored. */
 export function useSetupSteps(): { steps: SetupStep[]; doneCount: number } {
-  const { logoUrl } = useBusiness();
+  const { logoUrl, phone } = useBusiness();
   const { pairedPrinter } = usePrinterSettings();
   const { data: priceItems = [] } = useListPriceItemsQuery(undefined);
   const { data: customers = [] } = useListCustomersQuery({ query: '', limit: 1 });
@@ -26,7 +26,8 @@ export function useSetupSteps(): { steps: SetupStep[]; doneCount: number } {
   const hasOwnPrices = priceItems.some(({ version }) => version > INITIAL_VERSION);
 
   const allSteps: SetupStep[] = [
-    { name: 'logo', icon: 'image-outline', routeName: 'Printing', isDone: logoUrl !== null },
+    { name: 'details', icon: 'storefront-outline', routeName: 'BusinessDetails', isDone: !!phone },
+    { name: 'logo', icon: 'image-outline', routeName: 'BusinessDetails', isDone: logoUrl !== null },
     { name: 'prices', icon: 'pricetags-outline', routeName: 'PriceList', isDone: hasOwnPrices },
     {
       name: 'customers',

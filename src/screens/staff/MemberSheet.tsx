@@ -13,11 +13,13 @@ import { RoleField } from './RoleField';
 
 interface MemberSheetProps {
   user: User;
+  /** True when `user` is the only active administrator, whose role cannot change. */
+  isLastAdministrator: boolean;
   isVisible: boolean;
   onClose: () => void;
 }
 
-export function MemberSheet({ user, isVisible, onClose }: MemberSheetProps): ReactNode {
+export function MemberSheet({ user, isLastAdministrator, isVisible, onClose }: MemberSheetProps): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const isOwnAccount = useCurrentUser().id === user.id;
@@ -26,6 +28,8 @@ export function MemberSheet({ user, isVisible, onClose }: MemberSheetProps): Rea
   const [updateUser, { error, reset }] = useUpdateUserMutation();
   const [chosenRole, setChosenRole] = useState<User['role'] | null>(null);
   const role = chosenRole ?? user.role;
+  const lockedRoleMessage =
+    (isReadOnly && t('errors.read_only')) || (isLastAdministrator && t('errors.last_administrator'));
 
   async function saveChanges(changes: Omit<UserUpdate, 'id'>) {
     if ((await updateUser({ id: user.id, ...changes })).error) return;
@@ -70,7 +74,7 @@ export function MemberSheet({ user, isVisible, onClose }: MemberSheetProps): Rea
         <>
           <ConnectionNotice />
           <ErrorNotice error={error} />
-          {!isReadOnly && (
+          {!lockedRoleMessage && (
             <Button
               label={t(user.active ? 'staff.saveRole' : 'staff.reactivate')}
               isDisabled={isOffline || (user.active && role === user.role)}
@@ -89,8 +93,8 @@ export function MemberSheet({ user, isVisible, onClose }: MemberSheetProps): Rea
         </>
       }
     >
-      {isReadOnly ? (
-        <Notice tone="warning" icon="lock-closed-outline" message={t('errors.read_only')} />
+      {lockedRoleMessage ? (
+        <Notice tone="warning" icon="lock-closed-outline" message={lockedRoleMessage} />
       ) : (
         <RoleField value={role} onChange={setChosenRole} />
       )}

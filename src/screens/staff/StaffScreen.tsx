@@ -101,6 +101,7 @@ export function StaffScreen(): ReactNode {
   const memberSheet = useSheetTarget<User>();
   const invitationSheet = useSheetTarget<Invitation>();
   const users = usersQuery.data ?? [];
+  const administrators = users.filter(({ active, role }) => active && role === 'admin');
   const invitations = invitationsQuery.data?.items ?? [];
 
   return (
@@ -160,6 +161,7 @@ export function StaffScreen(): ReactNode {
       {memberSheet.target && (
         <MemberSheet
           user={memberSheet.target}
+          isLastAdministrator={administrators.length === 1 && administrators[0]?.id === memberSheet.target.id}
           isVisible={memberSheet.isVisible}
           onClose={memberSheet.close}
         />

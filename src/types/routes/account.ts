@@ -2,8 +2,6 @@ export {};
 
 declare module '../navigation' {
   interface StackParams {
-    Join: { code?: string } | undefined;
-    PasswordReset: undefined;
     Profile: undefined;
     DeleteBusiness: undefined;
     Staff: undefined;

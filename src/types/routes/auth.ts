@@ -5,5 +5,7 @@ declare module '../navigation' {
     Welcome: undefined;
     Register: undefined;
     SignIn: undefined;
+    Join: { code?: string } | undefined;
+    PasswordReset: { email?: string } | undefined;
   }
 }

@@ -14,7 +14,7 @@ async function renderSetup(Component, options = {}) {
 
 test('steps are ticked by the data of the business', async () => {
   await renderSetup(SetupScreen, {
-    business: { logoUrl: 'https://kirkit.test/logo' },
+    business: { logoUrl: 'https://kirkit.test/logo', phone: null },
     records: { users: [buildUser({ id: 'driver', role: 'field' })] },
   });
 
@@ -22,6 +22,12 @@ test('steps are ticked by the data of the business', async () => {
   expect(doneSteps).toHaveLength(2);
   expect(doneSteps[0]).toHaveTextContent(/Add your logo/);
   expect(doneSteps[1]).toHaveTextContent(/Invite your staff/);
+});
+
+test("the details step is ticked by the business's phone number", async () => {
+  await renderSetup(SetupScreen, { business: { phone: '+902163330000' } });
+
+  expect(screen.getByRole('button', { name: /Enter your phone and address/ })).toHaveTextContent(/Done/);
 });
 
 test('a step opens its screen', async () => {

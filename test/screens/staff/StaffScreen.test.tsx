@@ -124,8 +124,17 @@ test('a deactivated user is listed apart', async () => {
   expect(screen.getByRole('heading', { name: 'Switched off' })).toBeOnTheScreen();
 });
 
-test('the last administrator is told why they cannot step down', async () => {
-  const { server } = await renderStaff();
+test('the only administrator is offered no other role', async () => {
+  await renderStaff();
+
+  await pressControl(/You/);
+
+  expect(screen.getByText(/Your business needs an administrator/)).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test('a role change that the server refuses shows the cause', async () => {
+  const { server } = await renderStaff({ users: [{ ...driver, role: 'admin' }] });
   refuseRoute(server, 'PATCH /users/*', 'last_administrator');
 
   await pressControl(/You/);

@@ -3,7 +3,7 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components';
-import { PASSWORD_INPUT_PROPS } from '../auth/authForms';
+import { PASSWORD_INPUT_PROPS } from './authForms';
 
 interface NewPasswordFieldProps<Values extends FieldValues> {
   form: UseFormReturn<Values, unknown, Values>;

@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
@@ -8,33 +8,37 @@ import { buildNewPasswordRule, buildTextRule, FormTextField } from '../../compon
 import { acceptInvitation, previewInvitation } from '../../store/account/accountThunks';
 import { useAppDispatch } from '../../store/hooks';
 import type { AppNavigation, StackRoute } from '../../types/navigation';
-import { buildCodeRule, CODE_INPUT_PROPS, useRequestForm } from './accountForms';
-import { AuthStep } from './AuthStep';
+import { buildCodeRule, CODE_INPUT_PROPS } from './authForms';
+import { AuthFormScreen } from './AuthFormScreen';
+import { AuthIntro } from './AuthIntro';
 import { NewPasswordField } from './NewPasswordField';
+import { useRequestForm } from './useRequestForm';
 
 type CheckedInvitation = InvitationPreview & { code: string };
 
-function CodeStep({ onChecked }: { onChecked: (invitation: CheckedInvitation) => void }) {
+interface CodeStepProps {
+  initialCode: string;
+  onChecked: (invitation: CheckedInvitation) => void;
+}
+
+function CodeStep({ initialCode, onChecked }: CodeStepProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const { params } = useRoute<StackRoute<'Join'>>();
   const dispatch = useAppDispatch();
   const request = useRequestForm(
     object({ code: buildCodeRule(t) }),
-    { code: params?.code ?? '' },
+    { code: initialCode },
     async ({ code }) => onChecked({ code, ...(await dispatch(previewInvitation(code))) }),
   );
 
   return (
-    <AuthStep
+    <AuthFormScreen
       title={t('join.title')}
-      icon="mail-open-outline"
-      headline={t('join.codeHeadline')}
-      message={t('join.codeMessage')}
       submitLabel={t('common.continue')}
       request={request}
       onBack={() => navigation.popTo('Welcome')}
     >
+      <AuthIntro icon="mail-open-outline" headline={t('join.codeHeadline')} message={t('join.codeMessage')} />
       <FormTextField
         form={request.form}
         name="code"
@@ -43,7 +47,7 @@ function CodeStep({ onChecked }: { onChecked: (invitation: CheckedInvitation) =>
         onSubmitEditing={request.handleSubmit}
         {...CODE_INPUT_PROPS}
       />
-    </AuthStep>
+    </AuthFormScreen>
   );
 }
 
@@ -58,15 +62,12 @@ function AccountStep({ invitation, onBack }: { invitation: CheckedInvitation; on
   );
 
   return (
-    <AuthStep
-      title={t('join.title')}
-      icon="storefront-outline"
-      headline={businessName}
-      message={t('join.accountMessage', { role: t(`roles.${role}`), email })}
-      submitLabel={t('join.submit')}
-      request={request}
-      onBack={onBack}
-    >
+    <AuthFormScreen title={t('join.title')} submitLabel={t('join.submit')} request={request} onBack={onBack}>
+      <AuthIntro
+        icon="storefront-outline"
+        headline={businessName}
+        message={t('join.accountMessage', { role: t(`roles.${role}`), email })}
+      />
       <FormTextField
         form={request.form}
         name="displayName"
@@ -81,15 +82,26 @@ function AccountStep({ invitation, onBack }: { invitation: CheckedInvitation; on
         label={t('auth.password')}
         onSubmit={request.handleSubmit}
       />
-    </AuthStep>
+    </AuthFormScreen>
   );
 }
 
 export function JoinScreen(): ReactNode {
+  const { params } = useRoute<StackRoute<'Join'>>();
   const [invitation, setInvitation] = useState<CheckedInvitation | null>(null);
+  const [code, setCode] = useState(params?.code ?? '');
+  const handleBack = () => setInvitation(null);
+  // Android's Back and iOS's swipe return to the first step, as the header's arrow does.
+  usePreventRemove(invitation !== null, handleBack);
+
+  function handleChecked(checkedInvitation: CheckedInvitation) {
+    setCode(checkedInvitation.code);
+    setInvitation(checkedInvitation);
+  }
+
   return invitation ? (
-    <AccountStep invitation={invitation} onBack={() => setInvitation(null)} />
+    <AccountStep invitation={invitation} onBack={handleBack} />
   ) : (
-    <CodeStep onChecked={setInvitation} />
+    <CodeStep initialCode={code} onChecked={handleChecked} />
   );
 }

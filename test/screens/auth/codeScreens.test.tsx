@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
-import { JoinScreen } from '../../../src/screens/account/JoinScreen';
-import { PasswordResetScreen } from '../../../src/screens/account/PasswordResetScreen';
+import { Button } from '../../../src/components';
+import { JoinScreen } from '../../../src/screens/auth/JoinScreen';
+import { PasswordResetScreen } from '../../../src/screens/auth/PasswordResetScreen';
 import { HttpError } from '../../support/FakeServer';
 import { fillField, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
@@ -36,6 +38,19 @@ function renderSignedOut(Screen, options = {}) {
     },
     ...options,
   });
+}
+
+/** Adds a button that does what Android's Back and iOS's swipe do. */
+function addSystemBack(Screen) {
+  return function ScreenWithSystemBack() {
+    const navigation = useNavigation();
+    return (
+      <>
+        <Screen />
+        <Button label="System back" onPress={() => navigation.goBack()} />
+      </>
+    );
+  };
 }
 
 async function submitInvitationCode(code) {
@@ -76,6 +91,30 @@ test.each([
   await submitInvitationCode(code);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test("the system's Back returns from the account step to the entered code", async () => {
+  await renderSignedOut(addSystemBack(JoinScreen));
+  await submitInvitationCode(CODE);
+
+  await pressControl('System back');
+
+  expect(screen.getByLabelText('Invitation code')).toHaveDisplayValue(CODE);
+});
+
+test("the system's Back returns from the reset code to the entered address", async () => {
+  await renderSignedOut(addSystemBack(PasswordResetScreen));
+  await requestResetCode();
+
+  await pressControl('System back');
+
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('emre@example.com');
+});
+
+test('a password reset starts with the address typed at sign-in', async () => {
+  await renderSignedOut(PasswordResetScreen, { params: { email: 'emre@example.com' } });
+
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('emre@example.com');
 });
 
 test('joining signs in', async () => {

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
@@ -6,31 +6,43 @@ import { object } from 'yup';
 import { buildEmailRule, buildNewPasswordRule, Button, FormTextField, useToast } from '../../components';
 import { requestPasswordReset, resetPassword } from '../../store/account/accountThunks';
 import { useAppDispatch } from '../../store/hooks';
-import type { AppNavigation } from '../../types/navigation';
-import { EMAIL_INPUT_PROPS } from '../auth/authForms';
-import { buildCodeRule, CODE_INPUT_PROPS, useRequestForm } from './accountForms';
-import { AuthStep } from './AuthStep';
+import type { AppNavigation, StackRoute } from '../../types/navigation';
+import { buildCodeRule, CODE_INPUT_PROPS, EMAIL_INPUT_PROPS } from './authForms';
+import { AuthFormScreen } from './AuthFormScreen';
+import { AuthIntro } from './AuthIntro';
 import { NewPasswordField } from './NewPasswordField';
+import { useRequestForm } from './useRequestForm';
 
-function EmailStep({ onRequested }: { onRequested: (email: string) => void }) {
+interface EmailStepProps {
+  initialEmail: string;
+  onRequested: (email: string) => void;
+}
+
+function EmailStep({ initialEmail, onRequested }: EmailStepProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const dispatch = useAppDispatch();
-  const request = useRequestForm(object({ email: buildEmailRule(t) }), { email: '' }, async ({ email }) => {
-    await dispatch(requestPasswordReset(email));
-    onRequested(email);
-  });
+  const request = useRequestForm(
+    object({ email: buildEmailRule(t) }),
+    { email: initialEmail },
+    async ({ email }) => {
+      await dispatch(requestPasswordReset(email));
+      onRequested(email);
+    },
+  );
 
   return (
-    <AuthStep
+    <AuthFormScreen
       title={t('passwordReset.title')}
-      icon="key-outline"
-      headline={t('passwordReset.link')}
-      message={t('passwordReset.emailMessage')}
       submitLabel={t('passwordReset.sendCode')}
       request={request}
       onBack={() => navigation.popTo('SignIn')}
     >
+      <AuthIntro
+        icon="key-outline"
+        headline={t('passwordReset.link')}
+        message={t('passwordReset.emailMessage')}
+      />
       <FormTextField
         form={request.form}
         name="email"
@@ -39,7 +51,7 @@ function EmailStep({ onRequested }: { onRequested: (email: string) => void }) {
         onSubmitEditing={request.handleSubmit}
         {...EMAIL_INPUT_PROPS}
       />
-    </AuthStep>
+    </AuthFormScreen>
   );
 }
 
@@ -56,15 +68,17 @@ function PasswordStep({ email, onBack }: { email: string; onBack: () => void }) 
     dispatch(requestPasswordReset(email)).then(() => showInfo(t('passwordReset.resent')), showError);
 
   return (
-    <AuthStep
+    <AuthFormScreen
       title={t('passwordReset.title')}
-      icon="mail-unread-outline"
-      headline={t('passwordReset.codeHeadline')}
-      message={t('passwordReset.codeMessage', { email })}
       submitLabel={t('passwordReset.submit')}
       request={request}
       onBack={onBack}
     >
+      <AuthIntro
+        icon="mail-unread-outline"
+        headline={t('passwordReset.codeHeadline')}
+        message={t('passwordReset.codeMessage', { email })}
+      />
       <FormTextField
         form={request.form}
         name="code"
@@ -79,15 +93,23 @@ function PasswordStep({ email, onBack }: { email: string; onBack: () => void }) 
         onSubmit={request.handleSubmit}
       />
       <Button label={t('passwordReset.resend')} variant="text" size="small" onPress={handleResend} />
-    </AuthStep>
+    </AuthFormScreen>
   );
 }
 
 export function PasswordResetScreen(): ReactNode {
-  const [email, setEmail] = useState<string | null>(null);
-  return email ? (
-    <PasswordStep email={email} onBack={() => setEmail(null)} />
+  const { params } = useRoute<StackRoute<'PasswordReset'>>();
+  const [{ email, isRequested }, setState] = useState({ email: params?.email ?? '', isRequested: false });
+  const handleBack = () => setState({ email, isRequested: false });
+  // Android's Back and iOS's swipe return to the first step, as the header's arrow does.
+  usePreventRemove(isRequested, handleBack);
+
+  return isRequested ? (
+    <PasswordStep email={email} onBack={handleBack} />
   ) : (
-    <EmailStep onRequested={setEmail} />
+    <EmailStep
+      initialEmail={email}
+      onRequested={(requestedEmail) => setState({ email: requestedEmail, isRequested: true })}
+    />
   );
 }
