@@ -1,22 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { BusinessApi } from '../support/BusinessApi';
-import { pressButton } from '../support/routes';
+import { holdRequests } from '../support/heldRequests';
+import { EXPENSIVE_ITEMS, LONG_NAME, pressButton } from '../support/routes';
 import { expect, test } from './fixtures';
 
 const SETTINGS_URL = '**/sms/settings';
 
 test('SMS settings', async ({ page, context, t, openApp, captureScreen }) => {
-  const firstRequest = Promise.withResolvers<void>();
-  await page.route(SETTINGS_URL, (route) =>
-    firstRequest.promise.then(() =>
-      route.fulfill({ status: 400, json: { code: 'unexpected', message: '' } }),
-    ),
-  );
+  const failRequests = await holdRequests(page, SETTINGS_URL);
   await openApp('settings/sms');
   await expect(page.getByText(t('sms.historyTitle'))).toBeVisible();
   await captureScreen('settings-loading');
-  firstRequest.resolve();
+  failRequests();
   await page.getByRole('button', { name: t('common.retry') }).scrollIntoViewIfNeeded();
   await captureScreen('settings-error');
   await page.unroute(SETTINGS_URL);
@@ -26,7 +22,7 @@ test('SMS settings', async ({ page, context, t, openApp, captureScreen }) => {
   await captureScreen('settings');
 
   await page.getByRole('button', { name: t('sms.historyTitle') }).click();
-  await expect(page.getByText(t('sms.creditReasons.orderAllowance')).first()).toBeVisible();
+  await expect(page.getByText(t('sms.creditReasons.orderAllowance'), { exact: true }).first()).toBeVisible();
   await captureScreen('credits');
   await pressButton(page, t('common.back'));
 
@@ -51,10 +47,10 @@ test('SMS and notifications of a new business', async ({
   await expect(page.getByText(t('notifications.emptyTitle'))).toBeVisible();
   await captureScreen('inbox-empty');
 
-  const customer = await api.createCustomer({ name: 'Abdurrahman Muhammed Karaosmanoğlu Şahin' });
+  const customer = await api.createCustomer({ name: LONG_NAME });
   const order = await api.createOrder({
     customer,
-    items: [{ pricing: 'perPiece', unitPrice: '1234567.89' }],
+    items: EXPENSIVE_ITEMS,
   });
   await page.getByRole('button', { name: customer.name }).click();
   const sendRow = page.getByRole('button', { name: t('sms.sendTitle') });

@@ -2,11 +2,19 @@ import type { Page } from '@playwright/test';
 
 import { BusinessApi } from '../support/BusinessApi';
 import { waitPastDoubleTap } from '../support/doubleTap';
-import { createDelivery, createPickup, locatePlant, pressButton, VISITS } from '../support/routes';
+import { holdRequests } from '../support/heldRequests';
+import {
+  createDelivery,
+  createPickup,
+  EXPENSIVE_ITEMS,
+  locatePlant,
+  LONG_NAME,
+  pressButton,
+  VISITS,
+} from '../support/routes';
 import { addStaffMember } from '../support/staff';
 import { expect, getSampleCredentials, test } from './fixtures';
 
-const LONG_NAME = 'Abdurrahman Muhammed Karaosmanoğlu Şahin';
 const CHANGES_URL = '**/sync/changes*';
 
 function endTrial(page: Page): Promise<unknown> {
@@ -58,14 +66,11 @@ test('a saved route, after the trial', async ({ page, t, openApp, captureScreen 
 
 test('a first plan', async ({ page, context, request, t, openApp, captureScreen }) => {
   const api = await BusinessApi.register(request);
-  const firstPull = Promise.withResolvers<void>();
-  await page.route(CHANGES_URL, (route) =>
-    firstPull.promise.then(() => route.fulfill({ status: 400, json: { code: 'unexpected', message: '' } })),
-  );
+  const failRequests = await holdRequests(page, CHANGES_URL);
   await openApp('routes', api.credentials);
   await expect(page.getByRole('heading', { name: t('tabs.routes') })).toBeVisible();
   await captureScreen('loading');
-  firstPull.resolve();
+  failRequests();
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await captureScreen('error');
   await page.unroute(CHANGES_URL);
@@ -97,7 +102,7 @@ test('driving', async ({ page, context, request, t, openApp, captureScreen }) =>
   await createDelivery(api, VISITS.murat, 2, assignment);
   await createDelivery(api, { ...VISITS.ayse, name: LONG_NAME, directions: 'Eczanenin üstü, 3. kat.' }, 1, {
     ...assignment,
-    items: [{ status: 'ready', pricing: 'perPiece', unitPrice: '1234567.89' }],
+    items: EXPENSIVE_ITEMS,
   });
   await createPickup(api, VISITS.elif, { ...assignment, items: [{}, { widthCm: null, lengthCm: null }] });
   await openApp('routes', driver.credentials);
