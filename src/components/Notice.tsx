@@ -46,36 +46,39 @@ export function Notice({
       className={`min-h-11 flex-row items-center gap-2.5 rounded-field px-3.5 ${className}`}
     >
       <Icon name={icon} color={foreground} />
-      <View
-        accessible
-        role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
-        className="flex-1 py-3"
-      >
-        {!!title && (
-          <Text variant="label" color={foreground}>
-            {title}
-          </Text>
-        )}
-        {!!message && (
-          <Text variant="small" color={foreground}>
-            {message}
-          </Text>
+      {/* An action that leaves the text too little width moves under it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 py-3">
+        <View
+          accessible
+          role={tone === 'danger' ? 'alert' : undefined}
+          aria-live="polite"
+          className="shrink grow basis-40"
+        >
+          {!!title && (
+            <Text variant="label" color={foreground}>
+              {title}
+            </Text>
+          )}
+          {!!message && (
+            <Text variant="small" color={foreground}>
+              {message}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <Touchable
+            actsOnce
+            aria-label={action.label}
+            aria-busy={isPending}
+            onPress={handlePress}
+            className={`-my-2.5 ml-auto min-h-11 min-w-11 max-w-full justify-center ${isPending ? 'opacity-40' : ''}`}
+          >
+            <Text variant="label" weight="bold" color={foreground} className="text-right">
+              {action.label}
+            </Text>
+          </Touchable>
         )}
       </View>
-      {action && (
-        <Touchable
-          actsOnce
-          aria-label={action.label}
-          aria-busy={isPending}
-          onPress={handlePress}
-          className={`min-h-11 min-w-11 max-w-[40%] justify-center ${isPending ? 'opacity-40' : ''}`}
-        >
-          <Text variant="label" weight="bold" color={foreground} className="text-right">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
     </View>
   );
 }
