@@ -17,6 +17,13 @@ export type RejectedPayment = Schemas['RejectedPayment'];
 export type RevenueBucket = Schemas['RevenueBucket'];
 export type RevenueReport = Schemas['RevenueReport'];
 
+/** A rejected payment that accounting has not resolved. `byUserId` is null for one in this device's queue. */
+export interface UnappliedPayment {
+  amount: Money;
+  at: string;
+  byUserId: string | null;
+}
+
 export const EXPENSE_CATEGORIES: ExpenseCategory[] = [
   'fuel',
   'vehicle',

@@ -1,4 +1,4 @@
-import type { LedgerEntry } from '../domain/accounts';
+import type { LedgerEntry, UnappliedPayment } from '../domain/accounts';
 import { type Money, sumMoney } from '../domain/money';
 import type { SyncState } from '../domain/records';
 import { listEntriesByStatus } from './mutationQueue';
@@ -81,4 +81,14 @@ export async function getOwnCash(connection: SqlConnection): Promise<OwnCash> {
     lastHandoverAt: balance?.lastHandoverAt ?? null,
     entries: entries.sort((left, right) => Date.parse(right.at) - Date.parse(left.at)),
   };
+}
+
+export async function listRejectedQueuePayments(
+  connection: SqlConnection,
+): Promise<(UnappliedPayment & { id: string; orderId: string })[]> {
+  return (await listEntriesByStatus(connection, ['rejected'])).flatMap(({ mutation }) =>
+    mutation.type === 'payment.create'
+      ? { ...mutation.payload, at: mutation.occurredAt, byUserId: null }
+      : [],
+  );
 }

@@ -1,5 +1,6 @@
 import type { Schemas } from '../../domain/records';
 import type { operations } from '../../types/openapi';
+import { fetchSpreadsheet } from '../fetchSpreadsheet';
 import type { HttpClient } from '../httpClient';
 
 const EXPORT_TIMEOUT_MS = 120_000;
@@ -51,14 +52,10 @@ export function fetchExport(
   { report, query }: ExportRequest,
   language: string,
 ): Promise<ArrayBuffer> {
-  return httpClient.request({
+  return fetchSpreadsheet(httpClient, {
     url: `/reports/${report}/export`,
     params: { ...query, language },
-    responseType: 'arraybuffer',
     timeout: EXPORT_TIMEOUT_MS,
-    // A refusal arrives as bytes too, and its error code would be lost without this.
-    transformResponse: (data: ArrayBuffer, headers): unknown =>
-      headers.get('Content-Type') === 'application/json' ? JSON.parse(new TextDecoder().decode(data)) : data,
   });
 }
 

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../domain/records';
+import { fetchSpreadsheet } from '../fetchSpreadsheet';
 import type { HttpClient } from '../httpClient';
 
 // Covers 20 MB on a slow connection, 50,000 imported rows, or the export of a large business.
@@ -62,10 +63,9 @@ export function fetchImportProgress(
 }
 
 export function fetchBusinessExport(httpClient: HttpClient, params: ExportOptions): Promise<ArrayBuffer> {
-  return httpClient.request({
+  return fetchSpreadsheet(httpClient, {
     url: '/business/export',
     params,
-    responseType: 'arraybuffer',
     timeout: FILE_TIMEOUT_MS,
   });
 }

@@ -1,16 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type Action,
-  BottomSheet,
-  Button,
-  ErrorNotice,
-  FormMoneyField,
-  FormSwitchRow,
-  FormTextField,
-  Notice,
-} from '../../components';
+import { type Action, BottomSheet, Button, ErrorNotice, FormSwitchRow, Notice } from '../../components';
 import { isPositiveMoney } from '../../domain/money';
 import { useFormat } from '../../i18n';
 import { useBusiness } from '../../store/session/sessionHooks';
@@ -19,7 +10,8 @@ import { ConnectionNotice } from '../ConnectionNotice';
 import { AllocationList } from './AllocationList';
 import { AmountChips } from './AmountChips';
 import { ChangeDueField } from './ChangeDueField';
-import { PaymentMethodPicker } from './PaymentMethodPicker';
+import { AmountField, MethodField, NoteField } from './fields';
+import { UnappliedPaymentNotice } from './UnappliedPaymentNotice';
 import { CardRefusedError } from './useCardCharge';
 import { type CollectionFormOptions, useCollectionForm } from './useCollectionForm';
 
@@ -76,11 +68,10 @@ export function CollectionSheet({ subtitle, secondaryAction, ...options }: Colle
           </>
         }
       >
-        <FormMoneyField
+        <UnappliedPaymentNotice payments={collection.unappliedPayments} />
+        <AmountField
           form={form}
           name="amount"
-          size="large"
-          label={t('paymentSheet.amount')}
           hint={t('paymentSheet.balance', { amount: formatMoney(amountDue) })}
         />
         <AmountChips
@@ -88,7 +79,7 @@ export function CollectionSheet({ subtitle, secondaryAction, ...options }: Colle
           value={amount}
           onChange={(value) => form.setValue('amount', formatAmountInput(value), { shouldValidate: true })}
         />
-        <PaymentMethodPicker value={method} onChange={(value) => form.setValue('method', value)} />
+        <MethodField form={form} name="method" />
         {isPositiveMoney(rest) && (
           <FormSwitchRow
             form={form}
@@ -104,13 +95,7 @@ export function CollectionSheet({ subtitle, secondaryAction, ...options }: Colle
         )}
         {collection.allocations.length > 1 && <AllocationList allocations={collection.allocations} />}
         {method === 'cash' && <ChangeDueField form={form} amount={amount} />}
-        <FormTextField
-          form={form}
-          name="note"
-          label={t('common.note')}
-          hidesLabel
-          placeholder={t('common.note')}
-        />
+        <NoteField form={form} name="note" />
       </BottomSheet>
       {collection.approvalSheet}
     </>

@@ -7,7 +7,7 @@ import { isPositiveMoney } from '../../domain/money';
 import type { Customer } from '../../domain/records';
 import { useListCustomerOrdersQuery } from '../../store/orders/orderEndpoints';
 import { useCanWrite } from '../../store/session/sessionHooks';
-import { CollectionSheet } from './CollectionSheet';
+import { CustomerCollectionSheet } from './CustomerCollectionSheet';
 
 /** The button on a customer's card that collects across their open orders. */
 export function CustomerCollection({ customer }: { customer: Pick<Customer, 'id' | 'name'> }): ReactNode {
@@ -27,11 +27,9 @@ export function CustomerCollection({ customer }: { customer: Pick<Customer, 'id'
           onPress={() => setIsVisible(true)}
         />
       )}
-      <CollectionSheet
+      <CustomerCollectionSheet
         isVisible={isVisible}
-        orders={orders}
-        customerName={customer.name}
-        subtitle={customer.name}
+        customer={customer}
         onClose={() => setIsVisible(false)}
       />
     </>

@@ -20,8 +20,8 @@ import { createId } from '../../platform/random';
 import { useReversePaymentMutation } from '../../store/accounts/accountEndpoints';
 import { useDescribeEvent } from '../orders/useDescribeEvent';
 import { useSheetForm } from '../useSheetForm';
+import { MethodField } from './fields';
 import { buildNoteRule, isTypedAmountAtMost } from './paymentForm';
-import { PaymentMethodPicker } from './PaymentMethodPicker';
 import { RemoteSaveFooter } from './RemoteSaveFooter';
 
 const KINDS = ['reversal', 'refund'] as const;
@@ -42,6 +42,11 @@ interface ReversalSheetProps {
   onClose: () => void;
 }
 
+function getRefundCause({ isOpeningBalance, stage }: Order) {
+  if (isOpeningBalance) return 'openingBalance';
+  return stage === 'cancelled' ? 'cancelled' : 'overpaid';
+}
+
 export function ReversalSheet({ isVisible, order, payment, onClose }: ReversalSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmountInput, formatMoney } = useFormat();
@@ -58,7 +63,7 @@ export function ReversalSheet({ isVisible, order, payment, onClose }: ReversalSh
       paymentId: payment.id,
       method: values.kind === 'refund' ? method : null,
     }).unwrap();
-    showSuccess(t('common.saved'));
+    showSuccess(t(`reversal.saved.${values.kind}`));
   }
 
   const sheetForm = useSheetForm<ReversalFormValues>({
@@ -68,7 +73,7 @@ export function ReversalSheet({ isVisible, order, payment, onClose }: ReversalSh
       kind: isRefundDue ? 'refund' : 'reversal',
       amount: formatAmountInput(isRefundDue ? refundDue : maxAmount),
       method: payment.method,
-      reason: '',
+      reason: isRefundDue ? t(`reversal.reasons.${getRefundCause(order)}`) : '',
     },
     schema: object({
       amount: buildAmountRule(t).test('payment', t('errors.amount_exceeds_payment'), (text) =>
@@ -80,7 +85,7 @@ export function ReversalSheet({ isVisible, order, payment, onClose }: ReversalSh
     onClose,
   });
   const { form } = sheetForm;
-  const [kind, method] = useWatch({ control: form.control, name: ['kind', 'method'] });
+  const kind = useWatch({ control: form.control, name: 'kind' });
 
   return (
     <BottomSheet
@@ -94,13 +99,11 @@ export function ReversalSheet({ isVisible, order, payment, onClose }: ReversalSh
         form={form}
         name="kind"
         label={t('reversal.kind')}
-        hint={t(`reversal.hints.${kind}`)}
+        hint={t(`reversal.${isRefundDue ? 'refundDueHints' : 'hints'}.${kind}`)}
         options={KINDS.map((value) => ({ value, label: t(`reversal.kinds.${value}`) }))}
       />
       <FormMoneyField form={form} name="amount" nextName="reason" label={t('paymentSheet.amount')} />
-      {kind === 'refund' && (
-        <PaymentMethodPicker value={method} onChange={(value) => form.setValue('method', value)} />
-      )}
+      {kind === 'refund' && <MethodField form={form} name="method" />}
       <FormTextField form={form} name="reason" label={t('reversal.reason')} />
     </BottomSheet>
   );

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components';
+import type { UnappliedPayment } from '../../domain/accounts';
 import {
   allocateAmount,
   type Allocation,
@@ -11,7 +12,14 @@ import {
   sumAmountsDue,
 } from '../../domain/collection';
 import { AppError } from '../../domain/errors';
-import { isPositiveMoney, type Money, parseTypedAmount, sumMoney, ZERO_MONEY } from '../../domain/money';
+import {
+  isPositiveMoney,
+  type Money,
+  parseTypedAmount,
+  subtractMoney,
+  sumMoney,
+  ZERO_MONEY,
+} from '../../domain/money';
 import type { MutationDraft } from '../../domain/mutations/applyMutation';
 import type { Order, PaymentMethod } from '../../domain/records';
 import { useFormat } from '../../i18n';
@@ -21,6 +29,7 @@ import { useSaveMutations } from '../../store/sync/syncHooks';
 import { useSheetForm } from '../useSheetForm';
 import { buildPaymentSchema, type PaymentFormValues } from './paymentForm';
 import { useCardCharge } from './useCardCharge';
+import { useUnappliedPayments } from './useUnappliedPayments';
 
 export interface CollectionFormOptions {
   isVisible: boolean;
@@ -34,6 +43,7 @@ export interface CollectionFormOptions {
 
 interface CollectionForm extends ReturnType<typeof useSheetForm<PaymentFormValues>> {
   amountDue: Money;
+  unappliedPayments: UnappliedPayment[];
   /** Null while the field holds no amount. */
   amount: Money | null;
   method: PaymentMethod;
@@ -62,6 +72,8 @@ export function useCollectionForm({
   const saveMutations = useSaveMutations();
   const { startCharge, approvalSheet } = useCardCharge();
   const amountDue = sumAmountsDue(orders);
+  const unappliedPayments = useUnappliedPayments(orders);
+  const uncollectedAmount = subtractMoney(amountDue, sumMoney(unappliedPayments.map(({ amount }) => amount)));
   const isDiscountAllowed = (allocations: Allocation[]) =>
     hasNoLimit || isRestWithinLimit(allocations, discountLimitPercent);
 
@@ -84,7 +96,7 @@ export function useCollectionForm({
   const sheetForm = useSheetForm<PaymentFormValues>({
     isVisible,
     initialValues: {
-      amount: formatAmountInput(amountDue),
+      amount: isPositiveMoney(uncollectedAmount) ? formatAmountInput(uncollectedAmount) : '',
       method: 'cash',
       tendered: '',
       discountsRest: false,
@@ -104,6 +116,7 @@ export function useCollectionForm({
   return {
     ...sheetForm,
     amountDue,
+    unappliedPayments,
     amount,
     method,
     allocations,

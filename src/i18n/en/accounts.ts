@@ -5,6 +5,8 @@ export const accounts = {
 
 export const collection = {
   aboveLimit: '{{amount}} is above your limit of {{percent}}%',
+  alreadyTaken: '{{amount}} was already taken',
+  awaitsAccounting: 'It waits for accounting. Do not collect it again.',
   change: 'Change',
   discounted: 'Discount recorded',
   discountRest: 'Close the rest as a discount',
@@ -41,7 +43,15 @@ export const reversal = {
     reversal: 'Comes off the person who recorded it, and is due on the order again.',
     refund: 'Paid by the office. To keep it from being due again, give a discount afterwards.',
   },
+  refundDueHints: {
+    reversal: 'The money was never taken, so nothing is paid out.',
+    refund: 'Paid by the office.',
+  },
+  due: '{{amount}} is to be refunded',
+  refund: 'Refund',
   reason: 'Reason',
+  reasons: { cancelled: 'Order cancelled', openingBalance: 'Previous balance', overpaid: 'Overpayment' },
+  saved: { reversal: 'Payment reversed', refund: 'Refund recorded' },
   save: { reversal: 'Reverse payment', refund: 'Record refund' },
 };
 
@@ -88,8 +98,8 @@ export const debts = {
     inProgress: 'Owed for work in progress',
     refundDue: 'To give back to customers',
   },
-  delivered: 'Delivered {{amount}}',
-  inProgress: 'In progress {{amount}}',
+  collect: 'Collect',
+  ageToday: 'Today',
   age_one: '{{count}} day',
   age_other: '{{count}} days',
   sms: 'SMS',
@@ -102,6 +112,7 @@ export const debts = {
 export const cash = {
   office: 'Office cash',
   withDrivers: 'Cash with drivers',
+  totalWithDrivers: '{{amount}} with the drivers’ cash',
   since: 'Since {{time}}',
   noHandover: 'No handover yet',
   handOver: 'Hand over',
@@ -121,6 +132,7 @@ export const cash = {
   addExpense: 'Add expense',
   category: 'Category',
   recipient: 'Given to',
+  noRecipients: 'Invite a driver under Settings first.',
   movementHints: {
     expense: 'Fuel, supplies, rent and the like',
     opening: 'The cash that was in the office when you started',
@@ -143,6 +155,7 @@ export const handover = {
   title: 'Cash handover',
   counted: 'Counted',
   expected: 'Expected {{amount}}',
+  officeOwes: 'The office owes this person {{amount}}. When you pay it, record a cash advance.',
   exact: 'The count matches',
   short: '{{amount}} short',
   over: '{{amount}} over',
@@ -192,10 +205,19 @@ export const rejectedPayments = {
     returnedByOffice: 'Given back by the office',
     voided: 'Void: no money was taken',
   },
+  resolutionHints: {
+    applied: 'It counts as that order’s payment',
+    returnedByCollector: 'Comes off that person’s cash',
+    returnedByOffice: 'Comes off the office’s account',
+    voided: 'Entered twice or by mistake',
+  },
+  orderMissing: 'Its order has not reached the server. If it arrives, the payment is applied to it.',
+  confirmApplyMessage: 'The payment of {{amount}} is applied to this order.',
   confirmMessage: 'This settles the payment of {{amount}}, and cannot be changed afterwards.',
   confirm: 'Confirm',
   search: 'Name, phone or order number',
-  noOrders: 'No order found with at least {{amount}} due. Search for another customer.',
+  noOrders:
+    'No order found with at least {{amount}} due. To keep a part, mark it as given back by the office and record that part on the order.',
   emptyTitle: 'Nothing to decide',
   emptyMessage: 'A payment that the server could not apply appears here.',
 };

@@ -3,11 +3,13 @@ import type { Translation } from '../translation';
 
 export const accounts: Translation<typeof english.accounts> = {
   sections: { revenue: 'Ciro', debts: 'Açık hesaplar', cash: 'Kasa' },
-  export: "Excel'e aktar",
+  export: 'Excel’e aktar',
 };
 
 export const collection: Translation<typeof english.collection> = {
   aboveLimit: '{{amount}}, %{{percent}} olan sınırınızın üzerinde',
+  alreadyTaken: '{{amount}} zaten alındı',
+  awaitsAccounting: 'Muhasebenin kararını bekliyor. Yeniden tahsil etmeyin.',
   change: 'Para üstü',
   discounted: 'İndirim kaydedildi',
   discountRest: 'Kalanı indirimle kapat',
@@ -43,7 +45,15 @@ export const reversal: Translation<typeof english.reversal> = {
     reversal: 'Kaydı giren kişinin hesabından düşer, siparişe yeniden borç yazılır.',
     refund: 'Ofisten ödenir. Yeniden borç görünmemesi için ardından indirim yapın.',
   },
+  refundDueHints: {
+    reversal: 'Para hiç alınmadıysa seçin; müşteriye ödeme yapılmaz.',
+    refund: 'Ofisten ödenir.',
+  },
+  due: 'Müşteriye {{amount}} iade edilecek',
+  refund: 'İade et',
   reason: 'Neden',
+  reasons: { cancelled: 'Sipariş iptal edildi', openingBalance: 'Önceki bakiye', overpaid: 'Fazla ödeme' },
+  saved: { reversal: 'Ödeme iptal edildi', refund: 'İade kaydedildi' },
   save: { reversal: 'Ödemeyi iptal et', refund: 'İadeyi kaydet' },
 };
 
@@ -90,8 +100,8 @@ export const debts: Translation<typeof english.debts> = {
     inProgress: 'İşlemdeki siparişlerden alacak',
     refundDue: 'Müşterilere iade edilecek',
   },
-  delivered: 'Teslim edilen {{amount}}',
-  inProgress: 'İşlemde {{amount}}',
+  collect: 'Tahsil et',
+  ageToday: 'Bugün',
   age_one: '{{count}} gün',
   age_other: '{{count}} gün',
   sms: 'SMS',
@@ -104,6 +114,7 @@ export const debts: Translation<typeof english.debts> = {
 export const cash: Translation<typeof english.cash> = {
   office: 'Ofis kasası',
   withDrivers: 'Şoförlerdeki nakit',
+  totalWithDrivers: 'Şoförlerdekiyle birlikte {{amount}}',
   since: 'Son teslim: {{time}}',
   noHandover: 'Henüz teslim yok',
   handOver: 'Teslim al',
@@ -123,6 +134,7 @@ export const cash: Translation<typeof english.cash> = {
   addExpense: 'Gider ekle',
   category: 'Kategori',
   recipient: 'Verilen kişi',
+  noRecipients: 'Önce Ayarlar’dan bir şoför davet edin.',
   movementHints: {
     expense: 'Yakıt, malzeme, kira ve benzeri',
     opening: 'Başladığınızda ofis kasasında olan nakit',
@@ -145,12 +157,13 @@ export const handover: Translation<typeof english.handover> = {
   title: 'Nakit teslimi',
   counted: 'Sayılan',
   expected: 'Beklenen {{amount}}',
+  officeOwes: 'Ofisin bu kişiye {{amount}} borcu var. Ödediğinizde nakit avans olarak kaydedin.',
   exact: 'Sayım tutuyor',
   short: '{{amount}} eksik',
   over: '{{amount}} fazla',
   writeOff: 'Farkı kasa farkı olarak kapat',
-  carriedOver: 'Fark, {{name}} hesabında kalır',
-  writtenOff: '{{name}} hesabı sıfırlanır',
+  carriedOver: 'Fark, {{name}} adlı kişinin hesabında kalır',
+  writtenOff: '{{name}} adlı kişinin hesabı sıfırlanır',
   confirm: 'Teslimi onayla',
   recorded: 'Teslim kaydedildi',
 };
@@ -194,10 +207,19 @@ export const rejectedPayments: Translation<typeof english.rejectedPayments> = {
     returnedByOffice: 'Ofis iade etti',
     voided: 'Geçersiz say: para alınmadı',
   },
-  confirmMessage: '{{amount}} tutarındaki ödeme böyle kapanır ve sonradan değiştirilemez.',
+  resolutionHints: {
+    applied: 'O siparişin ödemesi sayılır',
+    returnedByCollector: 'O kişinin üzerindeki nakitten düşer',
+    returnedByOffice: 'Ofisin hesabından düşer',
+    voided: 'İki kez ya da yanlışlıkla girilmiş',
+  },
+  orderMissing: 'Siparişi sunucuya ulaşmadı. Ulaşırsa ödeme kendiliğinden işlenir.',
+  confirmApplyMessage: '{{amount}} tutarındaki ödeme bu siparişe işlenecek.',
+  confirmMessage: '{{amount}} tutarındaki ödeme kapatılacak. Bu karar sonradan değiştirilemez.',
   confirm: 'Onayla',
   search: 'Ad, telefon veya sipariş no',
-  noOrders: 'Borcu en az {{amount}} olan sipariş bulunamadı. Başka bir müşteri arayın.',
+  noOrders:
+    'Borcu en az {{amount}} olan sipariş bulunamadı. Bir kısmı sizde kalacaksa “Ofis iade etti”yi seçin, kalan kısmı siparişe yeni ödeme olarak girin.',
   emptyTitle: 'Bekleyen ödeme yok',
   emptyMessage: 'Sunucunun işleyemediği ödemeler burada görünür.',
 };

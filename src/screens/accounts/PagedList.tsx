@@ -62,7 +62,7 @@ export function PagedList<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={renderItem}
-      ListHeaderComponent={<View className="gap-3 py-3">{header}</View>}
+      ListHeaderComponent={<View className="gap-3 pb-3 pt-4">{header}</View>}
       ListFooterComponent={<View className="pt-3">{renderStatus()}</View>}
       onEndReached={() => hasNextPage && !error && query.fetchNextPage()}
       refreshing={refresh.isPending}

@@ -3,17 +3,19 @@ import type { HttpClient } from '../../api/httpClient';
 import { shareFile } from '../../platform/fileSharing';
 import { XLSX_MIME_TYPE } from '../../platform/sharedFile';
 import { listInterruptedCardCharges } from '../../storage/cardCharges';
-import { getOwnCash } from '../../storage/cashQueries';
+import { getOwnCash, listRejectedQueuePayments } from '../../storage/cashQueries';
 import { createLocalQuery, createRemoteCall, createSyncedWrite, localApi, remoteApi } from '../baseApi';
 
 type Cursor = string | null;
 
-export const { useGetOwnCashQuery, useListInterruptedCardChargesQuery } = localApi.injectEndpoints({
-  endpoints: (build) => ({
-    getOwnCash: build.query(createLocalQuery(getOwnCash)),
-    listInterruptedCardCharges: build.query(createLocalQuery(listInterruptedCardCharges)),
-  }),
-});
+export const { useGetOwnCashQuery, useListInterruptedCardChargesQuery, useListRejectedQueuePaymentsQuery } =
+  localApi.injectEndpoints({
+    endpoints: (build) => ({
+      getOwnCash: build.query(createLocalQuery(getOwnCash)),
+      listRejectedQueuePayments: build.query(createLocalQuery(listRejectedQueuePayments)),
+      listInterruptedCardCharges: build.query(createLocalQuery(listInterruptedCardCharges)),
+    }),
+  });
 
 function createPagedCall<Query extends { cursor?: Cursor }, Page extends { nextCursor: Cursor }>(
   fetchPage: (httpClient: HttpClient, query: Query) => Promise<Page>,

@@ -12,7 +12,7 @@ CAUSE_MESSAGES = {
     RowCause.KNOWN_PHONE: "phone belongs to the stored customer {!r}, whose name and balance are unchanged",
     RowCause.MISSING_NAME: "name is empty for phone {!r}",
     RowCause.MISSING_PHONE: "phone is empty for name {!r}",
-    RowCause.NEGATIVE_BALANCE: "balance {!r} is negative; put money owed to the customer in a refundDue column, without a sign",
+    RowCause.NEGATIVE_BALANCE: "balance {!r} is negative; put a refund due in a refundDue column, unsigned",
     RowCause.REPEATED_PHONE: "phone is also in row {}, with other details",
     RowCause.SHORTENED_PHONE: "phone {!r} lost digits to scientific notation; format the column as text",
     RowCause.TEXT_TOO_LONG: "text {!r} exceeds 120 characters for a name or label, or 2000 for an address or note",

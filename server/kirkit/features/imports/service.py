@@ -52,17 +52,17 @@ class ImportPlan:
 async def load_known_customers(runtime: Runtime, actor: Actor) -> KnownCustomers:
     """Merged customers count too, or repeating an import would bring them and their debts back."""
     accounts = select_accounts(actor.business_id)
-    amounts = [func.coalesce(amount, ZERO) for amount in (accounts.c.due_amount, accounts.c.refund_due_amount)]
+    due, refund_due = func.coalesce(accounts.c.due_amount, ZERO), func.coalesce(accounts.c.refund_due_amount, ZERO)
     statement = (
-        select(Customer.phone, Customer.second_phone, Customer.name, *amounts)
+        select(Customer.phone, Customer.second_phone, Customer.name, due, refund_due)
         .outerjoin(accounts, accounts.c.customer_id == Customer.id)
         .where(Customer.business_id == actor.business_id)
     )
     known_customers: KnownCustomers = {}
     async with runtime.database.open_snapshot() as session:
-        for phone, second_phone, *details in await session.execute(statement):
+        for phone, second_phone, name, due_amount, refund_due_amount in await session.execute(statement):
             for number in filter(None, (phone, second_phone)):
-                known_customers.setdefault(number, []).append(KnownCustomer(*details))
+                known_customers.setdefault(number, []).append(KnownCustomer(name, due_amount, refund_due_amount))
     return known_customers
 
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Avatar, ListCard, ListRow, SectionLabel, Text } from '../../../components';
+import { Avatar, ListCard, ListRow, SectionLabel } from '../../../components';
 import { useSheetTarget } from '../../../containers/useSheetTarget';
 import type { CashHolder } from '../../../domain/accounts';
 import { isNegativeMoney, ZERO_MONEY } from '../../../domain/money';
@@ -29,18 +28,9 @@ export function CashHolders({ holders = [] }: { holders: CashHolder[] | undefine
           lastHandoverAt ? t('cash.since', { time: formatDateTime(lastHandoverAt) }) : t('cash.noHandover')
         }
         leading={<Avatar name={displayName} />}
-        trailing={
-          <View className="items-end">
-            <Text variant="strong" weight="bold" color={isNegativeMoney(amount) ? 'danger' : 'main'}>
-              {formatMoney(amount)}
-            </Text>
-            {canHandOver && (
-              <Text variant="label" color="primary">
-                {t('cash.handOver')}
-              </Text>
-            )}
-          </View>
-        }
+        value={formatMoney(amount)}
+        valueColor={isNegativeMoney(amount) ? 'danger' : 'main'}
+        valueCaption={canHandOver ? t('cash.handOver') : undefined}
         onPress={canHandOver ? () => open(holder) : undefined}
       />
     );

@@ -2,14 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import {
-  BottomSheet,
-  buildAmountRule,
-  FormMoneyField,
-  FormSelectField,
-  FormTextField,
-  useToast,
-} from '../../../components';
+import { BottomSheet, buildAmountRule, FormSelectField, useToast } from '../../../components';
+import { AmountField, NoteField } from '../../../containers/payment/fields';
 import { buildNoteRule } from '../../../containers/payment/paymentForm';
 import { RemoteSaveFooter } from '../../../containers/payment/RemoteSaveFooter';
 import { useSheetForm } from '../../../containers/useSheetForm';
@@ -61,22 +55,17 @@ export function CashMovementSheet({ isVisible, kind, onClose }: CashMovementShee
       onClose={sheetForm.handleClose}
       footer={<RemoteSaveFooter label={t('common.save')} sheetForm={sheetForm} />}
     >
-      <FormMoneyField form={form} name="amount" size="large" label={t('paymentSheet.amount')} />
+      <AmountField form={form} name="amount" />
       {kind === 'advance' && (
         <FormSelectField
           form={form}
           name="userId"
           label={t('cash.recipient')}
+          hint={recipients.length === 0 ? t('cash.noRecipients') : undefined}
           options={recipients.map(({ id, displayName }) => ({ value: id, label: displayName }))}
         />
       )}
-      <FormTextField
-        form={form}
-        name="note"
-        label={t('common.note')}
-        hidesLabel
-        placeholder={t('common.note')}
-      />
+      <NoteField form={form} name="note" />
     </BottomSheet>
   );
 }

@@ -4,18 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { object } from 'yup';
 
-import {
-  BottomSheet,
-  buildAmountRule,
-  Button,
-  ErrorNotice,
-  FilterChip,
-  FormMoneyField,
-  FormTextField,
-  useToast,
-} from '../../../components';
+import { BottomSheet, buildAmountRule, Button, ErrorNotice, FilterChip, useToast } from '../../../components';
+import { AmountField, MethodField, NoteField } from '../../../containers/payment/fields';
 import { buildNoteRule } from '../../../containers/payment/paymentForm';
-import { PaymentMethodPicker } from '../../../containers/payment/PaymentMethodPicker';
 import { useSheetForm } from '../../../containers/useSheetForm';
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '../../../domain/accounts';
 import type { PaymentMethod } from '../../../domain/records';
@@ -43,7 +34,7 @@ export function ExpenseSheet({ isVisible, onClose }: { isVisible: boolean; onClo
     },
     onClose,
   });
-  const [category, method] = useWatch({ control: form.control, name: ['category', 'method'] });
+  const category = useWatch({ control: form.control, name: 'category' });
 
   return (
     <BottomSheet
@@ -57,7 +48,7 @@ export function ExpenseSheet({ isVisible, onClose }: { isVisible: boolean; onClo
         </>
       }
     >
-      <FormMoneyField form={form} name="amount" size="large" label={t('paymentSheet.amount')} />
+      <AmountField form={form} name="amount" />
       <View
         role="radiogroup"
         aria-label={t('cash.category')}
@@ -72,14 +63,8 @@ export function ExpenseSheet({ isVisible, onClose }: { isVisible: boolean; onClo
           />
         ))}
       </View>
-      <PaymentMethodPicker value={method} onChange={(value) => form.setValue('method', value)} />
-      <FormTextField
-        form={form}
-        name="note"
-        label={t('common.note')}
-        hidesLabel
-        placeholder={t('common.note')}
-      />
+      <MethodField form={form} name="method" />
+      <NoteField form={form} name="note" />
     </BottomSheet>
   );
 }

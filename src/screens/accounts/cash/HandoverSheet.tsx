@@ -3,24 +3,24 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import {
-  BottomSheet,
-  buildAmountRule,
-  FormMoneyField,
-  FormSwitchRow,
-  FormTextField,
-  Pill,
-  useToast,
-} from '../../../components';
+import { BottomSheet, buildAmountRule, FormSwitchRow, Notice, Pill, useToast } from '../../../components';
+import { AmountField, NoteField } from '../../../containers/payment/fields';
 import { buildNoteRule } from '../../../containers/payment/paymentForm';
 import { RemoteSaveFooter } from '../../../containers/payment/RemoteSaveFooter';
 import { useSheetForm } from '../../../containers/useSheetForm';
 import type { CashHolder } from '../../../domain/accounts';
-import { clampMoneyToZero, parseTypedAmount, subtractMoney, ZERO_MONEY } from '../../../domain/money';
+import {
+  clampMoneyToZero,
+  isNegativeMoney,
+  negateMoney,
+  parseTypedAmount,
+  subtractMoney,
+  ZERO_MONEY,
+} from '../../../domain/money';
 import { useFormat } from '../../../i18n';
 import { createId } from '../../../platform/random';
 import { useCreateHandoverMutation } from '../../../store/accounts/accountEndpoints';
-import { describeDifference } from './LedgerEntryRow';
+import { describeDifference } from './describeDifference';
 
 interface HandoverSheetProps {
   isVisible: boolean;
@@ -66,10 +66,14 @@ export function HandoverSheet({ isVisible, holder, onClose }: HandoverSheetProps
       onClose={sheetForm.handleClose}
       footer={<RemoteSaveFooter label={t('handover.confirm')} sheetForm={sheetForm} />}
     >
-      <FormMoneyField
+      {isNegativeMoney(expectedAmount) && (
+        <Notice
+          message={t('handover.officeOwes', { amount: format.formatMoney(negateMoney(expectedAmount)) })}
+        />
+      )}
+      <AmountField
         form={form}
         name="countedAmount"
-        size="large"
         label={t('handover.counted')}
         hint={t('handover.expected', { amount: format.formatMoney(expectedAmount) })}
       />
@@ -89,13 +93,7 @@ export function HandoverSheet({ isVisible, holder, onClose }: HandoverSheetProps
           description={t(writesOff ? 'handover.writtenOff' : 'handover.carriedOver', { name })}
         />
       )}
-      <FormTextField
-        form={form}
-        name="note"
-        label={t('common.note')}
-        hidesLabel
-        placeholder={t('common.note')}
-      />
+      <NoteField form={form} name="note" />
     </BottomSheet>
   );
 }

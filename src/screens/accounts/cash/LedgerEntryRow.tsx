@@ -2,18 +2,13 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type IconName, IconTile, ListRow } from '../../../components';
+import { type IconName, IconTile, ListRow, Text, useIsWide } from '../../../components';
 import { PAYMENT_METHOD_ICONS } from '../../../containers/payment/PaymentMethodPicker';
 import type { LedgerKind } from '../../../domain/accounts';
-import {
-  isNegativeMoney,
-  isPositiveMoney,
-  type Money,
-  negateMoney,
-  subtractMoney,
-} from '../../../domain/money';
-import { type Formatter, useFormat } from '../../../i18n';
+import { isNegativeMoney, type Money, negateMoney, subtractMoney } from '../../../domain/money';
+import { useFormat } from '../../../i18n';
 import type { CashEntry } from '../../../storage/cashQueries';
+import { describeDifference } from './describeDifference';
 
 export const LEDGER_KIND_ICONS: Record<LedgerKind, IconName> = {
   collection: 'cash-outline',
@@ -34,29 +29,20 @@ interface LedgerEntryRowProps {
   onPress?: () => void;
 }
 
-export function getEntryTitle(
-  t: TFunction,
-  { kind, category, customerName, reversedEntryId }: CashEntry,
-): string {
+function getEntryTitle(t: TFunction, { kind, category, customerName, reversedEntryId }: CashEntry): string {
   if (kind === 'collection' && customerName) return customerName;
   const name = category ? t(`expenseCategories.${category}`) : t(`ledgerKinds.${kind}`);
   return reversedEntryId ? t('cash.correction', { kind: name }) : name;
 }
 
-/** `difference` is the counted cash minus the expected cash. */
-export function describeDifference(t: TFunction, { formatMoney }: Formatter, difference: Money): string {
-  if (isPositiveMoney(difference)) return t('handover.over', { amount: formatMoney(difference) });
-  if (isNegativeMoney(difference))
-    return t('handover.short', { amount: formatMoney(negateMoney(difference)) });
-  return t('handover.exact');
-}
-
 export function LedgerEntryRow({ entry, onPress }: LedgerEntryRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isWide = useIsWide();
   const { kind, amount, method, expectedAmount, orderNumber, balance, syncState = 'synced' } = entry;
   const isOutgoing = isNegativeMoney(amount);
   const details = [
+    kind !== 'collection' && entry.customerName,
     orderNumber && t('orders.number', { number: orderNumber }),
     format.formatDateTime(entry.at),
   ];
@@ -68,15 +54,13 @@ export function LedgerEntryRow({ entry, onPress }: LedgerEntryRowProps): ReactNo
     entry.note,
     syncState !== 'synced' && t('common.pendingSync'),
   ];
-  const captions = [
-    method !== 'cash' && t(`paymentMethods.${method}`),
-    balance && format.formatMoney(balance),
-  ];
+  const balanceText = balance && format.formatMoney(balance);
+  const captions = [method !== 'cash' && t(`paymentMethods.${method}`), !isWide && balanceText];
 
   return (
     <ListRow
       title={getEntryTitle(t, entry)}
-      subtitle={lines.filter(Boolean).join('\n')}
+      subtitle={lines.filter(Boolean).join(isWide ? ' · ' : '\n')}
       leading={
         <IconTile
           icon={kind === 'collection' ? PAYMENT_METHOD_ICONS[method] : LEDGER_KIND_ICONS[kind]}
@@ -86,6 +70,14 @@ export function LedgerEntryRow({ entry, onPress }: LedgerEntryRowProps): ReactNo
       value={`${isOutgoing ? '' : '+'}${format.formatMoney(amount)}`}
       valueColor={isOutgoing ? 'main' : 'success'}
       valueCaption={captions.filter(Boolean).join('\n')}
+      trailing={
+        isWide &&
+        !!balanceText && (
+          <Text color="secondary" className="min-w-32 text-right">
+            {balanceText}
+          </Text>
+        )
+      }
       onPress={onPress}
     />
   );

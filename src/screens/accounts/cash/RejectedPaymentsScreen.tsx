@@ -4,26 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import {
   ActionSheet,
-  Button,
-  Card,
   EmptyState,
   ErrorState,
   type IconName,
-  ListRow,
-  Notice,
   Screen,
   SkeletonList,
   Text,
   useConfirm,
   useToast,
 } from '../../../components';
-import { useDescribeEvent } from '../../../containers/orders/useDescribeEvent';
 import { ReadOnlyNotice } from '../../../containers/ReadOnlyNotice';
 import { useRequiresConnection } from '../../../containers/useRequiresConnection';
 import { useSheetTarget } from '../../../containers/useSheetTarget';
 import type { RejectedPayment } from '../../../domain/accounts';
 import type { Order, Schemas } from '../../../domain/records';
-import { getErrorMessage, useFormat } from '../../../i18n';
+import { useFormat } from '../../../i18n';
 import { formatOrderTitle } from '../../../i18n/orderText';
 import { createId } from '../../../platform/random';
 import {
@@ -33,6 +28,7 @@ import {
 import { useCanWrite } from '../../../store/session/sessionHooks';
 import { useLiveQuery } from '../useLiveQuery';
 import { OrderPickerSheet } from './OrderPickerSheet';
+import { RejectedPaymentCard } from './RejectedPaymentCard';
 
 type Resolution = Schemas['Resolution'];
 
@@ -47,44 +43,6 @@ const RESOLUTION_ICONS: Record<Resolution, IconName> = {
 function listResolutions({ method }: RejectedPayment): Resolution[] {
   const resolutions = Object.keys(RESOLUTION_ICONS) as Resolution[];
   return resolutions.filter((resolution) => method === 'cash' || resolution !== 'returnedByCollector');
-}
-
-function RejectedPaymentCard({
-  payment,
-  onResolve,
-}: {
-  payment: RejectedPayment;
-  onResolve?: () => unknown;
-}) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormat();
-  const describeEvent = useDescribeEvent();
-  const { orderNumber, customerName, cardRef } = payment;
-  const names = [
-    customerName || t('orders.unknownCustomer'),
-    orderNumber && t('orders.number', { number: orderNumber }),
-  ];
-  const lines = [
-    describeEvent(payment),
-    cardRef && `${t('cardCharge.approvalCode')} ${cardRef}`,
-    payment.note,
-  ];
-
-  return (
-    <Card className="gap-3">
-      <ListRow
-        title={names.filter(Boolean).join(' · ')}
-        subtitle={lines.filter(Boolean).join('\n')}
-        value={formatMoney(payment.amount)}
-        valueCaption={t(`paymentMethods.${payment.method}`)}
-        className="!py-0"
-      />
-      <Notice tone="warning" message={getErrorMessage({ code: payment.errorCode })} />
-      {onResolve && (
-        <Button label={t('rejectedPayments.resolve')} variant="dark" size="small" onPress={onResolve} />
-      )}
-    </Card>
-  );
 }
 
 export function RejectedPaymentsScreen(): ReactNode {
@@ -104,7 +62,9 @@ export function RejectedPaymentsScreen(): ReactNode {
   async function confirmResolution({ id, amount }: RejectedPayment, resolution: Resolution, order?: Order) {
     const isConfirmed = await confirm({
       title: order ? formatOrderTitle(t, order) : t(`rejectedPayments.resolutions.${resolution}`),
-      message: t('rejectedPayments.confirmMessage', { amount: formatMoney(amount) }),
+      message: t(`rejectedPayments.${order ? 'confirmApplyMessage' : 'confirmMessage'}`, {
+        amount: formatMoney(amount),
+      }),
       confirmLabel: t('rejectedPayments.confirm'),
     });
     if (!isConfirmed) return;
@@ -148,6 +108,7 @@ export function RejectedPaymentsScreen(): ReactNode {
             subtitle={payment.customerName ?? undefined}
             actions={listResolutions(payment).map((resolution) => ({
               label: t(`rejectedPayments.resolutions.${resolution}`),
+              description: t(`rejectedPayments.resolutionHints.${resolution}`),
               icon: RESOLUTION_ICONS[resolution],
               isDestructive: resolution === 'voided',
               onPress: () =>

@@ -3,15 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Button, type ButtonProps, ListRow } from '../../../components';
-import { useOpenLink } from '../../../containers/useOpenLink';
+import { Avatar, ListRow, useIsWide } from '../../../components';
 import type { DebtKind, OpenAccount } from '../../../domain/accounts';
 import { countDaysBetween, getLocalDate } from '../../../domain/dates';
 import { isPositiveMoney } from '../../../domain/money';
+import { formatPhoneNumber } from '../../../domain/phone';
 import { useFormat } from '../../../i18n';
-import { formatMoney as formatMoneyIn } from '../../../i18n/format';
-import { openWhatsAppDraft } from '../../../platform/whatsApp';
-import { useBusiness, useCanWrite } from '../../../store/session/sessionHooks';
+import { useBusiness } from '../../../store/session/sessionHooks';
+import { OpenAccountActions, type OpenAccountActionsProps } from './OpenAccountActions';
 
 const AMOUNT_FIELDS = {
   all: 'balance',
@@ -20,81 +19,52 @@ const AMOUNT_FIELDS = {
   refundDue: 'refundDueAmount',
 } as const satisfies Record<DebtKind, keyof OpenAccount>;
 
-interface OpenAccountRowProps {
-  account: OpenAccount;
-  kind: DebtKind;
-  onSendSms: () => void;
-}
+const PART_KINDS = ['delivered', 'inProgress', 'refundDue'] as const;
 
-export function OpenAccountRow({ account, kind, onSendSms }: OpenAccountRowProps): ReactNode {
+export function OpenAccountRow({
+  kind,
+  ...actionProps
+}: OpenAccountActionsProps & { kind: DebtKind }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, getToday } = useFormat();
   const navigation = useNavigation();
-  const openLink = useOpenLink();
-  const business = useBusiness();
-  const canSendSms = useCanWrite('sendSms');
-  const { customerId, phone, balance, deliveredAmount, inProgressAmount, owedSince } = account;
-  const name = account.name || t('orders.unknownCustomer');
+  const isWide = useIsWide();
+  const { timeZone } = useBusiness();
+  const { account } = actionProps;
+  const { customerId, name, phone, owedSince } = account;
+  const amount = account[AMOUNT_FIELDS[kind]];
   const isRefund = kind === 'refundDue';
-  const ageInDays = owedSince && countDaysBetween(getLocalDate(owedSince, business.timeZone), getToday());
-  const parts = [
-    isPositiveMoney(deliveredAmount) && t('debts.delivered', { amount: formatMoney(deliveredAmount) }),
-    isPositiveMoney(inProgressAmount) && t('debts.inProgress', { amount: formatMoney(inProgressAmount) }),
-  ];
 
-  function openReminder() {
-    const { language } = business;
-    const amount = formatMoneyIn(balance, language);
-    return openWhatsAppDraft({
-      phone,
-      text: t('debts.reminder', { lng: language, name, business: business.name, amount }),
+  function describeParts() {
+    const partKinds = PART_KINDS.filter((partKind) => isPositiveMoney(account[AMOUNT_FIELDS[partKind]]));
+    return partKinds.map((partKind) => {
+      const label = t(`debts.kinds.${partKind}`);
+      const partAmount = account[AMOUNT_FIELDS[partKind]];
+      return partKinds.length === 1 && partAmount === amount ? label : `${label} ${formatMoney(partAmount)}`;
     });
   }
 
-  function renderButton(label: string, buttonProps: Omit<ButtonProps, 'label'>) {
-    return (
-      <Button
-        label={label}
-        accessibilityLabel={t('debts.contact', { action: label, name })}
-        variant="secondary"
-        size="small"
-        className="grow !px-1.5"
-        {...buttonProps}
-      />
-    );
+  function describeAge() {
+    if (!owedSince || isRefund) return undefined;
+    const count = countDaysBetween(getLocalDate(owedSince, timeZone), getToday());
+    return count === 0 ? t('debts.ageToday') : t('debts.age', { count });
   }
 
+  const details = [isWide && phone && formatPhoneNumber(phone), ...describeParts()];
+
   return (
-    <View>
+    <View className={isWide ? 'flex-row items-center gap-6' : 'pb-4'}>
       <ListRow
         title={name}
-        subtitle={parts.filter(Boolean).join('\n')}
+        subtitle={details.filter(Boolean).join(isWide ? ' · ' : '\n')}
         leading={<Avatar name={name} />}
-        value={formatMoney(account[AMOUNT_FIELDS[kind]])}
+        value={formatMoney(amount)}
         valueColor={isRefund ? 'danger' : owedSince ? 'warning' : 'main'}
-        valueCaption={
-          typeof ageInDays === 'number' && !isRefund ? t('debts.age', { count: ageInDays }) : undefined
-        }
+        valueCaption={describeAge()}
+        className={isWide ? 'flex-1' : ''}
         onPress={() => navigation.navigate('CustomerDetail', { customerId })}
       />
-      {!!phone && (
-        <View className="flex-row flex-wrap gap-2 pb-4">
-          {renderButton(t('orderDetail.call'), {
-            icon: 'call-outline',
-            onPress: () => openLink(`tel:${phone}`),
-          })}
-          {!isRefund && isPositiveMoney(balance) && (
-            <>
-              {canSendSms && renderButton(t('debts.sms'), { icon: 'chatbubble-outline', onPress: onSendSms })}
-              {renderButton(t('orderDetail.whatsApp'), {
-                icon: 'logo-whatsapp',
-                variant: 'success',
-                onPress: openReminder,
-              })}
-            </>
-          )}
-        </View>
-      )}
+      <OpenAccountActions {...actionProps} isDebt={!isRefund && isPositiveMoney(account.balance)} />
     </View>
   );
 }

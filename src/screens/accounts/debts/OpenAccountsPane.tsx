@@ -1,32 +1,34 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow, EmptyState, FilterChip, Screen } from '../../../components';
+import { EmptyState, Screen } from '../../../components';
+import { CustomerCollectionSheet } from '../../../containers/payment/CustomerCollectionSheet';
 import { SmsSheet } from '../../../containers/SmsSheet';
 import { useSheetTarget } from '../../../containers/useSheetTarget';
-import type { DebtKind } from '../../../domain/accounts';
+import type { DebtKind, OpenAccount } from '../../../domain/accounts';
 import { useFormat } from '../../../i18n';
 import { useListOpenAccountsInfiniteQuery } from '../../../store/accounts/accountEndpoints';
-import { ExportButton, SectionChips } from '../AccountsHeader';
+import { ExportButton } from '../ExportButton';
+import { SectionChips } from '../SectionChips';
 import { PagedList } from '../PagedList';
-import { TotalCard } from '../TotalCard';
 import { useLiveQuery } from '../useLiveQuery';
+import { DebtTotals } from './DebtTotals';
 import { OpenAccountRow } from './OpenAccountRow';
-
-const KINDS: DebtKind[] = ['all', 'delivered', 'inProgress', 'refundDue'];
 
 export function OpenAccountsPane(): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, getToday } = useFormat();
+  const { getToday } = useFormat();
   const [kind, setKind] = useState<DebtKind>('all');
   const reminder = useSheetTarget<string>();
+  const collection = useSheetTarget<OpenAccount>();
   const query = useLiveQuery(useListOpenAccountsInfiniteQuery({ kind }));
-  const total = query.data?.pages[0]?.totals[kind];
+  const totals = query.data?.pages[0]?.totals;
 
   return (
     <Screen
       title={t('tabs.accounts')}
       scrolls={false}
+      isFullWidth
       actions={
         <ExportButton
           request={{ report: 'open-accounts', query: { kind } }}
@@ -39,19 +41,9 @@ export function OpenAccountsPane(): ReactNode {
         header={
           <>
             <SectionChips value="debts" />
-            {!query.error && (
-              <TotalCard label={t(`debts.totals.${kind}`)} value={total && formatMoney(total)} />
+            {(totals || !query.error) && (
+              <DebtTotals totals={totals} selectedKind={kind} onSelect={setKind} />
             )}
-            <ChipRow>
-              {KINDS.map((value) => (
-                <FilterChip
-                  key={value}
-                  label={t(`debts.kinds.${value}`)}
-                  isSelected={value === kind}
-                  onPress={() => setKind(value)}
-                />
-              ))}
-            </ChipRow>
           </>
         }
         emptyState={
@@ -64,9 +56,22 @@ export function OpenAccountsPane(): ReactNode {
         }
         getKey={({ customerId }) => customerId}
         renderRow={(account) => (
-          <OpenAccountRow account={account} kind={kind} onSendSms={() => reminder.open(account.orderId)} />
+          <OpenAccountRow
+            account={account}
+            kind={kind}
+            onCollect={() => collection.open(account)}
+            onSendSms={() => reminder.open(account.orderId)}
+          />
         )}
       />
+      {collection.target && (
+        <CustomerCollectionSheet
+          key={collection.target.customerId}
+          isVisible={collection.isVisible}
+          customer={{ id: collection.target.customerId, name: collection.target.name }}
+          onClose={collection.close}
+        />
+      )}
       {reminder.target && (
         <SmsSheet
           isVisible={reminder.isVisible}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { colors } from '../../../theme';
@@ -26,25 +27,27 @@ export function Bars({ heightShares, selectedIndex, width, height }: BarsProps):
   }));
 
   return (
-    <BarChart
-      data={data}
-      maxValue={100}
-      width={width}
-      height={height}
-      barWidth={columnWidth - gap}
-      barBorderRadius={Math.min(MAX_CORNER_RADIUS, columnWidth / 4)}
-      spacing={gap}
-      initialSpacing={gap / 2}
-      endSpacing={0}
-      yAxisExtraHeight={0}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisThickness={0}
-      xAxisLabelsHeight={0}
-      hideRules
-      hideYAxisText
-      disableScroll
-      disablePress
-    />
+    <View style={{ paddingLeft: gap / 2 }}>
+      <BarChart
+        data={data}
+        maxValue={100}
+        width={width}
+        height={height}
+        barWidth={columnWidth - gap}
+        barBorderRadius={Math.min(MAX_CORNER_RADIUS, columnWidth / 4)}
+        spacing={gap}
+        initialSpacing={0}
+        endSpacing={0}
+        yAxisExtraHeight={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        xAxisLabelsHeight={0}
+        hideRules
+        hideYAxisText
+        disableScroll
+        disablePress
+      />
+    </View>
   );
 }

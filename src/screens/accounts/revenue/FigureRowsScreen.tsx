@@ -12,8 +12,7 @@ import { PagedList } from '../PagedList';
 import { TotalCard } from '../TotalCard';
 import { useFormatDates } from '../useFormatDates';
 import { useLiveQuery } from '../useLiveQuery';
-import { formatFigure } from './figures';
-import { formatHour } from './RevenueChart';
+import { formatFigure, formatHour } from './figures';
 
 export function FigureRowsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import { Icon, Skeleton, Text, Touchable } from '../../../components';
 import type { Period, RevenueBucket } from '../../../domain/accounts';
 import { useFormat } from '../../../i18n';
 import type { BarsProps } from './Bars';
+import { formatHour } from './figures';
 
 const BARS_HEIGHT = 112;
 const LABEL_INTERVALS: Record<Period, number> = { day: 4, week: 1, month: 5 };
@@ -22,10 +23,6 @@ interface RevenueChartProps {
   period: Period;
   buckets: RevenueBucket[];
   onOpen: (bucket: RevenueBucket) => void;
-}
-
-export function formatHour(hour: number): string {
-  return `${String(hour).padStart(2, '0')}:00`;
 }
 
 /** Tapping a bar shows its figure, and tapping that figure lists its payments. The highest bar starts selected. */

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, Pill, Skeleton, Text, Touchable } from '../../../components';
+import { IconButton, Pill, Text, Touchable } from '../../../components';
 import { calculateChangePercent, type DateRange, type RevenueReport } from '../../../domain/accounts';
 import { addDays, type LocalDate } from '../../../domain/dates';
 import { useFormat } from '../../../i18n';
 import { useToday } from '../../../store/session/sessionHooks';
+import { HeadlineAmount } from '../HeadlineAmount';
 import { useFormatDates } from '../useFormatDates';
-
-const MAX_HERO_LENGTH = 11;
 
 interface RevenueHeadlineProps {
   dates: DateRange;
@@ -49,17 +48,7 @@ export function RevenueHeadline({ dates, report, onChangeDate, onOpen }: Revenue
           <Text variant="small" color="muted" className="text-center">
             {`${t('revenue.figures.collected')} · ${formatDates(dates)}`}
           </Text>
-          {amountText ? (
-            <Text
-              variant={amountText.length > MAX_HERO_LENGTH ? 'figure' : 'hero'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {amountText}
-            </Text>
-          ) : (
-            <Skeleton width={150} height={38} />
-          )}
+          <HeadlineAmount text={amountText} />
         </Touchable>
         <IconButton
           icon="chevron-forward"

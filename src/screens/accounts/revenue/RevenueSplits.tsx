@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListCard, ListRow, SectionLabel } from '../../../components';
 import { PAYMENT_METHOD_ICONS } from '../../../containers/payment/PaymentMethodPicker';
-import type { Figure, RevenueReport } from '../../../domain/accounts';
 import { useFormat } from '../../../i18n';
-import { FIGURE_FIELDS, formatFigure, type OpenFigure } from './figures';
+import type { ReportSectionProps } from './figures';
 
-const FIGURES = Object.keys(FIGURE_FIELDS) as Figure[];
-
-export function RevenueSplits({ report, onOpen }: { report: RevenueReport; onOpen: OpenFigure }): ReactNode {
+export function RevenueSplits({ report, onOpen }: ReportSectionProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -38,21 +35,6 @@ export function RevenueSplits({ report, onOpen }: { report: RevenueReport; onOpe
             value={format.formatMoney(collectedAmount)}
             hasChevron
             onPress={() => onOpen({ figure: 'collected', module })}
-          />
-        ))}
-      </ListCard>
-      <SectionLabel label={t('revenue.comparison')} className="-mb-1 mt-1" />
-      <ListCard>
-        {FIGURES.map((figure) => (
-          <ListRow
-            key={figure}
-            title={t(`revenue.figures.${figure}`)}
-            subtitle={t('revenue.before', {
-              value: formatFigure(format, figure, report.previous[FIGURE_FIELDS[figure]]),
-            })}
-            value={formatFigure(format, figure, report[FIGURE_FIELDS[figure]])}
-            hasChevron
-            onPress={() => onOpen({ figure })}
           />
         ))}
       </ListCard>

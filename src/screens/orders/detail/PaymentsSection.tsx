@@ -24,18 +24,17 @@ export function PaymentsSection({ order }: { order: Order }): ReactNode {
     <>
       <SectionLabel label={t('orderDetail.payments')} className="-mb-1 mt-1" />
       <ListCard>
-        {order.payments.map((payment) =>
-          canReverse && isPositiveMoney(getReversibleAmount(order, payment)) ? (
+        {order.payments.map((payment) => {
+          const isReversible = canReverse && isPositiveMoney(getReversibleAmount(order, payment));
+          return (
             <PaymentRow
               key={payment.id}
               payment={payment}
-              hasChevron
-              onPress={() => reversal.open(payment)}
+              hasChevron={isReversible}
+              onPress={isReversible ? () => reversal.open(payment) : undefined}
             />
-          ) : (
-            <PaymentRow key={payment.id} payment={payment} />
-          ),
-        )}
+          );
+        })}
         {order.discounts.map((discount) => (
           <ListRow
             key={discount.id}

@@ -1,38 +1,11 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ExportRequest } from '../../api/accounts/accounts.api';
-import { ChipRow, FilterChip, IconButton, useToast } from '../../components';
+import { IconButton, useToast } from '../../components';
 import { useRequiresConnection } from '../../containers/useRequiresConnection';
 import { useFormat } from '../../i18n';
 import { useExportReportMutation } from '../../store/accounts/accountEndpoints';
-import type { TabParamList } from '../../types/navigation';
-import type { AccountsSection } from '../../types/routes/accounts';
-
-const SECTIONS: AccountsSection[] = ['revenue', 'debts', 'cash'];
-
-export function useOpenSection(): (section: AccountsSection) => void {
-  const navigation = useNavigation<NavigationProp<TabParamList, 'Accounts'>>();
-  return (section) => navigation.setParams({ section });
-}
-
-export function SectionChips({ value }: { value: AccountsSection }): ReactNode {
-  const { t } = useTranslation();
-  const openSection = useOpenSection();
-  return (
-    <ChipRow wraps>
-      {SECTIONS.map((section) => (
-        <FilterChip
-          key={section}
-          label={t(`accounts.sections.${section}`)}
-          isSelected={section === value}
-          onPress={() => openSection(section)}
-        />
-      ))}
-    </ChipRow>
-  );
-}
 
 /** `fileName` has no extension. */
 export function ExportButton({ request, fileName }: { request: ExportRequest; fileName: string }): ReactNode {
