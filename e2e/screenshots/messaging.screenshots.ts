@@ -22,7 +22,7 @@ test('SMS settings', async ({ page, context, t, openApp, captureScreen }) => {
   await captureScreen('settings');
 
   await page.getByRole('button', { name: t('sms.historyTitle') }).click();
-  await expect(page.getByText(t('sms.creditReasons.orderAllowance'), { exact: true }).first()).toBeVisible();
+  await expect(page.getByText(t('sms.creditReasons.refund'))).toBeVisible();
   await captureScreen('credits');
   await pressButton(page, t('common.back'));
 

@@ -32,20 +32,11 @@ interface SmsSheetProps {
   orderId: string;
   /** The template to start from. It is ignored when it does not suit the order. */
   templateType?: SmsTemplateType;
-  initialText?: string;
   onClose: () => void;
-  onHidden?: () => void;
 }
 
 /** Writes and sends an SMS to an order's customer. It is for roles with the `sendSms` permission. */
-export function SmsSheet({
-  isVisible,
-  orderId,
-  templateType,
-  initialText = '',
-  onClose,
-  onHidden,
-}: SmsSheetProps): ReactNode {
+export function SmsSheet({ isVisible, orderId, templateType, onClose }: SmsSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { smsCredits } = useBusiness();
@@ -60,7 +51,6 @@ export function SmsSheet({
   const { form, saveError, isSaving, handleSubmit, handleClose, selectDraft } = useSmsForm({
     isVisible,
     orderId,
-    initialText,
     initialDraft,
     onClose,
   });
@@ -123,7 +113,6 @@ export function SmsSheet({
         .filter(Boolean)
         .join(' · ')}
       onClose={handleClose}
-      onHidden={onHidden}
       footer={
         canCompose && (
           <>

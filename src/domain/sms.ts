@@ -6,7 +6,7 @@ export type SmsTemplate = Schemas['SmsTemplate'];
 export type SmsTemplateType = Schemas['SmsTemplateType'];
 export type SmsPlaceholder = Schemas['SmsPlaceholder'];
 
-export const CHARACTERS_PER_CREDIT = 160;
+const CHARACTERS_PER_CREDIT = 160;
 export const MAX_SMS_LENGTH = 3 * CHARACTERS_PER_CREDIT;
 export const LOW_CREDIT_THRESHOLD = 10;
 

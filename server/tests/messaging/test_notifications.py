@@ -22,7 +22,7 @@ async def assign_driver(client, order, driver_id):
     await apply_mutations(client, build_mutation("order.update", id=order["id"], driverId=driver_id))
 
 
-async def test_driver_hears_of_the_assignment_and_each_move(admin_client, field_client):
+async def test_driver_is_notified_of_the_assignment_and_each_move(admin_client, field_client):
     await create_order(admin_client, stage="distribution", driverId=field_client.user_id)
 
     assert await list_titles(field_client) == [
@@ -64,7 +64,7 @@ async def test_saving_the_same_driver_again_notifies_once(admin_client, field_cl
     assert await list_titles(field_client) == ["Order #1 is assigned to you"]
 
 
-async def test_previous_driver_no_longer_pulls_the_order_s_notifications(admin_client, field_client):
+async def test_previous_driver_no_longer_pulls_the_orders_notifications(admin_client, field_client):
     order = await create_order(admin_client, driverId=field_client.user_id)
 
     await assign_driver(admin_client, order, None)
@@ -99,7 +99,7 @@ async def test_reading_leaves_later_notifications_unread(admin_client, callcente
     assert [notification["isRead"] for notification in await list_notifications(admin_client)] == [True, False]
 
 
-async def test_reading_changes_no_other_user_s_inbox(admin_client, field_client):
+async def test_reading_changes_no_other_users_inbox(admin_client, field_client):
     await create_order(admin_client, driverId=field_client.user_id)
 
     await admin_client.post("/notifications/read", json={"through": get_now().isoformat()})

@@ -20,7 +20,6 @@ interface SmsValues {
 interface SmsFormOptions {
   isVisible: boolean;
   orderId: string;
-  initialText: string;
   /** Replaces the text once it has loaded. */
   initialDraft: Schemas['SmsDraft'] | undefined;
   onClose: () => void;
@@ -30,13 +29,7 @@ type SmsForm = ReturnType<typeof useSheetForm<SmsValues>> & {
   selectDraft: (draft: Schemas['SmsDraft']) => void;
 };
 
-export function useSmsForm({
-  isVisible,
-  orderId,
-  initialText,
-  initialDraft,
-  onClose,
-}: SmsFormOptions): SmsForm {
+export function useSmsForm({ isVisible, orderId, initialDraft, onClose }: SmsFormOptions): SmsForm {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const { smsCredits } = useBusiness();
@@ -46,7 +39,7 @@ export function useSmsForm({
 
   const sheetForm = useSheetForm<SmsValues>({
     isVisible,
-    initialValues: { body: initialText, templateType: null },
+    initialValues: { body: '', templateType: null },
     schema: object({
       templateType: mixed().nullable(),
       body: buildSmsBodyRule(t).test(

@@ -67,7 +67,7 @@ it('ticks off a scanned carpet', async () => {
   ]);
 });
 
-it('calls out a carpet that is not on the route, with its rack', async () => {
+it('warns of a carpet that is not on the route, with its rack', async () => {
   const { server } = await renderLoadCheck();
 
   await showToCamera('1039-1');

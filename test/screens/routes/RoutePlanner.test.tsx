@@ -94,7 +94,7 @@ describe('the plan', () => {
     expect(listStopNames()).toEqual(['Ayşe', 'Elif', 'Murat']);
   });
 
-  it('sets aside a stop that is taken off', async () => {
+  it('lists a removed stop as excluded', async () => {
     await renderPlanner();
 
     await pressControl(/Murat/);
@@ -110,7 +110,7 @@ describe('the plan', () => {
     expect(listButtonNames(['Optimise', 'Start route', 'Add location: Sevgi'])).toEqual([]);
   });
 
-  it('speaks Turkish', async () => {
+  it('is translated into Turkish', async () => {
     await renderPlanner(undefined, { language: 'tr' });
 
     expect(screen.getByText('4 durak · yaklaşık 10 km')).toBeOnTheScreen();
@@ -136,14 +136,17 @@ describe('an unsaved plan', () => {
   it('is dropped once its date has passed', async () => {
     const app = await renderPlanner();
     await pressControl('Optimise');
-    await AsyncStorage.mergeItem(`routeDraft:${USER_ID}:plan`, JSON.stringify({ date: addDays(TODAY, -1) }));
+    await AsyncStorage.mergeItem(
+      `routeDraft:${USER_ID}:new`,
+      JSON.stringify({ values: { date: addDays(TODAY, -1) } }),
+    );
 
     await restartPlanner(app);
 
     expect(listStopNames()).toEqual(['Ayşe', 'Murat', 'Elif']);
   });
 
-  it('forgets the stops that were taken off once it is saved', async () => {
+  it('clears the removed stops once it is saved', async () => {
     const app = await renderPlanner();
     await pressControl(/Murat/);
     await pressControl('Take off the route');
@@ -261,6 +264,17 @@ describe('saving', () => {
     await pressControl('Start route');
 
     expect(navigations).toMatchObject([{ name: 'LoadCheck' }]);
+  });
+
+  it("starts the driver's saved route from the tab", async () => {
+    const routes = [buildRoute([ayse], { state: 'draft' })];
+    const { server } = await renderPlanner([ayse], { role: 'field', records: { routes } });
+
+    await pressControl('Start route');
+
+    expect(listAppliedDrafts(server)).toEqual([
+      { type: 'route.change_state', payload: { id: ROUTE_ID, state: 'running' } },
+    ]);
   });
 
   it('opens a saved route from its card', async () => {

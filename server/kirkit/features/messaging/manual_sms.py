@@ -66,9 +66,9 @@ async def send_sms(context: WriteContext, order_id: UUID, sms_create: schemas.Sm
     recipient = find_recipient(await context.session.get_one(Customer, order.customer_id))
     if recipient is None:
         raise ApplicationError(ErrorCode.NO_MOBILE_NUMBER, f"The customer of order {order.number} has no mobile number")
-    needed_count, available_count = count_credits(sms_create.body), context.business.sms_credits
-    if needed_count > available_count:
-        reason = f"No SMS credits: the message needs {needed_count}, and the business has {available_count}"
+    required_count, available_count = count_credits(sms_create.body), context.business.sms_credits
+    if required_count > available_count:
+        reason = f"No SMS credits: the message needs {required_count}, and the business has {available_count}"
         raise ApplicationError(ErrorCode.NO_SMS_CREDITS, reason)
     message = SmsLog(**sms_create.model_dump(), by_user_id=context.actor.user_id, to=recipient)
     queue_sms(context, order, message)

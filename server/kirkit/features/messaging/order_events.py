@@ -22,7 +22,7 @@ async def announce_assignment(context: WriteContext, order: Order) -> None:
 
 async def announce_stage_move(context: WriteContext, order: Order, from_stage: OrderStage) -> None:
     template_type = TEMPLATE_BY_STAGE.get(order.stage)
-    # A move back corrects a mistake, of which the customer hears nothing.
+    # A move back corrects a mistake, so the customer gets no SMS.
     if template_type and STAGE_SEQUENCE.index(from_stage) < STAGE_SEQUENCE.index(order.stage):
         await queue_automatic_sms(context, order, template_type)
     await notify_staff(context, order, NotificationKind.STAGE_CHANGED)

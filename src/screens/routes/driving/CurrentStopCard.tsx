@@ -46,7 +46,9 @@ export function CurrentStopCard({
   const numberedStops = listNumberedStops(stops);
   const distanceM = calculatePathDistanceM([getLastVisitedPoint(stops, route.start), stop.coordinates]);
   const heading = joinDetails(
-    t('driving.stopNumber', { number: numberedStops.indexOf(stop) + 1, total: numberedStops.length }),
+    format.convertToUpperCase(
+      t('driving.stopNumber', { number: numberedStops.indexOf(stop) + 1, total: numberedStops.length }),
+    ),
     distanceM > 0 && `≈ ${formatDistance(distanceM, format.language)}`,
   );
   const task = describeTask(t, format, stop);
@@ -57,7 +59,7 @@ export function CurrentStopCard({
     <Card className="gap-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="caption" weight="bold" color="primary">
-          {format.convertToUpperCase(heading)}
+          {heading}
         </Text>
         <Text variant="label" weight="bold" color={task.isAmount ? 'warning' : task.color}>
           {task.isAmount ? t('driving.collect', { amount: task.text }) : task.text}
@@ -72,7 +74,9 @@ export function CurrentStopCard({
         >
           <Text variant="heading">{getStopName(t, stop)}</Text>
           <Text variant="small" color="secondary">
-            {joinDetails(address?.text, address?.neighbourhood, formatItemCount(t, stop))}
+            {[address?.text, joinDetails(address?.neighbourhood, formatItemCount(t, stop))]
+              .filter(Boolean)
+              .join('\n')}
           </Text>
           <StopFlags stop={stop} />
         </Touchable>

@@ -28,7 +28,10 @@ export function LeaveBehindSheet({ isVisible, stops, onStart, onClose }: LeaveBe
   return (
     <BottomSheet
       isVisible={isVisible}
-      title={t('loadCheck.missingTitle', { count: missingCount })}
+      // A tick that was still being saved can complete the load while the sheet is open.
+      title={
+        missingCount > 0 ? t('loadCheck.missingTitle', { count: missingCount }) : t('loadCheck.complete')
+      }
       onClose={onClose}
       footer={
         <Button
@@ -36,13 +39,13 @@ export function LeaveBehindSheet({ isVisible, stops, onStart, onClose }: LeaveBe
           label={
             leftBehindOrderIds.length > 0
               ? t('loadCheck.startWithout', { count: leftBehindOrderIds.length })
-              : t('loadCheck.startAnyway')
+              : t(missingCount > 0 ? 'loadCheck.startAnyway' : 'routes.start')
           }
           onPress={() => onStart(leftBehindOrderIds)}
         />
       }
     >
-      <Notice tone="warning" message={t('loadCheck.missingMessage')} />
+      {missingCount > 0 && <Notice tone="warning" message={t('loadCheck.missingMessage')} />}
       <View>
         {deliveries.map(({ stop, missingItems }) => (
           <SwitchRow

@@ -19,8 +19,6 @@ interface LoadRowProps extends LoadEntry {
 export function LoadRow({ stop, item, isFirst, isLast, isDisabled, onToggle }: LoadRowProps): ReactNode {
   const { t } = useTranslation();
   const isLoaded = isItemLoaded(item);
-  // No-break spaces keep the size on one line.
-  const size = formatItemSize(t, item).replace(/ /g, '\u00a0');
 
   return (
     <View
@@ -41,11 +39,16 @@ export function LoadRow({ stop, item, isFirst, isLast, isDisabled, onToggle }: L
           color={isLoaded ? 'success' : 'icon'}
         />
         <View className="flex-1">
-          <Text variant="strong" weight="bold">
-            {getDisplayCode(item)}
-          </Text>
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text variant="strong" weight="bold">
+              {getDisplayCode(item)}
+            </Text>
+            <Text variant="small" color="secondary">
+              {formatItemSize(t, item)}
+            </Text>
+          </View>
           <Text variant="small" color="muted">
-            {joinDetails(getStopName(t, stop), item.pricing === 'perPiece' && item.kind, size)}
+            {joinDetails(getStopName(t, stop), item.pricing === 'perPiece' && item.kind)}
           </Text>
         </View>
         {isLoaded ? (

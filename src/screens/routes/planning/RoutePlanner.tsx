@@ -7,7 +7,7 @@ import { DriverPicker } from '../../../containers/DriverPicker';
 import { ListPlaceholder } from '../../../containers/ListPlaceholder';
 import { ReadOnlyNotice } from '../../../containers/ReadOnlyNotice';
 import { MAX_STOP_COUNT } from '../../../domain/routes/route';
-import { isStopPlaced } from '../../../domain/routes/stops';
+import { isStopPending, isStopPlaced } from '../../../domain/routes/stops';
 import { useFormat } from '../../../i18n';
 import { useListRoutesQuery, useListVisitsQuery } from '../../../store/routes/routeEndpoints';
 import { useCanWrite, useCurrentUser, usePermission, useToday } from '../../../store/session/sessionHooks';
@@ -44,6 +44,13 @@ export function RoutePlanner({ onBack }: { onBack?: () => void }): ReactNode {
   const { trips, ends, driverId } = plan;
   const trip = trips[tripIndex] ?? trips[0] ?? [];
   const startsNow = driverId === user.id && plan.date <= today && !runningRoute;
+  const nextOwnRoute = entries?.find(
+    ({ route, stops }) =>
+      route.driverId === user.id &&
+      route.state === 'draft' &&
+      route.date <= today &&
+      stops.some(isStopPending),
+  );
 
   async function handleOptimise(): Promise<void> {
     const orderIds = await optimiseTrips(trips, ends);
@@ -59,6 +66,41 @@ export function RoutePlanner({ onBack }: { onBack?: () => void }): ReactNode {
     if (!isSaved) return;
     if (!startsNow) showSuccess(t('planning.saved', { count: trips.length }));
     plan.updateChoices({ ...CLEARED_SELECTION, ...(driverId !== user.id && { driverId: null }) });
+  }
+
+  function renderFooter(): ReactNode {
+    if (trip.length === 0) {
+      return (
+        nextOwnRoute &&
+        !runningRoute && (
+          <Button
+            variant="dark"
+            label={t('routes.start')}
+            onPress={() => beginRoute(nextOwnRoute.route.id, nextOwnRoute.stops)}
+          />
+        )
+      );
+    }
+    return (
+      <>
+        <OptimiserNotice outcome={outcome} isSortedByDistance={plan.orderIds.length === 0} />
+        <ActionFooter>
+          {trip.filter(isStopPlaced).length > 1 && (
+            <Button
+              variant="secondary"
+              icon="sparkles-outline"
+              label={t('optimiser.optimise')}
+              onPress={handleOptimise}
+            />
+          )}
+          <Button
+            variant="dark"
+            label={t(startsNow ? 'routes.start' : 'planning.save')}
+            onPress={handleSave}
+          />
+        </ActionFooter>
+      </>
+    );
   }
 
   return (
@@ -89,29 +131,7 @@ export function RoutePlanner({ onBack }: { onBack?: () => void }): ReactNode {
           )}
         </>
       }
-      footer={
-        canWrite &&
-        trip.length > 0 && (
-          <>
-            <OptimiserNotice outcome={outcome} isSortedByDistance={plan.orderIds.length === 0} />
-            <ActionFooter>
-              {trip.filter(isStopPlaced).length > 1 && (
-                <Button
-                  variant="secondary"
-                  icon="sparkles-outline"
-                  label={t('optimiser.optimise')}
-                  onPress={handleOptimise}
-                />
-              )}
-              <Button
-                variant="dark"
-                label={t(startsNow ? 'routes.start' : 'planning.save')}
-                onPress={handleSave}
-              />
-            </ActionFooter>
-          </>
-        )
-      }
+      footer={canWrite && renderFooter()}
     >
       {trip.length > 0 ? (
         <PlanStops plan={plan} trip={trip} />

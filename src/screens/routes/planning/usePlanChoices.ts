@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import { useStoredDraft } from '../../../containers/useStoredDraft';
+import { useDraftStorage } from '../../../containers/useDraftStorage';
+import type { LocalDate } from '../../../domain/dates';
 import type { Coordinates } from '../../../domain/geography';
 import type { PlanFilter } from '../../../domain/routes/planning';
 import { useToday } from '../../../store/session/sessionHooks';
@@ -19,35 +20,47 @@ export interface PlanChoices extends PlanFilter {
 
 export const CLEARED_SELECTION = { neighbourhoodKeys: [], isIncludedByOrderId: {}, orderIds: [] };
 
+function buildDefaultChoices(date: LocalDate): PlanChoices {
+  return {
+    type: 'mixed',
+    date,
+    driverId: null,
+    endsAtPlant: false,
+    chosenStartPoint: null,
+    ...CLEARED_SELECTION,
+  };
+}
+
 /** The unsaved plan. It survives a restart of the app, and is dropped once its date has passed. */
 export function usePlanChoices(): {
   choices: PlanChoices;
   updateChoices: (changes: Partial<PlanChoices>) => void;
 } {
   const today = useToday();
-  const { restoredDraft, saveDraft } = useStoredDraft<PlanChoices>('routeDraft', 'plan');
+  const { readDraft, saveDraft } = useDraftStorage<PlanChoices>('route');
   const [editedChoices, setEditedChoices] = useState<PlanChoices | null>(null);
-  // An update can follow an await, during which the user made another one.
+  // An update can follow an await, during which the user made another one or the planner was unmounted.
   const latestChoices = useRef<PlanChoices | null>(null);
+  const defaultChoices = buildDefaultChoices(today);
 
-  function getValidChoices(candidate: PlanChoices | null | undefined): PlanChoices {
-    if (candidate && candidate.date >= today) return candidate;
-    return {
-      type: 'mixed',
-      date: today,
-      driverId: null,
-      endsAtPlant: false,
-      chosenStartPoint: null,
-      ...CLEARED_SELECTION,
-    };
+  useEffect(() => {
+    void readDraft().then((draft) => {
+      if (!draft || latestChoices.current) return;
+      latestChoices.current = draft.values;
+      setEditedChoices(draft.values);
+    });
+  }, [readDraft]);
+
+  function getValidChoices(choices: PlanChoices | null): PlanChoices {
+    return choices && choices.date >= today ? choices : defaultChoices;
   }
 
   function updateChoices(changes: Partial<PlanChoices>): void {
-    const newChoices = { ...getValidChoices(latestChoices.current ?? restoredDraft), ...changes };
-    latestChoices.current = newChoices;
-    setEditedChoices(newChoices);
-    saveDraft(newChoices);
+    const values = { ...getValidChoices(latestChoices.current), ...changes };
+    latestChoices.current = values;
+    setEditedChoices(values);
+    saveDraft({ initialValues: defaultChoices, values });
   }
 
-  return { choices: getValidChoices(editedChoices ?? restoredDraft), updateChoices };
+  return { choices: getValidChoices(editedChoices), updateChoices };
 }
