@@ -84,7 +84,7 @@ test('a purchase waits for its transfer under a reference', async ({ page, openA
   await page.getByRole('button', { name: 'Buy: 12-month plan' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
 
-  await expect(page.getByRole('button', { name: /12-month plan \w{10} ₺7,500.00/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /12-month plan ₺7,500.00 · \w{10}/ })).toBeVisible();
 });
 
 test('a deleted business returns to Welcome and cannot sign in', async ({ page, api, request, openApp }) => {

@@ -1,4 +1,4 @@
-import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 
 import { App } from '../App';
@@ -7,6 +7,9 @@ import { FakeDevice } from './support/FakeDevice';
 import { FakeServer } from './support/FakeServer';
 import { fillFields, pressControl } from './support/interactions';
 import { buildUser } from './support/records';
+
+// The tab navigator ends a transition with a timer of 32 ms.
+const TAB_TRANSITION_MS = 50;
 
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
@@ -49,6 +52,7 @@ test('the side rail leads out of a stacked screen on a wide display', async () =
   await renderApp({ width: 1280, url: 'kirkit://app/settings/prices' });
 
   fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
 
   expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add item type' })).toBeNull();

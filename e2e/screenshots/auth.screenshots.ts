@@ -1,8 +1,7 @@
 import { BusinessApi, buildCredentials } from '../support/BusinessApi';
+import { LONG_BUSINESS_NAME } from '../support/longNames';
 import { createInvitation } from '../support/staff';
 import { expect, test } from './fixtures';
-
-const LONG_BUSINESS_NAME = 'Karaosmanoğlu Halı ve Koltuk Yıkama Ltd.';
 
 test('welcome and register', async ({ page, t, captureScreen }) => {
   await page.goto('/app/');

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { BusinessApi } from '../support/BusinessApi';
+import { holdRequests } from '../support/heldRequests';
+import { LONG_BUSINESS_NAME, LONG_NAME } from '../support/longNames';
 import { expect, getSampleCredentials, test } from './fixtures';
 
-const LONG_NAME = 'Abdurrahman Muhammed Karaosmanoğlu Şahin';
-const LONG_BUSINESS_NAME = 'Karaosmanoğlu Halı ve Koltuk Yıkama Ltd.';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 test('settings', async ({ page, t, openApp, captureScreen }) => {
@@ -94,14 +94,12 @@ test('setup', async ({ page, request, t, openApp, captureScreen }) => {
 });
 
 test('plan', async ({ page, request, t, openApp, captureScreen }) => {
-  let releaseResponse = () => {};
-  const isReleased = new Promise<void>((resolve) => (releaseResponse = resolve));
-  await page.route('**/billing', (route) => isReleased.then(() => route.fulfill({ status: 400, json: {} })));
+  const failRequests = await holdRequests(page, '**/billing');
   await openApp('settings/plan', (await BusinessApi.register(request)).credentials);
   await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
   await captureScreen('plan-loading');
 
-  releaseResponse();
+  failRequests();
   const retryButton = page.getByRole('button', { name: t('common.retry') });
   await expect(retryButton).toBeVisible();
   await captureScreen('plan-error');

@@ -75,7 +75,7 @@ export function BottomSheet({
                 {title}
               </Text>
               {!!subtitle && (
-                <Text variant="small" color="muted">
+                <Text variant="small" color="muted" numberOfLines={2}>
                   {subtitle}
                 </Text>
               )}
@@ -86,6 +86,7 @@ export function BottomSheet({
               color="muted"
               label={t('common.close')}
               onPress={onClose}
+              className="self-start"
             />
           </View>
         </View>

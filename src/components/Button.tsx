@@ -19,14 +19,12 @@ const VARIANTS = {
   dangerText: { className: '', color: 'danger' },
 } as const satisfies Record<string, { className: string; color: ColorName }>;
 
-export type ButtonVariant = keyof typeof VARIANTS;
-
 export interface ButtonProps {
   /** The visible text, and the accessible label unless `accessibilityLabel` is given. */
   label: string;
   /** A returned promise shows a spinner until it settles. */
   onPress: () => unknown;
-  variant?: ButtonVariant;
+  variant?: keyof typeof VARIANTS;
   size?: 'large' | 'small';
   icon?: IconName;
   isDisabled?: boolean;

@@ -44,7 +44,9 @@ export function ConfirmDialog({
         </Text>
         {!!message && (
           <ScrollView className="grow-0">
-            <Text color="secondary">{message}</Text>
+            <Text variant="small" color="secondary">
+              {message}
+            </Text>
           </ScrollView>
         )}
         <Button

@@ -14,7 +14,11 @@ export interface FieldFrameProps {
 
 export function getFieldClassName(error: string | undefined, isFocused = false): string {
   const borderClassName = isFocused ? 'border-primary' : 'border-field';
-  return `min-h-12 flex-row items-center gap-2 rounded-field border bg-card px-3.5 ${error ? 'border-danger' : borderClassName}`;
+  // The outline shows the keyboard focus also on a field whose border shows an error.
+  const focusClassName = isFocused
+    ? `web:outline web:outline-1 ${error ? 'web:outline-danger' : 'web:outline-primary'}`
+    : '';
+  return `min-h-12 flex-row items-center gap-2 rounded-field border bg-card px-3.5 ${error ? 'border-danger' : borderClassName} ${focusClassName}`;
 }
 
 /** The label above a control, and its error or hint below. */

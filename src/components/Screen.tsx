@@ -55,7 +55,11 @@ export function Screen({
   return (
     <DefaultButtonScope>
       <View style={{ backgroundColor: colors[background] }} className="flex-1">
-        <ScreenHeader {...headerProps} />
+        <View className="border-b border-card bg-card">
+          <View style={columnStyle}>
+            <ScreenHeader {...headerProps} />
+          </View>
+        </View>
         <View className="flex-1">
           {scrolls ? (
             <KeyboardAwareScrollView

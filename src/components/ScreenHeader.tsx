@@ -17,7 +17,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="min-h-16 flex-row items-center gap-2.5 border-b border-card bg-card px-5 py-2">
+    <View className="min-h-16 flex-row items-center gap-2.5 bg-card px-5 py-2">
       {onBack && (
         <IconButton
           icon="arrow-back"

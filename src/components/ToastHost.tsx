@@ -22,7 +22,7 @@ function renderToast({ id, message, type }: { id: string; message: ReactNode; ty
   return (
     <View
       role="status"
-      style={shadows.overlay}
+      style={shadows.control}
       className={`mx-5 my-1 max-w-[90%] flex-row items-center gap-2 rounded-field px-4 py-3 ${type === 'danger' ? 'bg-danger' : 'bg-inverse'}`}
     >
       {type === 'success' && <Icon name="checkmark-circle" color="successTint" />}

@@ -9,6 +9,8 @@ import type { Language } from './i18n';
 moment.updateLocale('en', { week: { dow: 1, doy: 4 } });
 moment.locale('en');
 
+const MB_PER_GB = 1024;
+
 const SEPARATORS = {
   en: { group: ',', decimal: '.' },
   tr: { group: '.', decimal: ',' },
@@ -19,13 +21,11 @@ const DATE_PATTERNS = {
   medium: { en: 'D MMM YYYY', tr: 'D MMM YYYY' },
   long: { en: 'D MMMM YYYY', tr: 'D MMMM YYYY' },
   numeric: { en: 'DD.MM.YYYY', tr: 'DD.MM.YYYY' },
-  dayMonth: { en: 'D MMMM', tr: 'D MMMM' },
   month: { en: 'MMMM YYYY', tr: 'MMMM YYYY' },
   weekday: { en: 'ddd', tr: 'ddd' },
   weekdayDay: { en: 'ddd D', tr: 'D ddd' },
   withWeekday: { en: 'ddd D MMM YYYY', tr: 'D MMM YYYY ddd' },
   time: { en: 'HH:mm', tr: 'HH:mm' },
-  dateTime: { en: 'D MMM, HH:mm', tr: 'D MMM, HH:mm' },
 } as const;
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
@@ -59,6 +59,12 @@ export function formatNumber(value: number | string, language: Language, maxFrac
 
 export function formatArea(areaM2: number | string, language: Language): string {
   return `${formatNumber(areaM2, language)} m²`;
+}
+
+export function formatStorageSize(sizeMb: number, language: Language): string {
+  return sizeMb < MB_PER_GB
+    ? `${formatNumber(sizeMb, language, 1)} MB`
+    : `${formatNumber(sizeMb / MB_PER_GB, language, 1)} GB`;
 }
 
 /** Formats a "YYYY-MM-DD" date or a "YYYY-MM-DDTHH:mm" wall-clock time. */

@@ -35,7 +35,3 @@ void i18n.use(initReactI18next).init({
   // React escapes text itself.
   interpolation: { escapeValue: false },
 });
-
-export function getLanguage(): Language {
-  return i18n.language === 'tr' ? 'tr' : 'en';
-}

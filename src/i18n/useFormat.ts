@@ -18,6 +18,7 @@ import {
   formatLocalDate,
   formatMoney,
   formatNumber,
+  formatStorageSize,
 } from './format';
 import { i18n, type Language } from './i18n';
 
@@ -34,6 +35,7 @@ export interface Formatter {
   formatUnitPrice: (unitPrice: Money, pricing: Pricing) => string;
   formatNumber: (value: number | string, maxFractionDigits?: number) => string;
   formatArea: (areaM2: number | string) => string;
+  formatStorageSize: (sizeMb: number) => string;
   /** Defaults to "7 Jan", with the year when it is not the current one. */
   formatDate: (value: string, style?: DateStyle) => string;
   /** "Today", "Tomorrow" or "Yesterday", and otherwise as `formatDate`. */
@@ -73,6 +75,7 @@ export function createFormatter(language: Language, timeZone: string): Formatter
       t(`unitPrices.${pricing}`, { price: formatMoney(unitPrice, language) }),
     formatNumber: (value, maxFractionDigits) => formatNumber(value, language, maxFractionDigits),
     formatArea: (areaM2) => formatArea(areaM2, language),
+    formatStorageSize: (sizeMb) => formatStorageSize(sizeMb, language),
     formatDate,
     formatRelativeDate,
     formatTime: (value) => formatDate(value, 'time'),

@@ -57,3 +57,10 @@ test('upper case follows the language', () => {
     'SİPARİŞ ALINDI',
   ]);
 });
+
+test.each([
+  [49.96, '50 MB'],
+  [10_752, '10,5 GB'],
+])('a storage size of %d MB reads %s', (sizeMb, expected) => {
+  expect(turkish.formatStorageSize(sizeMb)).toBe(expected);
+});

@@ -56,6 +56,8 @@ export function Overlay({
     <Modal
       isVisible={isPresented || hasNestedModal}
       aria-label={label}
+      // A browser's covered modal loses its dialog role, and would be read as part of the page.
+      aria-hidden={Platform.OS === 'web' && hasNestedModal}
       // The library's own backdrop takes the keyboard focus in a browser.
       customBackdrop={
         <View

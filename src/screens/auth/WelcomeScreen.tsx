@@ -38,7 +38,7 @@ export function WelcomeScreen(): ReactNode {
           onPress={() => setIsChoosingLanguage(true)}
         />
       </View>
-      <ScrollView contentContainerClassName="grow justify-center gap-4 px-5 py-2">
+      <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-4 px-5 py-2">
         {!isWide && (
           <View className="max-h-96 min-h-32 grow rounded-sheet bg-primary-tint">
             <View className="absolute inset-2">
@@ -46,7 +46,7 @@ export function WelcomeScreen(): ReactNode {
             </View>
           </View>
         )}
-        <Text role="heading" variant="hero">
+        <Text role="heading" variant="hero" maxFontSizeMultiplier={1}>
           {t('auth.headline')}
         </Text>
         <View className="gap-2.5">

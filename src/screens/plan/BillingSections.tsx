@@ -64,7 +64,7 @@ export function BillingSections({
       <ListRow
         key={purchase.id}
         title={getPackageName(purchase)}
-        subtitle={isPending ? purchase.reference : formatDate(purchase.confirmedAt ?? purchase.createdAt)}
+        subtitle={`${formatMoney(purchase.price)} · ${isPending ? purchase.reference : formatDate(purchase.confirmedAt ?? purchase.createdAt)}`}
         leading={
           isPending ? (
             <IconTile icon="time-outline" tone="warning" />
@@ -72,7 +72,6 @@ export function BillingSections({
             <IconTile icon="checkmark" tone="success" />
           )
         }
-        value={formatMoney(purchase.price)}
         hasChevron={isPending}
         onPress={isPending ? () => sheet.open(purchase) : undefined}
       />

@@ -22,7 +22,7 @@ function Figure({ value, label }: { value: string; label: string }) {
 
 export function PlanStatusCard(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormat();
+  const { formatDate, formatNumber, formatStorageSize } = useFormat();
   const business = useBusiness();
   const plan = useIsReadOnly() ? 'expired' : business.plan;
   const endsAt = business.planEndsAt ?? business.trialEndsAt;
@@ -42,7 +42,7 @@ export function PlanStatusCard(): ReactNode {
       <Divider className="my-2.5" />
       <View className="flex-row gap-3">
         <Figure value={formatNumber(business.smsCredits)} label={t('plan.smsCredits')} />
-        <Figure value={`${formatNumber(freeMb, 0)} MB`} label={t('plan.freeStorage')} />
+        <Figure value={formatStorageSize(freeMb)} label={t('plan.freeStorage')} />
       </View>
     </Card>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Card, Pill, Text } from '../../components';
+import { Avatar, Card, Icon, Pill, Text } from '../../components';
 import { countDaysLeft } from '../../domain/dates';
 import { useBusiness, useCurrentUser, useIsReadOnly } from '../../store/session/sessionHooks';
 
@@ -20,7 +20,7 @@ export function ProfileCard({ onPress }: { onPress?: () => void }): ReactNode {
   const { t } = useTranslation();
   const { displayName, email, role } = useCurrentUser();
   return (
-    <Card onPress={onPress} className="flex-row items-center gap-4">
+    <Card onPress={onPress} className="flex-row items-center gap-3">
       <Avatar name={displayName} size="large" />
       <View className="flex-1">
         <Text variant="heading">{displayName}</Text>
@@ -32,6 +32,7 @@ export function ProfileCard({ onPress }: { onPress?: () => void }): ReactNode {
           <PlanPill />
         </View>
       </View>
+      {onPress && <Icon name="chevron-forward" size={18} color="icon" />}
     </Card>
   );
 }
