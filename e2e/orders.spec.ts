@@ -146,6 +146,7 @@ test('a repeat customer’s pickup takes three taps after the number is typed', 
 test('an unsaved order is back after a reload', async ({ page, openApp }) => {
   await openApp('orders/new');
   await page.getByLabel('Order note').fill('Ring twice');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Ring twice'));
   page.on('dialog', (dialog) => dialog.accept());
 
   await page.reload();
@@ -166,6 +167,30 @@ test.describe('on a wide screen', () => {
 
     await expect(page.getByRole('heading', { name: `Order #${order.number}` })).toBeVisible();
     await expect(page.getByRole('searchbox')).toBeVisible();
+  });
+
+  test('a caller is looked up and a pickup is booked with the keyboard alone', async ({
+    page,
+    api,
+    openApp,
+  }) => {
+    const customer = await api.createCustomer({ phone: '+905320000001' });
+    const order = await api.createOrder({ customer });
+    await openApp();
+    await expect(page.getByRole('button', { name: 'Ayşe Yılmaz' })).toBeVisible();
+    await page.getByRole('searchbox').pressSequentially('0001');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('heading', { name: `Order #${order.number}` })).toBeVisible();
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('searchbox')).toBeFocused();
+
+    await getButton(page, 'New order').press('Enter');
+    await page.getByRole('searchbox', { name: 'Phone number or name' }).pressSequentially('0001');
+    await page.keyboard.press('Enter');
+    await expect(page.getByText(`Already booked: #${order.number}`)).toBeVisible();
+    await page.keyboard.press('Control+Enter');
+
+    await expect(page.getByRole('heading', { name: `Order #${order.number + 1}` })).toBeVisible();
   });
 
   test('a saved order opens beside the list', async ({ page, api, openApp }) => {

@@ -16,7 +16,8 @@ export type OrderGroup = OrderStage | 'pickupsToday' | 'ready' | 'overdue' | 'to
 
 export interface OrderFilter {
   today: LocalDate;
-  limit: number;
+  /** Without it, every match. */
+  limit?: number;
   module?: OrderModule;
   group?: OrderGroup;
   query?: string;

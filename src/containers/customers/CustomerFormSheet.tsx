@@ -2,8 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, ErrorNotice, FormPhoneField, FormTextField } from '../../components';
+import { BottomSheet, Button, ErrorNotice, FormPhoneField, FormTextField, Notice } from '../../components';
+import { parsePhoneNumber } from '../../domain/phone';
 import type { Customer } from '../../domain/records';
+import { useFormDraft } from '../useFormDraft';
 import { useSheetForm } from '../useSheetForm';
 import { AddressDetailFields, AddressFields } from './AddressFields';
 import { buildCustomerSchema, type CustomerFormValues } from './customerForm';
@@ -20,6 +22,7 @@ interface CustomerFormSheetProps {
   /** Offered when the typed number already belongs to a customer. */
   onSelectExisting?: (customer: Customer) => void;
   onClose: () => void;
+  onHidden?: () => void;
 }
 
 export function CustomerFormSheet({
@@ -31,6 +34,7 @@ export function CustomerFormSheet({
   onSubmit,
   onSelectExisting,
   onClose,
+  onHidden,
 }: CustomerFormSheetProps): ReactNode {
   const { t } = useTranslation();
   const isNew = customerId === undefined;
@@ -42,6 +46,8 @@ export function CustomerFormSheet({
     onSubmit,
     onClose,
   });
+  const { isDraftRestored } = useFormDraft(form, 'customer', isVisible && isNew);
+  const hasInitialPhone = parsePhoneNumber(initialValues.phone) !== null;
   const phoneText = useWatch({ control: form.control, name: 'phone' });
 
   function handleSelectExisting(customer: Customer) {
@@ -54,6 +60,7 @@ export function CustomerFormSheet({
       isVisible={isVisible}
       title={t(isNew ? 'customers.newCustomer' : 'customers.edit')}
       onClose={handleClose}
+      onHidden={onHidden}
       footer={
         <>
           <ErrorNotice error={saveError} />
@@ -61,8 +68,15 @@ export function CustomerFormSheet({
         </>
       }
     >
+      {isDraftRestored && <Notice message={t('orderForm.draftRestored')} />}
       <FormProvider {...form}>
-        <FormPhoneField form={form} name="phone" nextName="name" label={t('customers.phone')} />
+        <FormPhoneField
+          form={form}
+          name="phone"
+          nextName="name"
+          autoFocus={isNew && !hasInitialPhone}
+          label={t('customers.phone')}
+        />
         <KnownPhoneNotice
           phoneText={phoneText}
           customerId={customerId}
@@ -72,13 +86,14 @@ export function CustomerFormSheet({
           form={form}
           name="name"
           nextName={isNew ? 'text' : 'secondPhone'}
+          autoFocus={isNew && hasInitialPhone}
           label={t('customers.name')}
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
         />
         {isNew && <AddressFields />}
-        {isExpanded ? (
+        {isExpanded || isDraftRestored ? (
           <>
             {isNew && <AddressDetailFields />}
             <FormPhoneField

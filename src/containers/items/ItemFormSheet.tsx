@@ -112,8 +112,7 @@ export function ItemFormSheet({
     form,
     inputMode: 'decimal',
     suffix: 'cm',
-    // A browser selects after a delay, and would then overwrite a digit typed at once into an empty field.
-    selectTextOnFocus: Boolean(item?.widthCm),
+    selectTextOnFocus: true,
     className: 'flex-1',
   } as const;
 

@@ -22,12 +22,13 @@ export function useStageMove(): MoveStage {
   const { showError, showSuccess } = useToast();
   const saveMutations = useSaveMutations();
 
-  function buildCancelQuestion({ paid }: Order): ConfirmOptions {
+  function buildCancelQuestion({ module, stage, paid }: Order): ConfirmOptions {
+    const returnMessage = module === 'carpet' && stage !== 'pickup' && t('stageMoves.cancelReturnMessage');
     const refundMessage =
       isPositiveMoney(paid) && t('stageMoves.cancelRefundMessage', { amount: formatMoney(paid) });
     return {
       title: t('stageMoves.cancelTitle'),
-      message: [t('stageMoves.cancelMessage'), refundMessage].filter(Boolean).join(' '),
+      message: [t('stageMoves.cancelMessage'), returnMessage, refundMessage].filter(Boolean).join(' '),
       confirmLabel: t('stageMoves.cancel'),
       cancelLabel: t('stageMoves.keepOrder'),
       isDestructive: true,

@@ -4,12 +4,17 @@ export const orders = {
   numberPending: 'Number pending',
   title: 'Order #{{number}}',
   searchPlaceholder: 'Name, phone or order number',
-  tiles: { pickupsToday: 'Pickups today', ready: 'Ready to go', overdue: 'Overdue' },
+  tiles: {
+    pickupsToday: 'Pickups today',
+    visitsToday: 'Visits today',
+    ready: 'Ready to go',
+    overdue: 'Overdue',
+  },
   itemCount: {
-    carpet_one: '{{count}} carpet',
-    carpet_other: '{{count}} carpets',
-    upholstery_one: '{{count}} piece',
-    upholstery_other: '{{count}} pieces',
+    carpet_one: '{{count}}\u00a0carpet',
+    carpet_other: '{{count}}\u00a0carpets',
+    upholstery_one: '{{count}}\u00a0piece',
+    upholstery_other: '{{count}}\u00a0pieces',
   },
   noItems: 'No items yet',
   openingBalance: 'Opening balance',
@@ -61,6 +66,7 @@ export const orderDetail = {
   details: 'Details',
   driver: 'Driver',
   notAssigned: 'Not assigned',
+  plannedFor: 'Due {{date}}',
   notPlanned: 'Not planned',
   payments: 'Payments',
   reversal: 'Reversal',
@@ -68,6 +74,7 @@ export const orderDetail = {
   created: 'Order created',
   movedBack: 'Moved back to {{stage}}',
   edit: 'Edit order',
+  repeat: 'Repeat order',
   copyTrackingLink: 'Copy tracking link',
   trackingLinkCopied: 'Tracking link copied',
   openTrackingPage: 'Open tracking page',
@@ -87,6 +94,7 @@ export const stageMoves = {
   cancel: 'Cancel order',
   cancelTitle: 'Cancel this order?',
   cancelMessage: 'A cancelled order cannot be reopened.',
+  cancelReturnMessage: 'The carpets stay under “To return” until they are handed back.',
   cancelRefundMessage: '{{amount}} has been paid and will show as “Refund due”.',
   keepOrder: 'Keep order',
   deliverTitle: 'Mark as delivered?',
@@ -98,6 +106,21 @@ export const stageMoves = {
   unmeasuredTitle_one: '{{count}} item is not measured',
   unmeasuredTitle_other: '{{count}} items are not measured',
   unmeasuredMessage: 'Every item must be measured before the order is delivered.',
+};
+
+export const orderDates = {
+  pickupDate: {
+    action: 'Set pickup date',
+    saved_one: 'Pickup: {{date}}',
+    saved_other: 'Pickup of {{count}} orders: {{date}}',
+    refused: 'These orders are not waiting for a pickup.',
+  },
+  deliveryDate: {
+    action: 'Set delivery date',
+    saved_one: 'Delivery: {{date}}',
+    saved_other: 'Delivery of {{count}} orders: {{date}}',
+    refused: 'Only an unfinished order can be delivered, and not before its pickup.',
+  },
 };
 
 export const orderItems = {
@@ -131,7 +154,7 @@ export const orderItems = {
     missing: 'Enter both sides',
     unreadable: 'Type a size such as 200 or 2.5 m',
     notWholeCm: 'Use whole centimetres, such as 125',
-    looksLikeMetres: 'Sizes are in cm: for 2 m, type 200',
+    looksLikeMetres: 'Sizes are in cm: for 2\u00a0m, type 200',
     outOfRange: 'Enter {{min}} to {{max}} cm',
   },
 };
@@ -139,12 +162,15 @@ export const orderItems = {
 export const orderForm = {
   save: 'Save order',
   saved: 'Order saved',
+  saveShortcut: 'Ctrl + Enter saves',
   totalSoFar: 'Total so far',
   customerPlaceholder: 'Phone number or name',
+  noMatchingCustomer: 'No customer matches this.',
+  alreadyBooked: 'Already booked: {{number}} · {{date}}',
   customerRequired: 'Choose a customer, or add a new one',
   changeCustomer: 'Change customer',
-  pastOrders_one: '{{count}} past order',
-  pastOrders_other: '{{count}} past orders',
+  pastOrders_one: '{{count}}\u00a0past order',
+  pastOrders_other: '{{count}}\u00a0past orders',
   addressRequired: 'Add the address for the pickup',
   pickupDate: 'Pickup date',
   appointmentTime: 'Time',

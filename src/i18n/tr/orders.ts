@@ -7,12 +7,12 @@ export const orders: Translation<typeof english.orders> = {
   numberPending: 'Numara bekleniyor',
   title: 'Sipariş #{{number}}',
   searchPlaceholder: 'Ad, telefon veya sipariş no',
-  tiles: { pickupsToday: 'Bugün alım', ready: 'Hazır', overdue: 'Geciken' },
+  tiles: { pickupsToday: 'Bugün alım', visitsToday: 'Bugün randevu', ready: 'Hazır', overdue: 'Geciken' },
   itemCount: {
-    carpet_one: '{{count}} halı',
-    carpet_other: '{{count}} halı',
-    upholstery_one: '{{count}} parça',
-    upholstery_other: '{{count}} parça',
+    carpet_one: '{{count}}\u00a0halı',
+    carpet_other: '{{count}}\u00a0halı',
+    upholstery_one: '{{count}}\u00a0parça',
+    upholstery_other: '{{count}}\u00a0parça',
   },
   noItems: 'Henüz ürün yok',
   openingBalance: 'Devir bakiyesi',
@@ -61,6 +61,7 @@ export const orderDetail: Translation<typeof english.orderDetail> = {
   details: 'Ayrıntılar',
   driver: 'Şoför',
   notAssigned: 'Atanmadı',
+  plannedFor: 'Plan: {{date}}',
   notPlanned: 'Planlanmadı',
   payments: 'Ödemeler',
   reversal: 'İade / düzeltme',
@@ -68,6 +69,7 @@ export const orderDetail: Translation<typeof english.orderDetail> = {
   created: 'Sipariş oluşturuldu',
   movedBack: 'Geri alındı: {{stage}}',
   edit: 'Siparişi düzenle',
+  repeat: 'Siparişi tekrarla',
   copyTrackingLink: 'Takip bağlantısını kopyala',
   trackingLinkCopied: 'Takip bağlantısı kopyalandı',
   openTrackingPage: 'Takip sayfasını aç',
@@ -87,6 +89,7 @@ export const stageMoves: Translation<typeof english.stageMoves> = {
   cancel: 'Siparişi iptal et',
   cancelTitle: 'Sipariş iptal edilsin mi?',
   cancelMessage: 'İptal edilen sipariş yeniden açılamaz.',
+  cancelReturnMessage: 'Halılar müşteriye verilene kadar “Geri verilecek” listesinde kalır.',
   cancelRefundMessage: 'Ödenen {{amount}}, “İade edilecek” olarak görünecek.',
   keepOrder: 'Sipariş kalsın',
   deliverTitle: 'Teslim edildi mi?',
@@ -98,6 +101,21 @@ export const stageMoves: Translation<typeof english.stageMoves> = {
   unmeasuredTitle_one: '{{count}} ürün ölçülmedi',
   unmeasuredTitle_other: '{{count}} ürün ölçülmedi',
   unmeasuredMessage: 'Teslimden önce her ürünün ölçülmesi gerekir.',
+};
+
+export const orderDates: Translation<typeof english.orderDates> = {
+  pickupDate: {
+    action: 'Alım tarihi',
+    saved_one: 'Alım tarihi: {{date}}',
+    saved_other: '{{count}} siparişin alım tarihi: {{date}}',
+    refused: 'Bu siparişler alım beklemiyor.',
+  },
+  deliveryDate: {
+    action: 'Teslim tarihi',
+    saved_one: 'Teslim tarihi: {{date}}',
+    saved_other: '{{count}} siparişin teslim tarihi: {{date}}',
+    refused: 'Teslim tarihi yalnızca açık siparişe verilir ve alımdan önce olamaz.',
+  },
 };
 
 export const orderItems: Translation<typeof english.orderItems> = {
@@ -131,7 +149,7 @@ export const orderItems: Translation<typeof english.orderItems> = {
     missing: 'İki kenarı da girin',
     unreadable: '200 veya 2,5 m gibi bir ölçü yazın',
     notWholeCm: '125 gibi tam santimetre yazın',
-    looksLikeMetres: 'Ölçüler cm’dir: 2 m için 200 yazın',
+    looksLikeMetres: 'Ölçüler cm’dir: 2\u00a0m için 200 yazın',
     outOfRange: '{{min}} ile {{max}} cm arasında girin',
   },
 };
@@ -139,12 +157,15 @@ export const orderItems: Translation<typeof english.orderItems> = {
 export const orderForm: Translation<typeof english.orderForm> = {
   save: 'Siparişi kaydet',
   saved: 'Sipariş kaydedildi',
+  saveShortcut: 'Ctrl + Enter ile kaydedin',
   totalSoFar: 'Ara toplam',
   customerPlaceholder: 'Telefon numarası veya ad',
+  noMatchingCustomer: 'Eşleşen müşteri yok.',
+  alreadyBooked: 'Bekleyen siparişi var: {{number}} · {{date}}',
   customerRequired: 'Bir müşteri seçin veya yenisini ekleyin',
   changeCustomer: 'Müşteriyi değiştir',
-  pastOrders_one: '{{count}} sipariş',
-  pastOrders_other: '{{count}} sipariş',
+  pastOrders_one: '{{count}}\u00a0sipariş',
+  pastOrders_other: '{{count}}\u00a0sipariş',
   addressRequired: 'Alım adresini ekleyin',
   pickupDate: 'Alım tarihi',
   appointmentTime: 'Saat',

@@ -9,6 +9,8 @@ import {
   FloatingButton,
   Screen,
   SearchField,
+  useIsWide,
+  useToast,
 } from '../../components';
 import { VirtualList } from '../../components/list/VirtualList';
 import { CustomerRow } from '../../components/CustomerRow';
@@ -20,9 +22,11 @@ import {
 } from '../../containers/customers/customerForm';
 import { CustomerFormSheet } from '../../containers/customers/CustomerFormSheet';
 import { ListPlaceholder } from '../../containers/ListPlaceholder';
+import { NoSearchResults } from '../../containers/NoSearchResults';
 import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
 import type { Customer, WithSyncState } from '../../domain/records';
-import { useListCustomersQuery } from '../../store/customers/customerEndpoints';
+import { readCustomers, useListCustomersQuery } from '../../store/customers/customerEndpoints';
+import { useAppDispatch } from '../../store/hooks';
 import { useCanWrite } from '../../store/session/sessionHooks';
 import { usePullToRefresh, useSaveMutations } from '../../store/sync/syncHooks';
 import { layout } from '../../theme';
@@ -39,17 +43,7 @@ interface CustomerListPaneProps {
 function EmptyCustomers({ isSearching, onCreate }: { isSearching: boolean; onCreate?: () => void }) {
   const { t } = useTranslation();
   const action = onCreate && { label: t('customers.add'), onPress: onCreate };
-  if (isSearching) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        tone="neutral"
-        title={t('common.noResults')}
-        message={t('orders.noResultsMessage')}
-        action={action}
-      />
-    );
-  }
+  if (isSearching) return <NoSearchResults action={action} />;
   return (
     <EmptyState
       icon="people-outline"
@@ -62,6 +56,9 @@ function EmptyCustomers({ isSearching, onCreate }: { isSearching: boolean; onCre
 
 export function CustomerListPane({ selectedCustomerId, onSelect }: CustomerListPaneProps): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isWide = useIsWide();
+  const { showError } = useToast();
   const saveMutations = useSaveMutations();
   const pullToRefresh = usePullToRefresh();
   const canCreate = useCanWrite('editCustomers');
@@ -75,6 +72,12 @@ export function CustomerListPane({ selectedCustomerId, onSelect }: CustomerListP
     const payload = buildCustomerCreate(values);
     await saveMutations([{ type: 'customer.create', payload }]);
     onSelect(payload.id);
+  }
+
+  async function openFirstMatch() {
+    const [customer] = await dispatch(readCustomers({ query: filter.query, limit: 1 }));
+    if (customer) onSelect(customer.id);
+    else if (canCreate) handleCreate();
   }
 
   function handleEndReached() {
@@ -98,7 +101,8 @@ export function CustomerListPane({ selectedCustomerId, onSelect }: CustomerListP
       actions={<CustomerListActions />}
       scrolls={false}
       floatingButton={
-        canCreate && (
+        canCreate &&
+        customers.length > 0 && (
           <FloatingButton label={t('customers.newCustomer')} icon="person-add" onPress={handleCreate} />
         )
       }
@@ -110,6 +114,10 @@ export function CustomerListPane({ selectedCustomerId, onSelect }: CustomerListP
           placeholder={t('customers.searchPlaceholder')}
           value={filter.query}
           onChangeText={(query) => setFilter({ query, limit: PAGE_SIZE })}
+          {...(isWide && {
+            blurOnSubmit: false,
+            onSubmitEditing: () => void openFirstMatch().catch(showError),
+          })}
         />
       </View>
       <VirtualList

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Card, Text } from '../../components';
+import { needsFullRow } from '../../components/needsFullRow';
 import { ContactButtons } from '../../containers/customers/ContactButtons';
 import { CustomerCollection } from '../../containers/payment/CustomerCollection';
 import { listActiveAddresses } from '../../domain/addresses';
@@ -30,6 +31,7 @@ export function ProfileSection({ customer }: { customer: Customer }): ReactNode 
   const { t } = useTranslation();
   const balance = useBalanceText(customer.balance);
   const name = customer.name || t('orders.unknownCustomer');
+  const isNameLong = needsFullRow(name);
   const phones = [customer.phone, customer.secondPhone].flatMap((phone) =>
     phone ? formatPhoneNumber(phone) : [],
   );
@@ -37,9 +39,9 @@ export function ProfileSection({ customer }: { customer: Customer }): ReactNode 
   return (
     <Card className="gap-4">
       <View className="flex-row items-center gap-3.5">
-        <Avatar name={name} size="large" />
+        <Avatar name={name} size={isNameLong ? undefined : 'large'} />
         <View className="flex-1">
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={isNameLong ? 'strong' : 'title'}>
             {name}
           </Text>
           <Text selectable variant="small" color="secondary">

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useIsWide } from '../../components';
 import { PendingScreen } from '../../components/PendingScreen';
 import type { LocalDate } from '../../domain/dates';
-import { useGetCustomerQuery } from '../../store/customers/customerEndpoints';
 import { useGetOrderQuery } from '../../store/orders/orderEndpoints';
 import { useToday } from '../../store/session/sessionHooks';
 import type { AppNavigation, StackRoute } from '../../types/navigation';
-import { buildCreateMutations, getCustomerValues, getNewOrderValues } from './form/orderForm';
+import { buildCreateMutations } from './form/orderForm';
 import { OrderFormView } from './form/OrderFormView';
+import { useNewOrderValues } from './form/useNewOrderValues';
 import { type OrderDraft, useOrderDraft } from './form/useOrderDraft';
 
 /** A draft from an earlier day must not book a pickup in the past. */
@@ -27,9 +27,10 @@ export function NewOrderScreen(): ReactNode {
   const { params } = useRoute<StackRoute<'NewOrder'>>();
   const isWide = useIsWide();
   const today = useToday();
-  const module = params?.module === 'upholstery' ? 'upholstery' : 'carpet';
-  const { data: customer, isLoading, error, refetch } = useGetCustomerQuery(params?.customerId ?? skipToken);
-  const { restoredDraft, ...draftStorage } = useOrderDraft(params?.customerId ?? 'new');
+  const { values, error, retry } = useNewOrderValues(params);
+  const { restoredDraft, ...draftStorage } = useOrderDraft(
+    params?.repeatOrderId ? `repeat:${params.repeatOrderId}` : (params?.customerId ?? 'new'),
+  );
   // The app can be killed after the order was saved and before its draft was removed.
   const savedOrder = useGetOrderQuery(restoredDraft?.values.id ?? skipToken);
 
@@ -38,19 +39,14 @@ export function NewOrderScreen(): ReactNode {
     else navigation.replace('OrderDetail', { orderId });
   }
 
-  if (isLoading || error || restoredDraft === undefined || savedOrder.isLoading) {
+  if (!values || restoredDraft === undefined || savedOrder.isLoading) {
     return (
-      <PendingScreen
-        title={t('orders.newOrder')}
-        onBack={navigation.goBack}
-        error={error}
-        onRetry={refetch}
-      />
+      <PendingScreen title={t('orders.newOrder')} onBack={navigation.goBack} error={error} onRetry={retry} />
     );
   }
   return (
     <OrderFormView
-      freshValues={{ ...getNewOrderValues(today, module), ...(customer && getCustomerValues(customer)) }}
+      freshValues={values}
       draftStorage={{
         ...draftStorage,
         restoredDraft: restoredDraft && !savedOrder.data ? updatePickupDate(restoredDraft, today) : null,

@@ -1,8 +1,16 @@
 import { fetchCustomer } from '../../api/customers/customers.api';
 import { fetchOrder, fetchOrderPage, type OrderPageQuery } from '../../api/orders/orders.api';
-import { countOrders, getOrder, listCustomerOrders, listOrders } from '../../storage/orderQueries';
+import {
+  countOrders,
+  getOrder,
+  listCustomerOrders,
+  listOrders,
+  type OrderEntry,
+  type OrderFilter,
+} from '../../storage/orderQueries';
 import { createEndpoint, createLocalQuery, localApi, remoteApi } from '../baseApi';
 import { requireSession, type StoreServices } from '../services';
+import type { AppThunk } from '../storeTypes';
 
 export const { useListOrdersQuery, useCountOrdersQuery, useGetOrderQuery, useListCustomerOrdersQuery } =
   localApi.injectEndpoints({
@@ -13,6 +21,12 @@ export const { useListOrdersQuery, useCountOrdersQuery, useGetOrderQuery, useLis
       listCustomerOrders: build.query(createLocalQuery(listCustomerOrders)),
     }),
   });
+
+/** Bypasses the query cache, for an action that cannot wait for the rendered list. */
+export function readOrders(filter: OrderFilter): AppThunk<Promise<OrderEntry[]>> {
+  return (_dispatch, _getState, services) =>
+    requireSession(services).database.read((connection) => listOrders(connection, filter));
+}
 
 async function downloadOrderPage(
   services: StoreServices,

@@ -8,7 +8,9 @@ declare module '../navigation' {
 
   interface StackParams {
     OrderDetail: { orderId: string };
-    NewOrder: { customerId?: string; module?: components['schemas']['OrderModule'] } | undefined;
+    NewOrder:
+      | { customerId?: string; repeatOrderId?: string; module?: components['schemas']['OrderModule'] }
+      | undefined;
     EditOrder: { orderId: string };
   }
 }

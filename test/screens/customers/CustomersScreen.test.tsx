@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { CustomersScreen } from '../../../src/screens/customers/CustomersScreen';
@@ -63,6 +64,21 @@ test('a customer is saved with the optional details, and its card opens', async 
     addresses: [{ label: 'Home', text: 'Bağdat Cd. 5', neighbourhood: 'Göztepe', directions: 'Third floor' }],
   });
   expect(navigations).toMatchObject([{ name: 'CustomerDetail', params: { customerId: payload.id } }]);
+});
+
+test('an unsaved customer survives the app being killed', async () => {
+  const app = await renderCustomers();
+  await pressControl('New customer');
+  await fillField('Name', 'Zeynep');
+  // A killed app does not unmount, so its storage stays as it is now.
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  screen.unmount();
+  await AsyncStorage.multiSet(storedEntries);
+  await renderScreen(CustomersScreen, { app: await app.restartApp() });
+
+  await pressControl('New customer');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Zeynep');
 });
 
 test('an incomplete number is refused beside its field', async () => {

@@ -1,9 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addDays } from '../../../src/domain/dates';
 import { NewOrderScreen } from '../../../src/screens/orders/NewOrderScreen';
-import { fillField, pressControl } from '../../support/interactions';
-import { ADDRESS_ID, buildCustomer, buildPriceItem, CUSTOMER_ID, TODAY } from '../../support/records';
+import { fillField, flushLocalData, pressControl } from '../../support/interactions';
+import {
+  ADDRESS_ID,
+  buildCustomer,
+  buildItem,
+  buildOrder,
+  buildPriceItem,
+  CUSTOMER_ID,
+  TODAY,
+} from '../../support/records';
 import { PREVIOUS_ROUTE_NAME, renderScreen } from '../../support/renderScreen';
 import { startTestStore } from '../../support/testStore';
 
@@ -14,8 +22,8 @@ const priceItems = [
 ];
 const forCustomer = { params: { customerId: CUSTOMER_ID } };
 
-function renderNewOrder({ customer = buildCustomer(), ...options } = {}) {
-  return renderScreen(NewOrderScreen, { records: { customers: [customer], priceItems }, ...options });
+function renderNewOrder({ customer = buildCustomer(), orders = [], ...options } = {}) {
+  return renderScreen(NewOrderScreen, { records: { customers: [customer], orders, priceItems }, ...options });
 }
 
 test('a repeat customer is picked by number, and the order opens after saving', async () => {
@@ -34,6 +42,38 @@ test('a repeat customer is picked by number, and the order opens after saving', 
   ]);
   expect(navigations).toMatchObject([
     { name: 'OrderDetail', params: { orderId: server.mutations[0].payload.id } },
+  ]);
+});
+
+test('the return key picks the only match before the list has shown it', async () => {
+  await renderNewOrder();
+
+  fireEvent.changeText(await screen.findByLabelText(SEARCH_LABEL), '0001');
+  fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing');
+  await flushLocalData();
+
+  expect(screen.getByRole('button', { name: 'Change customer' })).toBeOnTheScreen();
+});
+
+test('a pickup that is already booked for the customer is named', async () => {
+  await renderNewOrder({ ...forCustomer, orders: [buildOrder()] });
+
+  expect(await screen.findByText('Already booked: #1042 · Today')).toBeOnTheScreen();
+});
+
+test('a repeated order has the collected items at the current price', async () => {
+  const items = [
+    buildItem({ priceItemId: priceItems[0].id, unitPrice: '1.00', status: 'delivered', note: 'Stain' }),
+    buildItem({ status: 'notCollected' }),
+  ];
+  const order = buildOrder({ stage: 'delivered', items });
+  const params = { customerId: CUSTOMER_ID, repeatOrderId: order.id };
+  const { server } = await renderNewOrder({ orders: [order], params });
+
+  await pressControl('Save order');
+
+  expect(server.mutations[0].payload.items).toMatchObject([
+    { unitPrice: priceItems[0].unitPrice, widthCm: 200, note: '', status: 'received' },
   ]);
 });
 

@@ -1,14 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { addDays } from '../../../src/domain/dates';
 import { OrderDetailScreen } from '../../../src/screens/orders/OrderDetailScreen';
 import { listAppliedDrafts, listButtonNames, pressControl } from '../../support/interactions';
+import { pickDate } from '../../support/pickDate';
 import {
   buildCustomer,
   buildItem,
   buildOrder,
   buildPayment,
   CUSTOMER_ID,
+  TODAY,
   USER_ID,
 } from '../../support/records';
 import { renderScreen } from '../../support/renderScreen';
@@ -70,6 +73,40 @@ test('Call offers both numbers of a customer who has two', async () => {
   await pressControl('0216 333 00 00');
 
   expect(openUrl).toHaveBeenLastCalledWith('tel:+902163330000');
+});
+
+test('the stages end with the planned delivery date', async () => {
+  await renderOrderDetail({ stage: 'washing', deliveryDate: '2099-03-05' });
+
+  expect(screen.getByText(/^Due .*Mar/)).toBeOnTheScreen();
+});
+
+test('a tap on the pickup date changes it', async () => {
+  const { server, order } = await renderOrderDetail();
+
+  await pressControl(/Pickup date/);
+  await pickDate(addDays(TODAY, 2));
+
+  expect(server.mutations).toMatchObject([{ payload: { id: order.id, pickupDate: addDays(TODAY, 2) } }]);
+});
+
+test('accounting cannot change the dates', async () => {
+  await renderOrderDetail({}, { role: 'accounting' });
+
+  expect(screen.queryByRole('button', { name: /Pickup date|Delivery date/ })).toBeNull();
+});
+
+test('"Repeat order" opens the form for a copy', async () => {
+  const { navigations, order } = await renderOrderDetail({
+    stage: 'delivered',
+    items: [buildItem({ status: 'delivered' })],
+  });
+
+  await pressControl('Repeat order');
+
+  expect(navigations).toMatchObject([
+    { name: 'NewOrder', params: { customerId: CUSTOMER_ID, repeatOrderId: order.id } },
+  ]);
 });
 
 test('a measured order advances without a question', async () => {

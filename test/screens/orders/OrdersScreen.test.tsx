@@ -1,11 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { addDays } from '../../../src/domain/dates';
 import { OrdersScreen } from '../../../src/screens/orders/OrdersScreen';
 import { saveMutations } from '../../../src/store/sync/syncThunks';
 import { HttpError } from '../../support/FakeServer';
-import { fillField, pressControl } from '../../support/interactions';
+import { fillField, flushLocalData, pressControl } from '../../support/interactions';
+import { pickDate } from '../../support/pickDate';
 import {
   ADDRESS_ID,
   buildCustomer,
@@ -105,6 +106,50 @@ test.each(['ismail', '0532 000 00 02', '#1051'])('the search "%s" finds its orde
   expect(listOrderNumbers()).toEqual(['#1051']);
 });
 
+test('a new search clears the stage filter', async () => {
+  await renderOrders([buildOrder({ stage: 'washing' })]);
+  await pressControl('Pickup 0', 'radio');
+
+  await fillField(SEARCH_LABEL, 'ayse');
+
+  expect(listOrderNumbers()).toEqual(['#1042']);
+});
+
+test('a delivered order with a carpet that was added later is listed under "To return"', async () => {
+  const deliveredItem = buildItem({ status: 'delivered' });
+  await renderOrders([
+    buildOrder({ number: 1, stage: 'delivered', items: [deliveredItem] }),
+    buildOrder({ number: 2, stage: 'delivered', items: [deliveredItem, buildItem()] }),
+  ]);
+
+  await pressControl('To return 1', 'radio');
+
+  expect(listOrderNumbers()).toEqual(['#2']);
+});
+
+test('"Select all" includes the orders after the first page', async () => {
+  await renderOrders(Array.from({ length: 51 }, (_, index) => buildOrder({ number: index + 1 })));
+
+  await pressControl('Select');
+  await pressControl('Select all');
+
+  expect(await screen.findByText('51 selected')).toBeOnTheScreen();
+});
+
+test('the selected pickups move to another day', async () => {
+  const waitingOrder = buildOrder({ number: 1 });
+  const { server } = await renderOrders([waitingOrder, buildOrder({ number: 2, stage: 'washing' })]);
+  await pressControl('Select');
+  await pressControl('Select all');
+
+  await pressControl('Set pickup date');
+  await pickDate(addDays(TODAY, 1));
+
+  expect(server.mutations).toMatchObject([
+    { payload: { id: waitingOrder.id, pickupDate: addDays(TODAY, 1) } },
+  ]);
+});
+
 test('a search points to matches in the other module', async () => {
   await renderOrders([buildOrder({ module: 'upholstery' })]);
 
@@ -158,6 +203,17 @@ test('older orders are downloaded a page at a time', async () => {
   await pressControl('Show older orders');
 
   expect(listOrderNumbers()).toEqual(['#1', '#2']);
+});
+
+test('a failed download of a finished stage is not shown as an empty list', async () => {
+  const { server } = await renderOrders([]);
+  server.on('GET /orders', () => {
+    throw new HttpError(400, 'invalid_data');
+  });
+
+  await pressControl('Cancelled', 'radio');
+
+  expect(screen.queryByText('Nothing here right now')).toBeNull();
 });
 
 test('a failed download of older orders can be retried', async () => {
@@ -236,18 +292,28 @@ test('on a phone, a row opens the order as a screen', async () => {
   expect(navigations).toMatchObject([{ name: 'OrderDetail', params: { orderId: order.id } }]);
 });
 
-test('on a wide screen, a row opens the order beside the list', async () => {
+describe('on a wide screen', () => {
   const phoneWindow = Dimensions.get('window');
-  Dimensions.set({ window: { ...phoneWindow, width: 1280 } });
-  try {
+  beforeEach(() => Dimensions.set({ window: { ...phoneWindow, width: 1280 } }));
+  afterEach(() => act(() => Dimensions.set({ window: phoneWindow })));
+
+  test('a row opens the order beside the list', async () => {
     await renderOrders([buildOrder()]);
 
     await pressControl('Ayşe Yılmaz');
 
     expect(screen.getByText('Order #1042')).toBeOnTheScreen();
-  } finally {
-    act(() => Dimensions.set({ window: phoneWindow }));
-  }
+  });
+
+  test('the return key opens the first match before the list has shown it', async () => {
+    await renderOrders([buildOrder({ number: 1051, customerId: ismail.id }), buildOrder()]);
+
+    fireEvent.changeText(await screen.findByLabelText(SEARCH_LABEL), '0002');
+    fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing');
+    await flushLocalData();
+
+    expect(await screen.findByText('Order #1051')).toBeOnTheScreen();
+  });
 });
 
 test('in Turkish, a row has Turkish words and separators', async () => {

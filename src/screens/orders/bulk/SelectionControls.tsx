@@ -18,22 +18,22 @@ export function SelectButton({ selection }: { selection: OrderSelection }): Reac
   return (
     <Button
       label={t(selection.isActive ? 'selection.clear' : 'selection.start')}
-      onPress={() => selection.select([])}
+      onPress={selection.selectNone}
       {...buttonProps}
     />
   );
 }
 
-export function SelectionFooter({
-  selection: { actions, orders, end },
+export function BulkActionButtons({
+  selection: { actions, orders, endSelection },
 }: {
   selection: OrderSelection;
 }): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center gap-2.5">
       {actions.map(({ name, Action }) => (
-        <View key={name} className="grow">
-          <Action orders={orders} onDone={end} />
+        <View key={name} className="grow basis-36">
+          <Action orders={orders} onDone={endSelection} />
         </View>
       ))}
     </View>

@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import type { Permission } from '../../../domain/permissions';
 import { AssignDriverAction } from './AssignDriverAction';
 import type { BulkActionProps } from './bulkAction';
-import { DeliveryDateAction } from './DeliveryDateAction';
+import { DeliveryDateAction, PickupDateAction } from './DateActions';
 import { MoveStageAction } from './MoveStageAction';
 
 export interface BulkAction {
@@ -15,6 +15,7 @@ export interface BulkAction {
 
 /** What can be done to several orders at once, in the order of the footer's buttons. */
 export const BULK_ACTIONS: BulkAction[] = [
+  { name: 'setPickupDate', permission: 'editOrders', Action: PickupDateAction },
   { name: 'setDeliveryDate', permission: 'editOrders', Action: DeliveryDateAction },
   { name: 'assignDriver', permission: 'assignDriver', Action: AssignDriverAction },
   { name: 'moveStage', permission: 'advanceStage', Action: MoveStageAction },

@@ -2,10 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { BackHandler } from 'react-native';
 
+import { useToast } from '../../../components';
 import { hasPermission } from '../../../domain/permissions';
 import type { Order } from '../../../domain/records';
-import type { OrderEntry } from '../../../storage/orderQueries';
 import { useCurrentUser, useIsReadOnly } from '../../../store/session/sessionHooks';
+import type { OrderList } from '../list/useOrderList';
 import { BULK_ACTIONS, type BulkAction } from './bulkActions';
 
 export interface OrderSelection {
@@ -15,20 +16,22 @@ export interface OrderSelection {
   /** Only those that the list shows, so that no action changes an order that a filter hides. */
   orders: Order[];
   isEverythingSelected: boolean;
-  /** Starts selecting, with exactly these orders. */
-  select: (orderIds: string[]) => void;
-  selectAll: () => void;
-  toggle: (orderId: string) => void;
-  end: () => void;
+  /** Starts selecting, or clears the selection. */
+  selectNone: () => void;
+  /** Also selects the matches that the list has not loaded yet. */
+  selectAll: () => Promise<void>;
+  toggleOrder: (orderId: string) => void;
+  endSelection: () => void;
 }
 
-export function useOrderSelection(entries: OrderEntry[]): OrderSelection {
+export function useOrderSelection({ entries, hasMoreEntries, showAllEntries }: OrderList): OrderSelection {
+  const { showError } = useToast();
   const { role } = useCurrentUser();
   const isReadOnly = useIsReadOnly();
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const actions = BULK_ACTIONS.filter(({ permission }) => !isReadOnly && hasPermission(role, permission));
   const isActive = selectedIds !== null && actions.length > 0;
-  const orders = entries.map(({ order }) => order).filter(({ id }) => selectedIds?.includes(id));
+  const orders = entries.map(({ order }) => order).filter(({ id }) => selectedIds?.has(id));
 
   useFocusEffect(
     useCallback(() => {
@@ -45,13 +48,19 @@ export function useOrderSelection(entries: OrderEntry[]): OrderSelection {
     actions,
     isActive,
     orders,
-    isEverythingSelected: orders.length === entries.length,
-    select: setSelectedIds,
-    selectAll: () => setSelectedIds(entries.map(({ order }) => order.id)),
-    toggle: (orderId) =>
-      setSelectedIds((ids) =>
-        ids?.includes(orderId) ? ids.filter((id) => id !== orderId) : [...(ids ?? []), orderId],
+    isEverythingSelected: !hasMoreEntries && orders.length === entries.length,
+    selectNone: () => setSelectedIds(new Set()),
+    selectAll: () =>
+      showAllEntries().then(
+        (allEntries) => setSelectedIds(new Set(allEntries.map(({ order }) => order.id))),
+        showError,
       ),
-    end: () => setSelectedIds(null),
+    toggleOrder: (orderId) =>
+      setSelectedIds((previousIds) => {
+        const ids = new Set(previousIds);
+        if (!ids.delete(orderId)) ids.add(orderId);
+        return ids;
+      }),
+    endSelection: () => setSelectedIds(null),
   };
 }

@@ -19,7 +19,9 @@ export function CustomerSection({ entry: { customer, address } }: { entry: Order
     <Card padding="rows" className="pb-4 pt-1">
       <ListRow
         title={name}
-        subtitle={address ? formatAddress(address) : formatPhoneNumber(customer.phone)}
+        subtitle={[formatPhoneNumber(customer.phone), address && formatAddress(address)]
+          .filter(Boolean)
+          .join('\n')}
         leading={<Avatar name={name} />}
         hasChevron
         onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}

@@ -4,73 +4,59 @@ import { View } from 'react-native';
 
 import { Icon, type IconName, ListCard, SectionLabel, Text, Touchable } from '../../../components';
 import { AssignDriverSheet } from '../../../containers/orders/AssignDriverSheet';
+import { OrderDatePicker } from '../../../containers/orders/OrderDatePicker';
+import { hasDeliveryVisit, isVisitPending, type OrderDateField } from '../../../domain/orderDates';
 import type { Order } from '../../../domain/records';
 import { useFormat } from '../../../i18n';
 import { useListUsersQuery } from '../../../store/business/businessEndpoints';
 import { useCanWrite } from '../../../store/session/sessionHooks';
+
+const DATE_FIELDS = ['pickupDate', 'deliveryDate'] as const;
 
 interface DetailRowProps {
   icon: IconName;
   label: string;
   value: string | null | undefined;
   placeholder?: string;
-  hasChevron?: boolean;
+  accessibilityHint?: string;
+  /** Omit it for a value that the user cannot change. */
+  onPress?: () => void;
 }
 
-function DetailRow({ icon, label, value, placeholder, hasChevron }: DetailRowProps) {
-  return (
+function DetailRow({ icon, label, value, placeholder, accessibilityHint, onPress }: DetailRowProps) {
+  const row = (
     <View className="min-h-12 flex-row items-center gap-2.5 py-2">
       <Icon name={icon} size={18} color="muted" />
-      <Text variant="small" color="secondary">
-        {label}
-      </Text>
-      <Text
-        variant={value ? 'label' : 'small'}
-        color={value ? 'main' : 'muted'}
-        className="flex-1 text-right"
-      >
-        {value || placeholder}
-      </Text>
-      {hasChevron && <Icon name="chevron-forward" size={18} color="icon" />}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2.5">
+        <Text variant="small" color="secondary">
+          {label}
+        </Text>
+        <Text variant={value ? 'label' : 'small'} color={value ? 'main' : 'muted'} className="shrink">
+          {value || placeholder}
+        </Text>
+      </View>
+      {onPress && <Icon name="chevron-forward" size={18} color="icon" />}
     </View>
   );
-}
-
-function DriverRow({ order }: { order: Order }) {
-  const { t } = useTranslation();
-  const { data: users = [] } = useListUsersQuery(undefined);
-  const canAssign = useCanWrite('assignDriver') && !order.isOpeningBalance;
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const driverName = users.find(({ id }) => id === order.driverId)?.displayName;
-  const row = (
-    <DetailRow
-      icon="car-outline"
-      label={t('orderDetail.driver')}
-      value={driverName}
-      placeholder={t('orderDetail.notAssigned')}
-      hasChevron={canAssign}
-    />
-  );
-  if (!canAssign) return row;
-
+  if (!onPress) return row;
   return (
-    <>
-      <Touchable accessibilityHint={t('assignment.assignDriver')} onPress={() => setIsSheetVisible(true)}>
-        {row}
-      </Touchable>
-      <AssignDriverSheet
-        orders={[order]}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
-    </>
+    <Touchable accessibilityHint={accessibilityHint} onPress={onPress}>
+      {row}
+    </Touchable>
   );
 }
 
 export function DetailsSection({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
+  const { data: users = [] } = useListUsersQuery(undefined);
+  const canEdit = useCanWrite('editOrders');
+  const canAssign = useCanWrite('assignDriver');
+  const [openSheet, setOpenSheet] = useState<OrderDateField | 'driver' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
   const formatDay = (date: string) => formatRelativeDate(date, 'withWeekday');
+  const getDateHandler = (field: OrderDateField) =>
+    canEdit && isVisitPending(order, field) ? () => setOpenSheet(field) : undefined;
 
   return (
     <>
@@ -80,15 +66,38 @@ export function DetailsSection({ order }: { order: Order }): ReactNode {
           icon="calendar-outline"
           label={t(order.module === 'upholstery' ? 'plant.appointment' : 'orderForm.pickupDate')}
           value={[formatDay(order.pickupDate), order.appointmentTime].filter(Boolean).join(', ')}
+          onPress={getDateHandler('pickupDate')}
         />
+        {hasDeliveryVisit(order) && (
+          <DetailRow
+            icon="flag-outline"
+            label={t('orderForm.deliveryDate')}
+            value={order.deliveryDate && formatDay(order.deliveryDate)}
+            placeholder={t('orderDetail.notPlanned')}
+            onPress={getDateHandler('deliveryDate')}
+          />
+        )}
         <DetailRow
-          icon="flag-outline"
-          label={t('orderForm.deliveryDate')}
-          value={order.deliveryDate && formatDay(order.deliveryDate)}
-          placeholder={t('orderDetail.notPlanned')}
+          icon="car-outline"
+          label={t('orderDetail.driver')}
+          value={users.find(({ id }) => id === order.driverId)?.displayName}
+          placeholder={t('orderDetail.notAssigned')}
+          accessibilityHint={t('assignment.assignDriver')}
+          onPress={canAssign ? () => setOpenSheet('driver') : undefined}
         />
-        <DriverRow order={order} />
       </ListCard>
+      {DATE_FIELDS.map((field) => (
+        <OrderDatePicker
+          key={field}
+          orders={[order]}
+          field={field}
+          isVisible={openSheet === field}
+          onClose={closeSheet}
+        />
+      ))}
+      {canAssign && (
+        <AssignDriverSheet orders={[order]} isVisible={openSheet === 'driver'} onClose={closeSheet} />
+      )}
     </>
   );
 }

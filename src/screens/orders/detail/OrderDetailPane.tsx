@@ -6,6 +6,7 @@ import { NoteCard } from '../../../components/NoteCard';
 import { PendingScreen } from '../../../components/PendingScreen';
 import { OrderMediaCard } from '../../../containers/media/OrderMediaCard';
 import { useOrderEntry } from '../../../containers/orders/useOrderEntry';
+import { OrderPaymentNotices } from '../../../containers/payment/OrderPaymentNotices';
 import { PaymentSheet } from '../../../containers/payment/PaymentSheet';
 import { OrderPrintButton } from '../../../containers/printing/OrderPrintButton';
 import { ReadOnlyNotice } from '../../../containers/ReadOnlyNotice';
@@ -51,14 +52,15 @@ function OrderDetail({ entry, onBack }: { entry: OrderEntry; onBack?: () => void
     >
       <ReadOnlyNotice />
       <SyncStateNotice syncState={order.syncState} />
+      <OrderPaymentNotices order={order} />
       {!order.isOpeningBalance && <StageSection order={order} />}
       <CustomerSection entry={entry} />
       <NoteCard label={t('orderForm.notes')} text={order.notes} />
       <NoteCard label={t('customers.notes')} text={customer?.notes ?? ''} />
       <ItemsSection order={order} />
+      {!order.isOpeningBalance && <DetailsSection order={order} />}
       <OrderMediaCard order={order} />
       <PaymentsSection order={order} />
-      {!order.isOpeningBalance && <DetailsSection order={order} />}
       <OrderSmsSection order={order} />
       <HistorySection order={order} />
       <PaymentSheet isVisible={isPaying} orderId={order.id} onClose={() => setIsPaying(false)} />

@@ -24,9 +24,9 @@ export function OrderTotals({ order }: { order: Order }): ReactNode {
   const balanceLabel = t(isRefundDue ? 'orders.refundDue' : 'orderDetail.balance');
   const balanceText = formatMoney(isRefundDue ? refundDue : getAmountDue(order));
   const amounts = [
-    isPositiveMoney(discountTotal) && `${t('orderDetail.discount')} ${formatMoney(discountTotal)}`,
-    `${t('orderDetail.total')} ${formatMoney(order.total)}`,
-    `${t('orderDetail.paid')} ${formatMoney(order.paid)}`,
+    isPositiveMoney(discountTotal) && `${t('orderDetail.discount')}\u00a0${formatMoney(discountTotal)}`,
+    `${t('orderDetail.total')}\u00a0${formatMoney(order.total)}`,
+    `${t('orderDetail.paid')}\u00a0${formatMoney(order.paid)}`,
   ];
 
   return (

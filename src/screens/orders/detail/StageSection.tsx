@@ -31,6 +31,8 @@ function StageSummary({ order }: { order: Order }): ReactNode {
     );
   }
   const captions = Object.fromEntries(getStageDates(order).map(([stage, date]) => [stage, formatDate(date)]));
+  if (order.deliveryDate && order.stage !== 'delivered')
+    captions.delivered = t('orderDetail.plannedFor', { date: formatDate(order.deliveryDate) });
   return (
     <Card>
       <StageProgress stage={order.stage} captions={captions} />

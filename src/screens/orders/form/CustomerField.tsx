@@ -4,16 +4,17 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Button, Card, Notice, SkeletonList, Text } from '../../../components';
+import { Avatar, Button, Card, SkeletonList, Text } from '../../../components';
+import { FocusRegion } from '../../../components/FocusRegion';
 import { type CustomerFormValues, getNewCustomerValues } from '../../../containers/customers/customerForm';
 import { CustomerFormSheet } from '../../../containers/customers/CustomerFormSheet';
+import { useRegionFocus } from '../../../containers/useRegionFocus';
 import { useSheetTarget } from '../../../containers/useSheetTarget';
-import { isPositiveMoney } from '../../../domain/money';
 import { formatPhoneNumber } from '../../../domain/phone';
 import type { Customer } from '../../../domain/records';
-import { useFormat } from '../../../i18n';
 import { useGetCustomerQuery } from '../../../store/customers/customerEndpoints';
 import { AddressButton, AddressField } from './AddressField';
+import { CustomerReminders } from './CustomerReminders';
 import { CustomerSearch } from './CustomerSearch';
 import { getCustomerValues, type OrderFieldProps, setOrderValues } from './orderForm';
 
@@ -50,18 +51,6 @@ function ChosenCustomer({ customer, description, onChange }: ChosenCustomerProps
   );
 }
 
-/** What the person on the phone should know before taking another order. */
-function CustomerReminder({ customer: { balance, notes } }: { customer: Customer }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormat();
-  const title = isPositiveMoney(balance)
-    ? t('orders.amountDue', { amount: formatMoney(balance) })
-    : undefined;
-  return title || notes ? (
-    <Notice tone={title ? 'warning' : 'neutral'} title={title} message={notes} />
-  ) : null;
-}
-
 export function CustomerField({
   form,
   values,
@@ -72,6 +61,7 @@ export function CustomerField({
   const { customerId, addressId, newCustomer } = values;
   const { currentData: customer } = useGetCustomerQuery(customerId || skipToken);
   const customerSheet = useSheetTarget<CustomerFormValues>();
+  const { regionRef, focusRegion } = useRegionFocus(customerId || newCustomer?.phone);
   const handleSelect = (match: Customer) => setOrderValues(form, getCustomerValues(match));
   const handleChange = canChangeCustomer ? () => setOrderValues(form, NO_CUSTOMER) : undefined;
 
@@ -106,7 +96,7 @@ export function CustomerField({
             error={errors.addressId?.message}
             onChange={(id) => setOrderValues(form, { addressId: id })}
           />
-          {canChangeCustomer && <CustomerReminder customer={customer} />}
+          {canChangeCustomer && <CustomerReminders customer={customer} newOrderId={values.id} />}
         </Card>
       );
     }
@@ -124,7 +114,7 @@ export function CustomerField({
 
   return (
     <>
-      {renderCustomer()}
+      <FocusRegion ref={regionRef}>{renderCustomer()}</FocusRegion>
       {customerSheet.target && (
         <CustomerFormSheet
           isVisible={customerSheet.isVisible}
@@ -134,6 +124,7 @@ export function CustomerField({
           onSubmit={(customerValues) => setOrderValues(form, { ...NO_CUSTOMER, newCustomer: customerValues })}
           onSelectExisting={handleSelect}
           onClose={customerSheet.close}
+          onHidden={focusRegion}
         />
       )}
     </>

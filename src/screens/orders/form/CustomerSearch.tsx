@@ -3,10 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { Button, Card, Divider, SearchField, Touchable } from '../../../components';
+import { Button, Card, Divider, SearchField, Text, Touchable, useToast } from '../../../components';
 import { CustomerRow } from '../../../components/CustomerRow';
 import type { Customer } from '../../../domain/records';
-import { useListCustomersQuery } from '../../../store/customers/customerEndpoints';
+import { readCustomers, useListCustomersQuery } from '../../../store/customers/customerEndpoints';
+import { useAppDispatch } from '../../../store/hooks';
 
 const MAX_MATCH_COUNT = 5;
 
@@ -18,6 +19,8 @@ interface CustomerSearchProps {
 
 export function CustomerSearch({ error, onSelect, onCreate }: CustomerSearchProps): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showError } = useToast();
   const [query, setQuery] = useState('');
   const hasQuery = query.trim() !== '';
   const { data = [], currentData } = useListCustomersQuery(
@@ -30,11 +33,11 @@ export function CustomerSearch({ error, onSelect, onCreate }: CustomerSearchProp
     onCreate(query);
   }
 
-  // `data` can still be the previous query's result, which the return key must not choose.
-  function handleSubmit() {
-    const [match, otherMatch] = currentData ?? [];
-    if (match && !otherMatch) onSelect(match);
-    if (currentData && !match) handleCreate();
+  async function handleSubmit() {
+    if (!hasQuery) return;
+    const [match, otherMatch] = await dispatch(readCustomers({ query, limit: 2 }));
+    if (!match) handleCreate();
+    else if (!otherMatch) onSelect(match);
   }
 
   return (
@@ -45,8 +48,13 @@ export function CustomerSearch({ error, onSelect, onCreate }: CustomerSearchProp
         error={error}
         autoFocus
         onChangeText={setQuery}
-        onSubmitEditing={handleSubmit}
+        onSubmitEditing={() => void handleSubmit().catch(showError)}
       />
+      {hasQuery && currentData?.length === 0 && (
+        <Text variant="small" color="muted">
+          {t('orderForm.noMatchingCustomer')}
+        </Text>
+      )}
       {matches.map((customer) => (
         <View key={customer.id} className="gap-3">
           <Touchable onPress={() => onSelect(customer)}>

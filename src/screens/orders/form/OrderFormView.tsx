@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import {
   ActionFooter,
   Button,
   ErrorNotice,
-  FormDateField,
   FormTextField,
   Notice,
   Screen,
   Text,
+  useIsWide,
 } from '../../../components';
 import { ReadOnlyNotice } from '../../../containers/ReadOnlyNotice';
 import { clampMoneyToZero, type Money, subtractMoney, sumMoney } from '../../../domain/money';
@@ -25,7 +25,9 @@ import { ItemsField } from './ItemsField';
 import { ModuleField } from './ModuleField';
 import type { OrderFormValues } from './orderForm';
 import { PickupDateField } from './PickupDateField';
+import { ScheduleFields } from './ScheduleFields';
 import { type OrderFormOptions, useOrderForm } from './useOrderForm';
+import { useSaveShortcut } from './useSaveShortcut';
 
 interface OrderFormViewProps extends OrderFormOptions {
   /** The order being edited. */
@@ -58,6 +60,9 @@ export function OrderFormView({ order, ...options }: OrderFormViewProps): ReactN
   const { form, values, initialValues, isDraftRestored, saveError, handleStartOver, handleSave } =
     useOrderForm(options);
   const isReadOnly = useIsReadOnly();
+  useSaveShortcut(handleSave, !isReadOnly);
+  const hasKeyboard = useIsWide() && Platform.OS === 'web';
+  const isUpholstery = values.module === 'upholstery';
   const savedItemIds = order ? initialValues.items.map(({ id }) => id) : [];
 
   return (
@@ -65,6 +70,13 @@ export function OrderFormView({ order, ...options }: OrderFormViewProps): ReactN
       title={t(order ? 'orderDetail.edit' : 'orders.newOrder')}
       subtitle={order && formatOrderNumber(t, order)}
       onBack={navigation.goBack}
+      actions={
+        hasKeyboard && (
+          <Text variant="caption" color="muted">
+            {t('orderForm.saveShortcut')}
+          </Text>
+        )
+      }
       footer={
         <>
           <ErrorNotice error={saveError} />
@@ -87,27 +99,9 @@ export function OrderFormView({ order, ...options }: OrderFormViewProps): ReactN
         <ModuleField form={form} values={values} />
       )}
       <PickupDateField form={form} values={values} />
+      {isUpholstery && <ScheduleFields form={form} values={values} />}
       <ItemsField form={form} values={values} savedItemIds={savedItemIds} />
-      <View className="flex-row gap-3">
-        <FormDateField
-          form={form}
-          name="appointmentTime"
-          mode="time"
-          isOptional
-          label={t('orderForm.appointmentTime')}
-          placeholder={t('orderForm.anyTime')}
-          className="flex-[4]"
-        />
-        <FormDateField
-          form={form}
-          name="deliveryDate"
-          isOptional
-          minimumDate={values.pickupDate}
-          label={t('orderForm.deliveryDate')}
-          placeholder={t('common.optional')}
-          className="flex-[5]"
-        />
-      </View>
+      {!isUpholstery && <ScheduleFields form={form} values={values} />}
       <FormTextField
         form={form}
         name="notes"

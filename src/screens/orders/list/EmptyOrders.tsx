@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components';
+import { NoSearchResults } from '../../../containers/NoSearchResults';
 import { useCanWrite, usePermission } from '../../../store/session/sessionHooks';
 import type { OrderList } from './useOrderList';
 
@@ -11,7 +12,7 @@ interface EmptyOrdersProps {
 }
 
 export function EmptyOrders({
-  list: { filter, changeFilter, hasOtherModuleOrders },
+  list: { filter, changeFilter, isSearching, olderOrders, hasOtherModuleOrders },
   onCreate,
 }: EmptyOrdersProps): ReactNode {
   const { t } = useTranslation();
@@ -23,17 +24,9 @@ export function EmptyOrders({
     onPress: () => changeFilter({ group: undefined, query: '' }),
   } as const;
 
-  if (filter.query.trim()) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        tone="neutral"
-        title={t('common.noResults')}
-        message={t('orders.noResultsMessage')}
-        action={showAllAction}
-      />
-    );
-  }
+  if (isSearching) return <NoSearchResults action={showAllAction} />;
+  // The server may still have matches, which the list's footer says.
+  if (olderOrders.status === 'loading' || olderOrders.status === 'failed') return null;
   if (filter.group) {
     return (
       <EmptyState
