@@ -36,14 +36,6 @@ export async function listInterruptedCardCharges(connection: SqlConnection): Pro
   return rows.map(({ json }) => JSON.parse(json) as CardCharge);
 }
 
-export async function countCardCharges(connection: SqlConnection): Promise<number> {
-  const [row] = await connection.getAllAsync<{ count: number }>(
-    'SELECT count(*) AS count FROM card_charges',
-    [],
-  );
-  return row?.count ?? 0;
-}
-
 /** Returns null when the charge has already been concluded. */
 export async function deleteCardCharge(connection: SqlConnection, id: string): Promise<CardCharge | null> {
   const [row] = await connection.getAllAsync<{ json: string }>(

@@ -28,7 +28,7 @@ export function CollectionSheet({ subtitle, secondaryAction, ...options }: Colle
   const { discountLimitPercent } = useBusiness();
   const isOnline = useIsOnline();
   const collection = useCollectionForm(options);
-  const { form, amount, amountDue, rest, method, chargesCard, canDiscountRest, saveError, isSaving } =
+  const { form, amount, amountDue, unappliedPayments, rest, method, chargesCard, canDiscountRest, saveError, isSaving } =
     collection;
 
   function getSubmitLabel() {
@@ -68,19 +68,19 @@ export function CollectionSheet({ subtitle, secondaryAction, ...options }: Colle
           </>
         }
       >
-        <UnappliedPaymentNotice payments={collection.unappliedPayments} />
+        <UnappliedPaymentNotice payments={unappliedPayments} />
         <AmountField
           form={form}
           name="amount"
           hint={t('paymentSheet.balance', { amount: formatMoney(amountDue) })}
         />
-        <AmountChips
+        {unappliedPayments.length === 0 && (<AmountChips
           amountDue={amountDue}
           value={amount}
           onChange={(value) => form.setValue('amount', formatAmountInput(value), { shouldValidate: true })}
-        />
+        />)}
         <MethodField form={form} name="method" />
-        {isPositiveMoney(rest) && (
+        {amount !== null && isPositiveMoney(rest) && (
           <FormSwitchRow
             form={form}
             name="discountsRest"

@@ -161,7 +161,7 @@ export const handover: Translation<typeof english.handover> = {
   exact: 'Sayım tutuyor',
   short: '{{amount}} eksik',
   over: '{{amount}} fazla',
-  writeOff: 'Farkı kasa farkı olarak kapat',
+  writeOff: 'Kasa farkı olarak kapat',
   carriedOver: 'Fark, {{name}} adlı kişinin hesabında kalır',
   writtenOff: '{{name}} adlı kişinin hesabı sıfırlanır',
   confirm: 'Teslimi onayla',

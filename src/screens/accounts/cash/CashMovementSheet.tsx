@@ -61,6 +61,7 @@ export function CashMovementSheet({ isVisible, kind, onClose }: CashMovementShee
           form={form}
           name="userId"
           label={t('cash.recipient')}
+          placeholder={t('common.choose')}
           hint={recipients.length === 0 ? t('cash.noRecipients') : undefined}
           options={recipients.map(({ id, displayName }) => ({ value: id, label: displayName }))}
         />
