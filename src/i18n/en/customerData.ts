@@ -143,8 +143,3 @@ export const contacts = {
   denied: 'To save contacts, allow access in the phone’s settings.',
   failed: 'The phone’s contacts could not be changed. Try again.',
 };
-
-export const orderRepeat = {
-  action: 'Repeat order',
-  created: 'New order booked for today',
-};

@@ -146,8 +146,3 @@ export const contacts: Translation<typeof english.contacts> = {
   denied: 'Rehbere kaydetmek için telefon ayarlarından izin verin.',
   failed: 'Telefon rehberi güncellenemedi. Tekrar deneyin.',
 };
-
-export const orderRepeat: Translation<typeof english.orderRepeat> = {
-  action: 'Siparişi tekrarla',
-  created: 'Bugün için yeni sipariş oluşturuldu',
-};
