@@ -16,6 +16,7 @@ export interface ListRowProps {
   value?: string;
   valueColor?: ColorName;
   valueCaption?: string;
+  valueCaptionColor?: ColorName;
   trailing?: ReactNode;
   hasChevron?: boolean;
   onPress?: () => void;
@@ -32,6 +33,7 @@ export function ListRow({
   value,
   valueColor,
   valueCaption,
+  valueCaptionColor = 'muted',
   trailing,
   hasChevron = false,
   onPress,
@@ -60,7 +62,7 @@ export function ListRow({
               {value}
             </Text>
             {!!valueCaption && (
-              <Text variant="caption" color="muted">
+              <Text variant="caption" color={valueCaptionColor}>
                 {valueCaption}
               </Text>
             )}
