@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -64,7 +64,8 @@ export function PairPrinterScreen(): ReactNode {
       await dispatch(pairPrinter(device));
       playHapticFeedback('success');
       toast.showSuccess(t('printer.pairedWith', { name: device.name }));
-      if (navigation.isFocused()) navigation.goBack();
+      // Pairing can also start from an order or the setup list, which have no test page button.
+      if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('Printing'));
     } catch (error) {
       setPairingFailure(getPrinterFailure(error));
       setPairingDeviceId(null);

@@ -4,19 +4,19 @@ import { Linking } from 'react-native';
 import { FakePrinter } from '../../../dev/fakePrinter';
 import { PairPrinterScreen } from '../../../src/screens/printing/PairPrinterScreen';
 import { pressControl } from '../../support/interactions';
-import { PREVIOUS_ROUTE_NAME, renderScreen } from '../../support/renderScreen';
+import { renderScreen } from '../../support/renderScreen';
 
 async function renderWithPrinter(settings: Partial<FakePrinter> = {}) {
   const printer = Object.assign(new FakePrinter(), settings);
   return { printer, ...(await renderScreen(PairPrinterScreen, { dependencies: { printer } })) };
 }
 
-test('choosing a device pairs it and goes back', async () => {
-  const { store, getCurrentRouteName } = await renderWithPrinter();
+test('choosing a device pairs it and leads to the test page button', async () => {
+  const { store, navigations } = await renderWithPrinter();
 
   await pressControl('Pair MTP-58');
 
-  await waitFor(() => expect(getCurrentRouteName()).toBe(PREVIOUS_ROUTE_NAME));
+  await waitFor(() => expect(navigations).toMatchObject([{ name: 'Printing' }]));
   expect(store.getState().printing.settings.pairedPrinter).toEqual({ id: 'fake-printer', name: 'MTP-58' });
 });
 
