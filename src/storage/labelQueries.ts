@@ -2,8 +2,8 @@ import { getShortCode, parseLabelReference, type LabelReference } from '../domai
 import { isOrderToReturn } from '../domain/orderSummary';
 import type { OrderItem } from '../domain/records';
 import { isStageFinished } from '../domain/stages';
-import { getOrder, selectOrders, type OrderEntry } from './orderQueries';
-import type { SqlCondition, SqlConnection } from './sql';
+import { selectOrders, type OrderEntry } from './orderQueries';
+import { IN_JSON_ARRAY, type SqlCondition, type SqlConnection } from './sql';
 
 export interface ItemEntry extends OrderEntry {
   item: OrderItem;
@@ -29,6 +29,10 @@ function buildOrderCondition(reference: LabelReference): SqlCondition {
   }
 }
 
+function getItemEntries(entry: OrderEntry): ItemEntry[] {
+  return entry.order.items.map((item) => ({ ...entry, item }));
+}
+
 function isReferencedItem(item: OrderItem, reference: LabelReference): boolean {
   return reference.kind === 'labelCode'
     ? item.index === reference.itemIndex
@@ -41,9 +45,9 @@ export async function findLabel(connection: SqlConnection, text: string): Promis
   if (!reference) return { kind: 'unreadable' };
 
   const orderEntries = await selectOrders(connection, buildOrderCondition(reference));
-  const matches = orderEntries.flatMap((entry) =>
-    entry.order.items.filter((item) => isReferencedItem(item, reference)).map((item) => ({ ...entry, item })),
-  );
+  const matches = orderEntries
+    .flatMap(getItemEntries)
+    .filter(({ item }) => isReferencedItem(item, reference));
   const activeMatches = matches.filter(
     ({ order }) => !isStageFinished(order.stage) || isOrderToReturn(order),
   );
@@ -57,11 +61,8 @@ export async function findLabel(connection: SqlConnection, text: string): Promis
 
 /** Keeps the order of `itemKeys`, and leaves out an item that is no longer on the device. */
 export async function listItemEntries(connection: SqlConnection, itemKeys: ItemKey[]): Promise<ItemEntry[]> {
-  const itemEntries: ItemEntry[] = [];
-  for (const { id, orderId } of itemKeys) {
-    const entry = await getOrder(connection, orderId);
-    const item = entry?.order.items.find((candidate) => candidate.id === id);
-    if (entry && item) itemEntries.push({ ...entry, item });
-  }
-  return itemEntries;
+  const orderIds = itemKeys.map(({ orderId }) => orderId);
+  const condition = { sql: `id ${IN_JSON_ARRAY}`, parameters: [JSON.stringify(orderIds)] };
+  const itemEntries = (await selectOrders(connection, condition)).flatMap(getItemEntries);
+  return itemKeys.flatMap(({ id }) => itemEntries.filter(({ item }) => item.id === id));
 }

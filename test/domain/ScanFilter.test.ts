@@ -52,3 +52,12 @@ test('a label that appears during a pause counts after it', () => {
     ]),
   ).toEqual([false, true]);
 });
+
+test('the last scanned label does not count again when scanning resumes in front of it', () => {
+  const filter = new ScanFilter();
+  filter.recordSighting('A', 0);
+
+  filter.resumeScanning(60_000);
+
+  expect(['A', 'B'].map((text) => filter.recordSighting(text, 60_500))).toEqual([false, true]);
+});

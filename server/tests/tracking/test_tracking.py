@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 import pytest
 
 from kirkit.core.clock import get_local_date, get_now
-from kirkit.features.tracking.service import get_first_name
+from kirkit.domain.names import get_first_name
 from tests.support.clients import register_business
 from tests.support.mutations import apply_mutations
 from tests.support.orders import build_stage_mutation, create_customer, create_order
@@ -69,7 +69,7 @@ async def test_page_uses_the_language_of_the_business(app, anonymous_client):
     text = get_visible_text(await open_tracking_link(anonymous_client, order, **{"Accept-Language": "en"}))
 
     assert "Halılarınız yıkanıyor" in text
-    assert "Teslim edildi Bugün için planlandı" in text
+    assert "Teslimat Bugün için planlandı" in text
 
 
 async def test_cancelled_order_says_cancelled(admin_client, anonymous_client):

@@ -96,8 +96,10 @@ export function useLabelReader(
 
   const handleKeyboardScan = useEffectEvent(readLabel);
   useEffect(() => {
-    if (isListening) return subscribeToKeyboardScanner((text) => handleKeyboardScan(text));
-  }, [isListening]);
+    if (!isListening) return undefined;
+    scanFilter.resumeScanning(Date.now());
+    return subscribeToKeyboardScanner((text) => handleKeyboardScan(text));
+  }, [isListening, scanFilter]);
 
   return { readTypedCode: readLabel, readCameraFrame };
 }

@@ -2,7 +2,7 @@ export const scanner = {
   viewfinder: 'Camera: point it at a label',
   typeCode: 'Type the code',
   labelCode: 'Label code',
-  codePlaceholder: 'Label code, such as 1042-2',
+  codePlaceholder: 'Code, such as 1042-2',
   submitCode: 'Enter the code',
   torchOn: 'Turn the torch on',
   torchOff: 'Turn the torch off',

@@ -5,7 +5,7 @@ export const scanner: Translation<typeof english.scanner> = {
   viewfinder: 'Kamera: etikete doğrultun',
   typeCode: 'Kodu yaz',
   labelCode: 'Etiket kodu',
-  codePlaceholder: 'Etiket kodu, örneğin 1042-2',
+  codePlaceholder: 'Kod, örneğin 1042-2',
   submitCode: 'Kodu gir',
   torchOn: 'Feneri aç',
   torchOff: 'Feneri kapat',
@@ -125,7 +125,7 @@ export const measuring: Translation<typeof english.measuring> = {
 export const handOver: Translation<typeof english.handOver> = {
   titles: { delivery: 'Teslim et', return: 'Geri ver' },
   handOverSome: 'Kısmi teslim',
-  scanOrTap: 'Okutun veya dokunun',
+  scanOrTap: 'Okutun veya seçin',
   confirm: {
     delivery: 'Teslim et ({{selectedCount}} / {{total}})',
     return: 'Geri ver ({{selectedCount}} / {{total}})',

@@ -73,7 +73,15 @@ function HandOver({ entry }: { entry: OrderEntry }): ReactNode {
   if (!canHandOver(order)) {
     return (
       <Screen {...headerProps}>
-        <EmptyState icon="checkmark-done-outline" tone="neutral" title={t('handOver.nothingLeft')} />
+        <EmptyState
+          icon="checkmark-done-outline"
+          tone="neutral"
+          title={t('handOver.nothingLeft')}
+          action={{
+            label: t('plant.openOrder'),
+            onPress: () => navigation.navigate('OrderDetail', { orderId: order.id }, { pop: true }),
+          }}
+        />
       </Screen>
     );
   }
@@ -92,7 +100,7 @@ function HandOver({ entry }: { entry: OrderEntry }): ReactNode {
     >
       <LabelScanner onScan={handleScan} />
       <ReadOnlyNotice />
-      <View className="-my-2 flex-row items-center justify-between">
+      <View className="-mb-2 -mt-1 flex-row items-center justify-between">
         <SectionLabel label={t('handOver.scanOrTap')} className="shrink" />
         <Button
           variant="text"

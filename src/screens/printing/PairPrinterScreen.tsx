@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -21,6 +21,7 @@ import { getPrinterFailure, type PrinterDevice, type PrinterFailure } from '../.
 import { useAppDispatch } from '../../store/hooks';
 import { pairPrinter } from '../../store/printing/printerSettings';
 import { colors } from '../../theme';
+import type { AppNavigation } from '../../types/navigation';
 import { usePrinterScan } from './usePrinterScan';
 
 function ScanFailure({ failure }: { failure: PrinterFailure }) {
@@ -47,7 +48,7 @@ function ScanFailure({ failure }: { failure: PrinterFailure }) {
 
 export function PairPrinterScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<AppNavigation>();
   const dispatch = useAppDispatch();
   const toast = useToast();
   const { devices, isScanning, failure, restartScan, stopScan } = usePrinterScan();
@@ -65,7 +66,7 @@ export function PairPrinterScreen(): ReactNode {
       playHapticFeedback('success');
       toast.showSuccess(t('printer.pairedWith', { name: device.name }));
       // Pairing can also start from an order or the setup list, which have no test page button.
-      if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('Printing'));
+      if (navigation.isFocused()) navigation.popTo('Printing');
     } catch (error) {
       setPairingFailure(getPrinterFailure(error));
       setPairingDeviceId(null);

@@ -63,11 +63,12 @@ TEXTS = {
     Language.TR: TrackingTexts(
         greeting="Merhaba {name}",
         order_number="Sipariş #{number}",
+        # Nouns, because a past tense such as "Teslim edildi" would describe an upcoming step as done.
         stage_names={
-            OrderStage.PICKUP: "Teslim alma",
-            OrderStage.WASHING: "Yıkamada",
-            OrderStage.DISTRIBUTION: "Dağıtımda",
-            OrderStage.DELIVERED: "Teslim edildi",
+            OrderStage.PICKUP: "Adresten alım",
+            OrderStage.WASHING: "Yıkama",
+            OrderStage.DISTRIBUTION: "Dağıtım",
+            OrderStage.DELIVERED: "Teslimat",
             OrderStage.CANCELLED: "İptal edildi",
         },
         headlines={
