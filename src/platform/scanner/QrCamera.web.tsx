@@ -4,7 +4,11 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 
 import type { QrCameraProps } from './qrCameraProps';
 
-const DECODE_INTERVAL_MS = 150;
+const MIN_DECODE_DELAY_MS = 150;
+// Below the time after which ScanFilter counts a label as out of view.
+const MAX_DECODE_DELAY_MS = 800;
+// Decoding blocks the main thread, which each SQLite call of a scan also needs.
+const DELAY_TO_DECODE_RATIO = 4;
 const MAX_FRAME_SIDE_PX = 800;
 const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
 
@@ -50,11 +54,15 @@ export function QrCamera({ isTorchOn, onRead, onStateChange }: QrCameraProps): R
     video.srcObject = stream;
     onStateChange({ status: 'running', hasTorch: hasTorch(stream) });
     const canvas = document.createElement('canvas');
-    const timer = setInterval(() => {
+    const readFrame = (): void => {
+      const startMs = performance.now();
       const text = decodeFrame(video, canvas);
+      const delayMs = Math.max(MIN_DECODE_DELAY_MS, (performance.now() - startMs) * DELAY_TO_DECODE_RATIO);
+      timer = setTimeout(readFrame, Math.min(delayMs, MAX_DECODE_DELAY_MS));
       if (text) handleRead(text);
-    }, DECODE_INTERVAL_MS);
-    return () => clearInterval(timer);
+    };
+    let timer = setTimeout(readFrame, MIN_DECODE_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [stream, onStateChange]);
 
   useEffect(() => {
