@@ -130,6 +130,21 @@ test('a large video is compressed in the browser', async ({ page, api, openApp }
   expect((await api.getOrder(order.id)).media[0].durationSeconds).toBeGreaterThan(1);
 });
 
+test('the viewer follows the arrow keys, and Escape closes it', async ({ page, api, openApp }) => {
+  const order = await api.createOrder();
+  const photo = await createNoisePhoto(page, 40, 30);
+  for (const phase of ['before', 'after']) await uploadMedia(api, order.id, photo, { phase });
+  await openApp(`orders/${order.id}/media`);
+  await getButton(page, 'Photo, Before').click();
+  await expect(page.getByText('1 of 2')).toBeVisible();
+
+  await page.keyboard.press('ArrowRight');
+  await expect(page.getByText('2 of 2')).toBeVisible();
+  await page.keyboard.press('Escape');
+
+  await expect(getButton(page, 'Add photo or video')).toBeVisible();
+});
+
 test('the viewer zooms, downloads and deletes a photo', async ({ page, api, openApp }) => {
   const order = await api.createOrder();
   await uploadMedia(api, order.id, await createNoisePhoto(page, 400, 300));

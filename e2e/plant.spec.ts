@@ -51,22 +51,26 @@ test.describe('with the service worker', () => {
   });
 });
 
-test('a keyboard-style scanner under the Turkish layout opens a carpet from the list', async ({
+test('a keyboard-style scanner under the Turkish layout opens one carpet after another', async ({
   page,
   api,
   openApp,
 }) => {
-  const [labelUrl] = await listLabelUrls(api, await api.createOrder());
+  const labelUrls = await listLabelUrls(api, await api.createOrder({ items: [{}, {}] }));
   await openApp();
   await expect(page.getByText('Ayşe Yılmaz')).toBeVisible();
 
-  await page.evaluate(
-    (keystrokes) =>
-      keystrokes.forEach((keystroke) => document.body.dispatchEvent(new KeyboardEvent('keydown', keystroke))),
-    [...buildUsKeystrokes(labelUrl, TURKISH_Q_KEYS), { key: 'Enter' }],
-  );
+  for (const [index, labelUrl] of labelUrls.entries()) {
+    await page.evaluate(
+      (keystrokes) =>
+        keystrokes.forEach((keystroke) =>
+          document.body.dispatchEvent(new KeyboardEvent('keydown', keystroke)),
+        ),
+      [...buildUsKeystrokes(labelUrl, TURKISH_Q_KEYS), { key: 'Enter' }],
+    );
 
-  await expect(page.getByRole('heading', { name: '1-1', exact: true })).toBeVisible();
+    await expect(page.getByRole('heading', { name: `1-${index + 1}`, exact: true })).toBeVisible();
+  }
 });
 
 test('carpets racked offline, with the rack field focused, reach the server', async ({

@@ -28,14 +28,14 @@ export async function createNoisePhoto(page: Page, width: number, height: number
 export async function recordVideo(page: Page): Promise<MediaFile> {
   const bytes = await page.evaluate(async () => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 320, height: 240 });
-    const pen = canvas.getContext('2d');
+    const context = canvas.getContext('2d');
     const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
     const chunks: Blob[] = [];
     recorder.ondataavailable = ({ data }) => chunks.push(data);
     recorder.start(500);
     for (let frameIndex = 0; frameIndex < 20 || chunks.length < 3; frameIndex++) {
-      pen.fillStyle = `hsl(${frameIndex * 12} 60% 40%)`;
-      pen.fillRect(0, 0, canvas.width, canvas.height);
+      context.fillStyle = `hsl(${frameIndex * 12} 60% 40%)`;
+      context.fillRect(0, 0, canvas.width, canvas.height);
       await new Promise((resolve) => setTimeout(resolve, 100));
     }
     await new Promise((resolve) => Object.assign(recorder, { onstop: resolve }).stop());

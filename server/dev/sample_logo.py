@@ -15,13 +15,15 @@ LOGO_COLOR = "#8E1B1B"
 def draw_logo() -> bytes:
     """Return a PNG of a fringed rug."""
     logo = Image.new("RGB", (400, 240), "white")
-    pen = ImageDraw.Draw(logo)
+    drawing = ImageDraw.Draw(logo)
     for y in range(30, 220, 20):
-        pen.line((10, y, 390, y), LOGO_COLOR, width=8)
-    pen.rounded_rectangle((40, 10, 360, 230), 12, "white", LOGO_COLOR, width=16)
+        drawing.line((10, y, 390, y), LOGO_COLOR, width=8)
+    drawing.rounded_rectangle((40, 10, 360, 230), 12, "white", LOGO_COLOR, width=16)
     for radius, color in [(72, LOGO_COLOR), (48, "white"), (24, LOGO_COLOR)]:
         half_width = 1.6 * radius
-        pen.polygon([(200 - half_width, 120), (200, 120 - radius), (200 + half_width, 120), (200, 120 + radius)], color)
+        drawing.polygon(
+            [(200 - half_width, 120), (200, 120 - radius), (200 + half_width, 120), (200, 120 + radius)], color
+        )
     output = BytesIO()
     logo.save(output, "PNG")
     return output.getvalue()

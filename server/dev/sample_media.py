@@ -24,24 +24,26 @@ def draw_carpet_photo(seed: int, is_stained: bool) -> bytes:
     """Return a JPEG of 1200 x 1600 pixels."""
     field_color, border_color = PALETTES[seed % len(PALETTES)]
     photo = Image.new("RGB", (1200, 1600), "#C9B08E")
-    pen = ImageDraw.Draw(photo)
+    drawing = ImageDraw.Draw(photo)
     for inset, color in [(70, border_color), (110, IVORY), (125, border_color), (205, IVORY), (220, field_color)]:
-        pen.rectangle((inset, inset, 1200 - inset, 1600 - inset), color)
+        drawing.rectangle((inset, inset, 1200 - inset, 1600 - inset), color)
     diamonds = [(x, y, 28, IVORY) for x in (165, 1035) for y in range(170, 1480, 90)]
     diamonds += [(x, y, 28, IVORY) for y in (165, 1435) for x in range(252, 1000, 87)]
     diamonds += [(x, y, 60, IVORY) for x in (330, 870) for y in (350, 1250)]
     diamonds += [(600, 800, 320 - 55 * ring, [IVORY, border_color, field_color][ring % 3]) for ring in range(6)]
     for x, y, radius, color in diamonds:
-        pen.polygon([(x - radius, y), (x, y - 1.4 * radius), (x + radius, y), (x, y + 1.4 * radius)], color)
+        drawing.polygon([(x - radius, y), (x, y - 1.4 * radius), (x + radius, y), (x, y + 1.4 * radius)], color)
 
-    dirt = Image.new("RGB", photo.size, "#C4B8A4" if is_stained else "white")
+    stain_layer = Image.new("RGB", photo.size, "#C4B8A4" if is_stained else "white")
     generator = random.Random(seed)
     for _ in range(5 if is_stained else 0):
         center = (generator.randint(300, 900), generator.randint(400, 1200))
-        ImageDraw.Draw(dirt).circle(center, generator.randint(50, 130), "#5E4424")
-    weave = Image.effect_noise(photo.size, 12).point(lambda value: min(255, value + 112)).convert("RGB")
+        ImageDraw.Draw(stain_layer).circle(center, generator.randint(50, 130), "#5E4424")
+    noise_layer = Image.effect_noise(photo.size, 12).point(lambda value: min(255, value + 112)).convert("RGB")
     output = BytesIO()
-    ImageChops.multiply(photo, ImageChops.multiply(dirt.filter(ImageFilter.BoxBlur(14)), weave)).save(output, "JPEG")
+    ImageChops.multiply(photo, ImageChops.multiply(stain_layer.filter(ImageFilter.BoxBlur(14)), noise_layer)).save(
+        output, "JPEG"
+    )
     return output.getvalue()
 
 

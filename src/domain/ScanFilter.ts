@@ -5,8 +5,8 @@ export class ScanFilter {
   private readonly lastSeenMsByText = new Map<string, number>();
   private lastScannedText: string | null = null;
 
-  /** Returns whether this sighting of `text` is a new scan. A label first seen while `isPaused` counts later. */
-  recordSighting(text: string, nowMs: number, isPaused = false): boolean {
+  /** Returns whether this detection of `text` is a new scan. A label first seen while `isPaused` counts later. */
+  recordDetection(text: string, nowMs: number, isPaused = false): boolean {
     const isInView = nowMs - (this.lastSeenMsByText.get(text) ?? -Infinity) < OUT_OF_VIEW_TIMEOUT_MS;
     const isNewScan = !isInView && !isPaused;
     if (isInView || isNewScan) this.lastSeenMsByText.set(text, nowMs);

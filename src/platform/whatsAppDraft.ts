@@ -1,4 +1,4 @@
-export interface WhatsAppDraft {
+interface WhatsAppDraft {
   /** E.164. With an empty string, WhatsApp asks for the recipient. */
   phone: string;
   text?: string;

@@ -10,7 +10,7 @@ const FONT_SIZE = 20;
 const LINE_GAP = 6;
 const PAGE_PADDING = 32;
 
-export interface RenderedHtml {
+interface RenderedHtml {
   html: string;
   pageWidthMm: number;
   /** The height of the longest page. */

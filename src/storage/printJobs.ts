@@ -2,7 +2,7 @@ import type { PrintRequest } from '../domain/printRequests';
 import type { PrinterFailure } from '../platform/printer/printer';
 import type { SqlConnection } from './sql';
 
-export type PrintJobFailure = PrinterFailure | 'interrupted' | 'notPaired' | 'orderMissing';
+type PrintJobFailure = PrinterFailure | 'interrupted' | 'notPaired' | 'orderMissing';
 
 /** A job is deleted once it has printed. */
 export interface PrintJob {

@@ -1,12 +1,12 @@
 import { ScanFilter } from '../../src/domain/ScanFilter';
 
-function recordSightings(sightings: [text: string, nowMs: number, isPaused?: boolean][]) {
+function recordDetections(detections: [text: string, nowMs: number, isPaused?: boolean][]) {
   const filter = new ScanFilter();
-  return sightings.map((sighting) => filter.recordSighting(...sighting));
+  return detections.map((detection) => filter.recordDetection(...detection));
 }
 
 test('a label held in view counts once, however long it stays', () => {
-  expect(recordSightings([0, 1500, 3000, 4500].map((nowMs) => ['A', nowMs]))).toEqual([
+  expect(recordDetections([0, 1500, 3000, 4500].map((nowMs) => ['A', nowMs]))).toEqual([
     true,
     false,
     false,
@@ -16,7 +16,7 @@ test('a label held in view counts once, however long it stays', () => {
 
 test('a label counts again after two seconds out of view', () => {
   expect(
-    recordSightings([
+    recordDetections([
       ['A', 0],
       ['A', 2000],
     ]),
@@ -25,7 +25,7 @@ test('a label counts again after two seconds out of view', () => {
 
 test('two labels in view together count once each', () => {
   expect(
-    recordSightings([
+    recordDetections([
       ['A', 0],
       ['B', 100],
       ['A', 200],
@@ -36,7 +36,7 @@ test('two labels in view together count once each', () => {
 
 test('a label that stays in view during a pause does not count again', () => {
   expect(
-    recordSightings([
+    recordDetections([
       ['A', 0],
       ['A', 1500, true],
       ['A', 3000],
@@ -46,7 +46,7 @@ test('a label that stays in view during a pause does not count again', () => {
 
 test('a label that appears during a pause counts after it', () => {
   expect(
-    recordSightings([
+    recordDetections([
       ['A', 0, true],
       ['A', 100],
     ]),
@@ -55,9 +55,9 @@ test('a label that appears during a pause counts after it', () => {
 
 test('the last scanned label does not count again when scanning resumes in front of it', () => {
   const filter = new ScanFilter();
-  filter.recordSighting('A', 0);
+  filter.recordDetection('A', 0);
 
   filter.resumeScanning(60_000);
 
-  expect(['A', 'B'].map((text) => filter.recordSighting(text, 60_500))).toEqual([false, true]);
+  expect(['A', 'B'].map((text) => filter.recordDetection(text, 60_500))).toEqual([false, true]);
 });

@@ -1,6 +1,6 @@
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
-import { capture } from '../../src/platform/media/capture';
+import { requestCaptures } from '../../src/platform/media/capture';
 
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
@@ -18,7 +18,7 @@ test('a video is capped at 30 seconds, and its duration is converted from millis
     assets: [{ type: 'video', uri: 'a.mov', duration: 12_500 }],
   });
 
-  const result = await capture('video');
+  const result = await requestCaptures('video');
 
   expect(launchCameraAsync).toHaveBeenCalledWith({ mediaTypes: ['videos'], videoMaxDuration: 30 });
   expect(result).toEqual({
@@ -30,12 +30,12 @@ test('a video is capped at 30 seconds, and its duration is converted from millis
 test('a denied camera is reported', async () => {
   setCameraPermission(false);
 
-  expect(await capture('photo')).toEqual({ status: 'cameraDenied' });
+  expect(await requestCaptures('photo')).toEqual({ status: 'cameraDenied' });
 });
 
 test('the library opens without the camera permission', async () => {
   setCameraPermission(false);
   (launchImageLibraryAsync as jest.Mock).mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await capture('library')).toEqual({ status: 'captured', captures: [] });
+  expect(await requestCaptures('library')).toEqual({ status: 'captured', captures: [] });
 });

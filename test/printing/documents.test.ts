@@ -130,7 +130,7 @@ describe('receipt', () => {
     );
   });
 
-  test('of a cancelled order shows the refund in place of a balance', () => {
+  test('of a cancelled order shows the refund instead of a balance', () => {
     const { lines } = printReceipt({ stage: 'cancelled', payments: [buildPayment()] });
 
     expect(lines).toEqual(expect.arrayContaining(['Cancelled', 'Refund due             100.00 TL']));

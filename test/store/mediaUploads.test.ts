@@ -24,7 +24,7 @@ function advanceTime(milliseconds = 100) {
   return jest.advanceTimersByTimeAsync(milliseconds);
 }
 
-async function capture(target: Parameters<typeof captureMedia>[0] = TARGET) {
+async function queueCapture(target: Parameters<typeof captureMedia>[0] = TARGET) {
   await app.store.dispatch(captureMedia(target, 'photo'));
   await advanceTime();
 }
@@ -43,7 +43,7 @@ function refuseUploads(status: number, code: HttpError['code']) {
   app.server.on('POST /orders/*/media', () => Promise.reject(new HttpError(status, code)));
 }
 
-async function reconnect() {
+async function restoreConnection() {
   app.device.setConnected(true);
   await advanceTime();
 }
@@ -61,7 +61,7 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 test('a photo is resized, uploaded and then removed from the device', async () => {
-  await capture();
+  await queueCapture();
 
   expect(getSentFiles()).toEqual(['resized camera-photo']);
   expect([await getWaitingUploads(), mediaDevice.contents.size]).toEqual([[], 0]);
@@ -70,7 +70,7 @@ test('a photo is resized, uploaded and then removed from the device', async () =
 test('a video is compressed before upload and leaves no file behind', async () => {
   mediaDevice.setCaptures(VIDEO);
 
-  await capture();
+  await queueCapture();
 
   expect([getSentFiles(), mediaDevice.contents.size]).toEqual([['compressed camera-video'], 0]);
 });
@@ -80,7 +80,7 @@ test('a video that the device can neither preview nor compress is sent as it is'
   mediaDevice.compressVideo.mockRejectedValue(new Error('no codec'));
   mediaDevice.createVideoPreview.mockRejectedValue(new Error('no codec'));
 
-  await capture();
+  await queueCapture();
 
   expect(getSentFiles()).toEqual(['camera-video']);
 });
@@ -88,7 +88,7 @@ test('a video that the device can neither preview nor compress is sent as it is'
 test('a video of 45 seconds is refused, and the rest of the selection is kept', async () => {
   mediaDevice.setCaptures({ ...VIDEO, durationSeconds: 45 }, PHOTO);
 
-  await expect(capture()).rejects.toMatchObject({ code: 'video_too_long' });
+  await expect(queueCapture()).rejects.toMatchObject({ code: 'video_too_long' });
   await advanceTime();
 
   expect(getSentFiles()).toEqual(['resized camera-photo']);
@@ -97,20 +97,20 @@ test('a video of 45 seconds is refused, and the rest of the selection is kept', 
 test('an offline video keeps its preview through a restart, and is uploaded once', async () => {
   app.device.setConnected(false);
   mediaDevice.setCaptures(VIDEO);
-  await capture();
+  await queueCapture();
 
   app = await app.restartApp();
   expect([...mediaDevice.contents.values()]).toEqual(['preview of camera-video', 'compressed camera-video']);
-  await reconnect();
+  await restoreConnection();
 
   expect(getSentFiles()).toEqual(['compressed camera-video']);
 });
 
 test('a waiting capture survives signing out', async () => {
   app.device.setConnected(false);
-  await capture();
+  await queueCapture();
   await app.store.dispatch(signOut());
-  await reconnect();
+  await restoreConnection();
 
   await app.store.dispatch(signIn({ email: 'kemal@example.com', password: 'password' }));
   await advanceTime();
@@ -120,7 +120,7 @@ test('a waiting capture survives signing out', async () => {
 
 test('a server error is retried after 30 seconds with the same ID, and not on every sync', async () => {
   refuseUploads(500, 'internal_error');
-  await capture();
+  await queueCapture();
   app.server.on('POST /orders/*/media', handleUpload);
 
   await app.store.dispatch(synchronize());
@@ -138,9 +138,9 @@ test('a file whose response was lost is not sent again once the pull shows it', 
     app.device.setConnected(false);
     throw new AxiosError('Network Error', 'ERR_NETWORK');
   });
-  await capture();
+  await queueCapture();
 
-  await reconnect();
+  await restoreConnection();
   await advanceTime(31_000);
 
   expect([getSentFiles(), await getWaitingUploads()]).toEqual([['resized camera-photo'], []]);
@@ -153,7 +153,7 @@ test('a refused file stays on the device and does not block the next', async () 
   });
   mediaDevice.setCaptures(VIDEO, PHOTO);
 
-  await capture();
+  await queueCapture();
   await advanceTime(60_000);
 
   expect(getSentFiles()).toEqual(['compressed camera-video', 'resized camera-photo']);
@@ -164,7 +164,7 @@ test.each([{ storageQuotaMb: 99_999 }, { mediaPolicy: 'autoDeleteOldest' as cons
   'a file refused for full storage is uploaded after the business changes to %o',
   async (changes) => {
     refuseUploads(409, 'storage_full');
-    await capture();
+    await queueCapture();
     app.server.on('POST /orders/*/media', handleUpload);
 
     app.server.business = { ...app.server.business, ...changes };
@@ -182,7 +182,7 @@ test('a photo of a new item waits until the server has the item', async () => {
     saveMutations([{ type: 'item.create', payload: { id, orderId: ORDER.id, kind, pricing, unitPrice } }]),
   );
 
-  await capture({ ...TARGET, itemId: id });
+  await queueCapture({ ...TARGET, itemId: id });
   expect(getSentFiles()).toEqual([]);
   releaseSync();
   await advanceTime();
@@ -191,7 +191,7 @@ test('a photo of a new item waits until the server has the item', async () => {
 });
 
 test('a photo taken while Android had destroyed the app is queued for its target', async () => {
-  mediaDevice.capture.mockReturnValue(new Promise(() => undefined));
+  mediaDevice.requestCaptures.mockReturnValue(new Promise(() => undefined));
   void app.store.dispatch(captureMedia({ ...TARGET, phase: 'after' }, 'photo'));
   await advanceTime();
   mediaDevice.recoverCaptures.mockResolvedValue([PHOTO]);

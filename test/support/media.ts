@@ -34,7 +34,7 @@ export class FakeMediaDevice implements MediaDevice {
   readonly contents = new Map<string, string>();
   captureResult: CaptureResult = { status: 'captured', captures: [PHOTO] };
 
-  capture = jest.fn(async () => this.captureResult);
+  requestCaptures = jest.fn(async () => this.captureResult);
   recoverCaptures = jest.fn(async (): Promise<Capture[]> => []);
   shareMedia = jest.fn(async () => undefined);
   resizePhoto = jest.fn(async (uri: string) => `resized ${uri}`);

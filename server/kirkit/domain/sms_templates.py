@@ -79,7 +79,7 @@ DEFAULT_BODIES = {
 
 
 @dataclass(frozen=True, kw_only=True)
-class OrderFacts:
+class OrderSmsData:
     first_name: str
     business_name: str
     number: int
@@ -96,22 +96,22 @@ def format_decimal(value: Decimal, language: Language) -> str:
     return text.translate(str.maketrans(",.", ".,")) if language is Language.TR else text
 
 
-def build_placeholder_values(facts: OrderFacts, language: Language) -> dict[Placeholder, str]:
+def build_placeholder_values(sms_data: OrderSmsData, language: Language) -> dict[Placeholder, str]:
     """Writes TL and m2, because their symbols are outside the GSM alphabet."""
 
     def format_money(amount: Decimal) -> str:
         return f"{format_decimal(max(amount, Decimal()), language)} TL"
 
     return {
-        Placeholder.NAME: facts.first_name,
-        Placeholder.BUSINESS: facts.business_name[:MAX_BUSINESS_NAME_LENGTH].rstrip(),
-        Placeholder.NUMBER: str(facts.number),
-        Placeholder.DATE: f"{facts.due_date:%d.%m.%Y}" if facts.due_date else "-",
-        Placeholder.AREA: f"{format_decimal(facts.area_m2, language)} m2",
-        Placeholder.TOTAL: format_money(facts.total),
-        Placeholder.BALANCE: format_money(facts.balance),
-        Placeholder.DEBT: format_money(facts.customer_balance),
-        Placeholder.LINK: facts.tracking_url,
+        Placeholder.NAME: sms_data.first_name,
+        Placeholder.BUSINESS: sms_data.business_name[:MAX_BUSINESS_NAME_LENGTH].rstrip(),
+        Placeholder.NUMBER: str(sms_data.number),
+        Placeholder.DATE: f"{sms_data.due_date:%d.%m.%Y}" if sms_data.due_date else "-",
+        Placeholder.AREA: f"{format_decimal(sms_data.area_m2, language)} m2",
+        Placeholder.TOTAL: format_money(sms_data.total),
+        Placeholder.BALANCE: format_money(sms_data.balance),
+        Placeholder.DEBT: format_money(sms_data.customer_balance),
+        Placeholder.LINK: sms_data.tracking_url,
     }
 
 

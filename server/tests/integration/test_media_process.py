@@ -11,7 +11,7 @@ from PIL import Image
 from dev.processes import start_api_process
 from kirkit.features.common.writes import open_write
 from kirkit.features.media.cleanup import delete_orphan_files
-from tests.media.samples import build_android_video, build_photo, encode_picture
+from tests.media.samples import build_android_video, build_photo, encode_image
 from tests.support.clients import update_business_row
 from tests.support.media import (
     build_third_mb_photo,
@@ -91,7 +91,7 @@ async def test_large_and_refused_files_stay_under_the_memory_cap(api_process, pr
         build_padded_video(190),
         build_padded_video(190)[: 150 * 1024**2],
         b"customer list\n" * 8_000_000,
-        encode_picture(Image.new("1", (9000, 9000)), "PNG"),
+        encode_image(Image.new("1", (9000, 9000)), "PNG"),
         build_android_video(seconds=45),
     ]
 

@@ -15,16 +15,16 @@ FRAMES_PER_SECOND = 5
 ENCODER_OPTIONS = {"libx265": {"x265-params": "log-level=none:pools=none"}, "libvpx": {"deadline": "realtime"}}
 
 
-def draw_picture(size):
-    """Return a blue picture whose left half is red, which shows its orientation."""
-    picture = Image.new("RGB", size, "blue")
-    picture.paste("red", (0, 0, size[0] // 2, size[1]))
-    return picture
+def draw_image(size):
+    """Return a blue image whose left half is red, which shows its orientation."""
+    image = Image.new("RGB", size, "blue")
+    image.paste("red", (0, 0, size[0] // 2, size[1]))
+    return image
 
 
-def encode_picture(picture, image_format, **options):
+def encode_image(image, image_format="PNG", **options):
     output = BytesIO()
-    picture.save(output, image_format, **options)
+    image.save(output, image_format, **options)
     return output.getvalue()
 
 
@@ -32,14 +32,14 @@ def build_photo(size=(320, 240), image_format="JPEG", orientation=1):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = orientation
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "N", ExifTags.GPS.GPSLatitude: (40.0, 59.0, 15.0)}
-    return encode_picture(draw_picture(size), image_format, exif=exif, xmp=LOCATION.encode(), comment=LOCATION)
+    return encode_image(draw_image(size), image_format, exif=exif, xmp=LOCATION.encode(), comment=LOCATION)
 
 
 @cache
 def build_noise_photo(size):
     """Return a JPEG that hardly compresses: about 0.65 bytes a pixel once stored."""
     pixels = random.Random(1).randbytes(size[0] * size[1] * 3)
-    return encode_picture(Image.frombytes("RGB", size, pixels), "JPEG", quality=80)
+    return encode_image(Image.frombytes("RGB", size, pixels), "JPEG", quality=80)
 
 
 def build_iphone_video(seconds=2):
@@ -71,7 +71,7 @@ def build_video(container_format, video_codec, audio_codec, *, seconds, size=(16
                 video.set_display_rotation(rotation)
             audio = container.add_stream(audio_codec, 8000, layout="mono") if audio_codec else None
             for index in range(seconds * FRAMES_PER_SECOND):
-                container.mux(video.encode(av.VideoFrame.from_image(draw_picture(size))))
+                container.mux(video.encode(av.VideoFrame.from_image(draw_image(size))))
                 if audio:
                     container.mux(audio.encode(build_silence(index)))
             for stream in container.streams:

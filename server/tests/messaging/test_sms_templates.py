@@ -7,10 +7,10 @@ from hypothesis import strategies as st
 
 from kirkit.domain.languages import Language
 from kirkit.domain.sms import count_credits
-from kirkit.domain.sms_templates import DEFAULT_BODIES, OrderFacts, Placeholder, build_placeholder_values, render_body
+from kirkit.domain.sms_templates import DEFAULT_BODIES, OrderSmsData, Placeholder, build_placeholder_values, render_body
 from tests.support.messaging import update_template
 
-LONG_FACTS = OrderFacts(
+LONG_SMS_DATA = OrderSmsData(
     first_name="Abdurrahman",
     business_name="Ş" * 120,
     number=200_000,
@@ -26,13 +26,13 @@ LONG_FACTS = OrderFacts(
 @pytest.mark.parametrize("language", Language)
 @pytest.mark.parametrize("template_type", DEFAULT_BODIES)
 def test_default_text_fits_one_credit(template_type, language):
-    values = build_placeholder_values(LONG_FACTS, language)
+    values = build_placeholder_values(LONG_SMS_DATA, language)
 
     assert count_credits(render_body(DEFAULT_BODIES[template_type][language], values)) == 1
 
 
 def test_turkish_values_use_turkish_separators():
-    values = build_placeholder_values(LONG_FACTS, Language.TR)
+    values = build_placeholder_values(LONG_SMS_DATA, Language.TR)
 
     assert render_body("{tarih} {alan} {total}", values) == "07.01.2027 1.234,50 m2 1.234.567,89 TL"
 

@@ -5,15 +5,10 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
+from tests.media.samples import encode_image
 from tests.support.clients import update_business_row
 from tests.support.mutations import pull_changes
 from tests.support.orders import create_order
-
-
-def encode_image(image, image_format="PNG", **options):
-    output = BytesIO()
-    image.save(output, image_format, **options)
-    return output.getvalue()
 
 
 def build_logo(foreground="black", background="white"):

@@ -21,7 +21,7 @@ export function OrderPrintButton({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const print = usePrint();
+  const printDocument = usePrint();
   const trackingUrl = getTrackingUrl(useBusiness(), order);
   const [openSheet, setOpenSheet] = useState<'actions' | 'items' | 'qrCode' | null>(null);
   const items = order.items.filter(isItemCollected);
@@ -33,7 +33,7 @@ export function OrderPrintButton({ order }: { order: Order }): ReactNode {
       items.length > 0 && {
         label: t('printing.printAllLabels'),
         icon: 'pricetags-outline',
-        onPress: () => print(buildLabelsRequest(order)),
+        onPress: () => printDocument(buildLabelsRequest(order)),
       },
     items.length > 1 && {
       label: t('printing.printOneLabel'),
@@ -43,7 +43,7 @@ export function OrderPrintButton({ order }: { order: Order }): ReactNode {
     {
       label: t('printing.printReceipt'),
       icon: 'receipt-outline',
-      onPress: () => print({ kind: 'receipt', orderId: order.id }),
+      onPress: () => printDocument({ kind: 'receipt', orderId: order.id }),
     },
     {
       label: t('printing.sendReceipt'),
@@ -59,7 +59,7 @@ export function OrderPrintButton({ order }: { order: Order }): ReactNode {
   const itemActions = items.map((item): SheetAction => ({
     label: getItemTitle(item),
     icon: 'pricetag-outline',
-    onPress: () => print({ kind: 'labels', orderId: order.id, itemIds: [item.id] }),
+    onPress: () => printDocument({ kind: 'labels', orderId: order.id, itemIds: [item.id] }),
   }));
 
   return (

@@ -91,7 +91,7 @@ export function useLabelReader(
   function readCameraFrame(text: string): void {
     // A pending scan may be waiting in a dialog, behind which the camera sees labels that nobody aimed at.
     const isPaused = handlers.isPaused || pendingScanCount.current > 0;
-    if (scanFilter.recordSighting(text, Date.now(), isPaused)) readLabel(text);
+    if (scanFilter.recordDetection(text, Date.now(), isPaused)) readLabel(text);
   }
 
   const handleKeyboardScan = useEffectEvent(readLabel);

@@ -7,9 +7,9 @@ export const MAX_RACK_LENGTH = 20;
 /** The action that continuous scanning applies to each label. */
 export type ScanAction = 'measure' | 'ready' | 'loaded' | 'delivered';
 
-export type ScanRefusal = 'notCollected' | 'alreadyDelivered' | 'notPickedUp' | 'cancelled' | 'notMeasured';
+type ScanRefusal = 'notCollected' | 'alreadyDelivered' | 'notPickedUp' | 'cancelled' | 'notMeasured';
 
-export type ScanWarning = 'notMeasured' | 'notWashed';
+type ScanWarning = 'notMeasured' | 'notWashed';
 
 /** "b4" and " B4 " are the same rack. */
 export function normalizeRack(text: string): string {
@@ -26,7 +26,7 @@ export function getScanRefusal(action: ScanAction, order: Order, item: OrderItem
   return action === 'delivered' && needsMeasuring(item) ? 'notMeasured' : null;
 }
 
-/** Returns what staff should check before `item`, which gets `status` all the same, leaves their hands. */
+/** Returns what staff should check about `item`. Unlike a refusal, it does not prevent saving `status`. */
 export function getScanWarning(
   status: 'ready' | 'loaded',
   order: Order,

@@ -77,7 +77,6 @@ export const printJobs = {
 };
 
 export const printer = {
-  title: 'Printer',
   paired: 'Paired',
   noPrinterMessage:
     'Pair a Bluetooth thermal printer to print labels and receipts at the door, even offline.',

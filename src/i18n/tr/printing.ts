@@ -79,7 +79,6 @@ export const printJobs: Translation<typeof english.printJobs> = {
 };
 
 export const printer: Translation<typeof english.printer> = {
-  title: 'Yazıcı',
   paired: 'Eşleşti',
   noPrinterMessage:
     'Kapıda, internet yokken bile etiket ve fiş basmak için Bluetooth termal yazıcı eşleştirin.',

@@ -22,7 +22,7 @@ function convertAsset({ type, uri, duration }: ImagePickerAsset): Capture {
   };
 }
 
-export async function capture(source: CaptureSource): Promise<CaptureResult> {
+export async function requestCaptures(source: CaptureSource): Promise<CaptureResult> {
   if (source !== 'library' && !(await requestCameraPermissionsAsync()).granted) {
     return { status: 'cameraDenied' };
   }

@@ -1,4 +1,4 @@
-import { capture, recoverCaptures } from './capture';
+import { requestCaptures, recoverCaptures } from './capture';
 import { fileStore } from './fileStore';
 import { resizePhoto } from './photoResize';
 import { shareMedia } from './sharing';
@@ -7,7 +7,7 @@ import { videoProcessor } from './videoProcessor';
 
 export const mediaDevice: MediaDevice = {
   ...videoProcessor,
-  capture,
+  requestCaptures,
   recoverCaptures,
   resizePhoto,
   shareMedia,

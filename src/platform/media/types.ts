@@ -29,7 +29,7 @@ export type ShareMedia = (media: { url: string; fileName: string; mimeType: stri
 
 export interface MediaDevice extends VideoProcessor {
   /** `captures` is empty when the user cancels. */
-  capture: (source: CaptureSource) => Promise<CaptureResult>;
+  requestCaptures: (source: CaptureSource) => Promise<CaptureResult>;
   /** Returns what the camera captured while Android had destroyed the app. */
   recoverCaptures: () => Promise<Capture[]>;
   resizePhoto: (uri: string) => Promise<string>;

@@ -2,7 +2,7 @@ import { fitWithinEdge, VIDEO_BITS_PER_SECOND, VIDEO_EDGE_PIXELS } from '../../d
 import type { VideoProcessor } from './types';
 
 const FRAMES_PER_SECOND = 30;
-// Recording takes as long as the video plays, which a file of about the target size does not repay.
+// Recording takes as long as the video plays, so a file near the target size is sent uncompressed.
 const MIN_COMPRESSED_INPUT_BYTES = 8 * 1024 * 1024;
 // H.264 first, because an iPhone does not play the WebM that a browser records by default.
 const PREFERRED_MIME_TYPES = ['video/mp4;codecs=avc1,mp4a.40.2', 'video/mp4;codecs=avc1,opus'];
@@ -19,7 +19,7 @@ async function loadVideo(uri: string) {
   const video = Object.assign(document.createElement('video'), { src: uri, playsInline: true });
   video.load();
   await waitForEvent(video, 'loadeddata');
-  if (video.videoWidth === 0) throw new Error(`The browser cannot decode the picture of ${uri}`);
+  if (video.videoWidth === 0) throw new Error(`The browser cannot decode the video stream of ${uri}`);
 
   const size = fitWithinEdge({ width: video.videoWidth, height: video.videoHeight }, VIDEO_EDGE_PIXELS);
   const canvas = Object.assign(document.createElement('canvas'), size);
@@ -32,9 +32,9 @@ async function loadVideo(uri: string) {
 async function recordVideo(uri: string): Promise<Blob> {
   const { video, canvas, drawFrame } = await loadVideo(uri);
   const audioContext = new AudioContext();
-  const sound = audioContext.createMediaStreamDestination();
-  audioContext.createMediaElementSource(video).connect(sound);
-  const tracks = [...canvas.captureStream().getTracks(), ...sound.stream.getTracks()];
+  const audioDestination = audioContext.createMediaStreamDestination();
+  audioContext.createMediaElementSource(video).connect(audioDestination);
+  const tracks = [...canvas.captureStream().getTracks(), ...audioDestination.stream.getTracks()];
   const recorder = new MediaRecorder(new MediaStream(tracks), {
     mimeType: PREFERRED_MIME_TYPES.find((mimeType) => MediaRecorder.isTypeSupported(mimeType)),
     videoBitsPerSecond: VIDEO_BITS_PER_SECOND,

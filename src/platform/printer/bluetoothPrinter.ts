@@ -64,7 +64,8 @@ async function scanForDevices(
 async function connectToPrinter(manager: BleManager, deviceId: string): Promise<PrinterConnection> {
   await requireBluetooth(manager, 'connect');
   // Cancelling rejects when the link is already down, which is the state that it asks for.
-  const disconnect = (): Promise<unknown> => manager.cancelDeviceConnection(deviceId).catch(() => undefined);
+  const cancelConnection = (): Promise<unknown> =>
+    manager.cancelDeviceConnection(deviceId).catch(() => undefined);
 
   try {
     const device = await manager.connectToDevice(deviceId, {
@@ -78,11 +79,11 @@ async function connectToPrinter(manager: BleManager, deviceId: string): Promise<
       write: (chunk) => writeChunk(characteristic, chunk),
       close: async () => {
         await new Promise((resolve) => setTimeout(resolve, DISCONNECT_DELAY_MS));
-        await disconnect();
+        await cancelConnection();
       },
     };
   } catch (error) {
-    await disconnect();
+    await cancelConnection();
     throw convertBleError(error, 'unreachable');
   }
 }

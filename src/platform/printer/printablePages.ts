@@ -1,4 +1,4 @@
-export interface PrintablePages {
+interface PrintablePages {
   html: string;
   pageWidthMm: number;
   pageHeightMm: number;

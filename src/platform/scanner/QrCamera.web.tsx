@@ -37,12 +37,12 @@ export function QrCamera({ isTorchOn, onRead, onStateChange }: QrCameraProps): R
   const handleRead = useEffectEvent(onRead);
 
   useEffect(() => {
-    const opening = openCamera();
-    opening.then(setStream, (error: Error) =>
+    const streamPromise = openCamera();
+    streamPromise.then(setStream, (error: Error) =>
       onStateChange({ status: error.name === 'NotAllowedError' ? 'denied' : 'unavailable' }),
     );
     return () => {
-      opening
+      streamPromise
         .then((openStream) => openStream.getTracks().forEach((track) => track.stop()))
         .catch(() => undefined);
     };

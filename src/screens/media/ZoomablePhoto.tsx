@@ -53,10 +53,10 @@ export function ZoomablePhoto({
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
       const nextScale = Math.min(MAX_SCALE, Math.max(1, scale.get() * scaleChange));
-      const growth = nextScale / scale.get() - 1;
+      const scaleDelta = nextScale / scale.get() - 1;
       // The point between the fingers stays under them.
-      x.set(limitOffset(x.get() + (x.get() + width / 2 - focalX) * growth, width, nextScale));
-      y.set(limitOffset(y.get() + (y.get() + height / 2 - focalY) * growth, height, nextScale));
+      x.set(limitOffset(x.get() + (x.get() + width / 2 - focalX) * scaleDelta, width, nextScale));
+      y.set(limitOffset(y.get() + (y.get() + height / 2 - focalY) * scaleDelta, height, nextScale));
       scale.set(nextScale);
     })
     .onEnd(() => scheduleOnRN(setIsZoomed, scale.get() > 1));

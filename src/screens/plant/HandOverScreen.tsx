@@ -26,7 +26,7 @@ function HandOver({ entry }: { entry: OrderEntry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showError, showSuccess } = useToast();
-  const handOver = useHandOver();
+  const handOverItems = useHandOver();
   const isReadOnly = useIsReadOnly();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const { order } = entry;
@@ -59,7 +59,7 @@ function HandOver({ entry }: { entry: OrderEntry }): ReactNode {
   }
 
   async function handleSave(): Promise<void> {
-    if (!(await handOver(order, selectedItems).catch(showError))) return;
+    if (!(await handOverItems(order, selectedItems).catch(showError))) return;
     if (!isFinalHandOver(order, selectedItems))
       showSuccess(t(`handOver.saved.${kind}`, { count: selectedItems.length }));
     navigation.goBack();

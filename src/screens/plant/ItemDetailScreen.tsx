@@ -37,6 +37,7 @@ import { useCanWrite } from '../../store/session/sessionHooks';
 import type { Tone } from '../../theme';
 import type { StackRoute } from '../../types/navigation';
 import { ItemMediaCard } from './ItemMediaCard';
+import { useScanToOpen } from './useScanToOpen';
 
 const STATUS_TONES: Record<ItemStatus, Tone> = {
   received: 'info',
@@ -49,7 +50,7 @@ const STATUS_TONES: Record<ItemStatus, Tone> = {
 function ItemDetail({ item, ...entry }: ItemEntry): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const print = usePrint();
+  const printDocument = usePrint();
   const { order } = entry;
   const mediaEntries = useGalleryEntries(order);
   const [openSheet, setOpenSheet] = useState<'item' | 'status' | null>(null);
@@ -63,6 +64,7 @@ function ItemDetail({ item, ...entry }: ItemEntry): ReactNode {
   const otherItems = order.items.filter(({ id }) => id !== item.id);
   const params = { orderId: order.id, itemId: item.id };
   const handleClose = () => setOpenSheet(null);
+  useScanToOpen(openSheet !== null);
 
   return (
     <Screen
@@ -80,7 +82,7 @@ function ItemDetail({ item, ...entry }: ItemEntry): ReactNode {
           <IconButton
             icon="print-outline"
             label={t('plant.reprintLabel')}
-            onPress={() => print({ kind: 'labels', orderId: order.id, itemIds: [item.id] })}
+            onPress={() => printDocument({ kind: 'labels', orderId: order.id, itemIds: [item.id] })}
           />
         </>
       }

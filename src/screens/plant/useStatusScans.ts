@@ -11,11 +11,11 @@ import type { ItemEntry } from '../../storage/labelQueries';
 import { useSaveMutations } from '../../store/sync/syncHooks';
 import { describeWrongOrder, getCustomerName } from './scanFeedback';
 
-type Status = 'ready' | 'loaded' | 'delivered';
+type ScannedStatus = 'ready' | 'loaded' | 'delivered';
 
 interface StatusScans {
   /** `rackText` applies to "ready" only. When it is empty, the item keeps its rack. */
-  applyStatus: (status: Status, entry: ItemEntry, rackText: string) => Promise<ScanFeedback>;
+  applyStatus: (status: ScannedStatus, entry: ItemEntry, rackText: string) => Promise<ScanFeedback>;
   /** The order that is partly handed over. Until it is complete, another customer's label is refused. */
   openDelivery: ItemEntry | null;
   closeDelivery: () => void;
@@ -25,10 +25,10 @@ interface StatusScans {
 export function useStatusScans(onSaved: (item: OrderItem) => void): StatusScans {
   const { t } = useTranslation();
   const saveMutations = useSaveMutations();
-  const handOver = useHandOver();
+  const handOverItems = useHandOver();
   const [openDelivery, setOpenDelivery] = useState<ItemEntry | null>(null);
 
-  function describeRepeat(status: Status, entry: ItemEntry): ScanFeedback {
+  function describeRepeat(status: ScannedStatus, entry: ItemEntry): ScanFeedback {
     const title = t(`scanning.repeated.${status}`, { code: getDisplayCode(entry.item) });
     return { outcome: 'repeat', title, message: getCustomerName(t, entry) };
   }
@@ -39,7 +39,7 @@ export function useStatusScans(onSaved: (item: OrderItem) => void): StatusScans 
     if (openDelivery && openDelivery.order.customerId !== order.customerId)
       return describeWrongOrder(t, entry);
     if (item.status === 'delivered') return describeRepeat('delivered', entry);
-    if (!(await handOver(order, [item])))
+    if (!(await handOverItems(order, [item])))
       return { outcome: 'wrong', title: t('scanning.notDelivered', { code }) };
 
     onSaved(item);
@@ -53,7 +53,11 @@ export function useStatusScans(onSaved: (item: OrderItem) => void): StatusScans 
     };
   }
 
-  async function applyStatus(status: Status, entry: ItemEntry, rackText: string): Promise<ScanFeedback> {
+  async function applyStatus(
+    status: ScannedStatus,
+    entry: ItemEntry,
+    rackText: string,
+  ): Promise<ScanFeedback> {
     if (status === 'delivered') return deliverItem(entry);
     const { order, item } = entry;
     const rack = (status === 'ready' && normalizeRack(rackText)) || item.rack;

@@ -81,7 +81,7 @@ export function captureMedia(
     const { database } = requireSession(services);
     // Together, because a browser opens its file picker only directly after a tap.
     const [result] = await Promise.all([
-      services.dependencies.mediaDevice.capture(source),
+      services.dependencies.mediaDevice.requestCaptures(source),
       database.write((connection) => setCaptureTarget(connection, target)),
     ]).finally(() => database.write((connection) => setCaptureTarget(connection, null)));
     if (result.status === 'cameraDenied') return 'cameraDenied';

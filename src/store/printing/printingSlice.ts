@@ -10,7 +10,7 @@ export interface PrinterSettings {
   pairedPrinter: PrinterDevice | null;
   codePageId: CodePageId;
   automaticPrinting: AutomaticPrinting;
-  /** True from a page's first byte to its last, so it stays true when the link or the app dies. */
+  /** True from a page's first byte to its last, so it stays true after a disconnect or a crash. */
   isTransferIncomplete: boolean;
 }
 

@@ -38,7 +38,7 @@ describe('printer', () => {
     expect(navigations).toMatchObject([{ name: 'PairPrinter' }]);
   });
 
-  test('a browser explains its print dialog in place of pairing', async () => {
+  test('a browser explains its print dialog instead of pairing', async () => {
     await renderScreen(PrintingScreen, {
       dependencies: { printer: Object.assign(new FakePrinter(), { isSupported: false }) },
     });

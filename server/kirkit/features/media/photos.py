@@ -22,19 +22,19 @@ TRANSPOSITION_BY_ORIENTATION = {
 
 
 def convert_photo(source: IO[bytes], output: IO[bytes]) -> Image.Image:
-    """Write `source` as an upright JPEG of at most `PHOTO_EDGE_PIXELS` a side, and return its picture."""
+    """Write `source` as an upright JPEG of at most `PHOTO_EDGE_PIXELS` a side, and return its image."""
     try:
-        picture = _decode_photo(source)
+        image = _decode_photo(source)
     except Image.DecompressionBombError as error:
         raise MediaDimensionsTooLargeError(None, PIXEL_LIMIT_TEXT) from error
     except (OSError, SyntaxError, ValueError, IndexError) as error:  # Pillow raises each for corrupt data.
         raise MediaDamagedError(str(error)) from error
-    _write_jpeg(picture, output)
-    return picture
+    _write_jpeg(image, output)
+    return image
 
 
-def write_thumbnail(picture: Image.Image, output: IO[bytes]) -> None:
-    _write_jpeg(picture.resize(_fit_within_edge(picture.size, THUMBNAIL_EDGE_PIXELS)), output)
+def write_thumbnail(image: Image.Image, output: IO[bytes]) -> None:
+    _write_jpeg(image.resize(_fit_within_edge(image.size, THUMBNAIL_EDGE_PIXELS)), output)
 
 
 def _fit_within_edge(size: tuple[int, int], edge_pixels: int) -> tuple[int, int]:
@@ -55,14 +55,14 @@ def _decode_photo(source: IO[bytes]) -> Image.Image:
     if transposition is not None:
         photo = photo.transpose(transposition)
 
-    picture = Image.new("RGB", photo.size, "white")
+    image = Image.new("RGB", photo.size, "white")
     overlay = photo.convert("RGBA")
-    picture.paste(overlay, mask=overlay)
+    image.paste(overlay, mask=overlay)
     # Without its profile, a phone's wide-gamut photo shows the wrong colours.
     if photo.mode in {"RGB", "RGBA"}:
-        picture.info["icc_profile"] = photo.info.get("icc_profile")
-    return picture
+        image.info["icc_profile"] = photo.info.get("icc_profile")
+    return image
 
 
-def _write_jpeg(picture: Image.Image, output: IO[bytes]) -> None:
-    picture.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=picture.info.get("icc_profile"))
+def _write_jpeg(image: Image.Image, output: IO[bytes]) -> None:
+    image.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=image.info.get("icc_profile"))

@@ -30,7 +30,7 @@ from kirkit.features.orders.media import load_media_rows
 from kirkit.models.media import Media
 from kirkit.models.order import Order, OrderItem
 
-# Bounds the memory that decoded pictures take, however many uploads arrive at once.
+# Bounds the memory that decoded images take, however many uploads arrive at once.
 CONVERSION_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="media-conversion")
 
 

@@ -43,7 +43,7 @@ class ConvertedVideo:
 
 
 def convert_video(source: IO[bytes], demuxer_name: str, output: IO[bytes]) -> ConvertedVideo:
-    """Write the picture and sound of `source` to `output`.
+    """Write the video and audio streams of `source` to `output`.
 
     The demuxer is named because FFmpeg would otherwise also accept playlists, which open other files and URLs.
     """
@@ -54,11 +54,11 @@ def convert_video(source: IO[bytes], demuxer_name: str, output: IO[bytes]) -> Co
             video = _get_video_stream(container)
             _check_header(container, video)
             output_format = OUTPUT_FORMAT_BY_VIDEO_CODEC[_get_codec_name(video)]
-            sounds = [
+            audio_streams = [
                 audio for audio in container.streams.audio if _get_codec_name(audio) in output_format.audio_codecs
             ]
             with av.open(output, "w", format=output_format.name) as target:
-                duration_seconds = _copy_streams(container, [video, *sounds[:1]], target)
+                duration_seconds = _copy_streams(container, [video, *audio_streams[:1]], target)
         return ConvertedVideo(output_format.content_type, duration_seconds, _decode_first_frame(output))
     except av.FFmpegError as error:
         raise MediaDamagedError(error.strerror or "unreadable video") from error
@@ -118,5 +118,5 @@ def _decode_first_frame(video_file: IO[bytes]) -> Image.Image:
         frame = next(container.decode(video=0), None) if container.streams.video else None
         if frame is None:
             raise MediaDamagedError("the video has no frame")
-        picture: Image.Image = frame.to_image()
-        return picture.rotate(frame.rotation, expand=True)
+        image: Image.Image = frame.to_image()
+        return image.rotate(frame.rotation, expand=True)

@@ -18,7 +18,7 @@ from kirkit.domain.sms_templates import (
     DEFAULT_BODIES,
     ENABLED_BY_DEFAULT,
     TOKENS,
-    OrderFacts,
+    OrderSmsData,
     Placeholder,
     SmsTemplateType,
     build_placeholder_values,
@@ -63,7 +63,7 @@ def get_measured_area(items: list[OrderItem]) -> Decimal:
 def build_order_values(
     settings: Settings, business: Business, order: Order, customer: Customer, items: list[OrderItem]
 ) -> dict[Placeholder, str]:
-    facts = OrderFacts(
+    sms_data = OrderSmsData(
         first_name=get_first_name(customer.name),
         business_name=business.name,
         number=order.number,
@@ -74,12 +74,12 @@ def build_order_values(
         customer_balance=customer.balance,
         tracking_url=settings.build_public_url(TRACKING_PATH + order.tracking_token),
     )
-    return build_placeholder_values(facts, business.language)
+    return build_placeholder_values(sms_data, business.language)
 
 
 def build_preview_values(settings: Settings, business: Business) -> dict[Placeholder, str]:
     """Return values of a typical length for the business's next order."""
-    facts = OrderFacts(
+    sms_data = OrderSmsData(
         first_name="Zeynep",
         business_name=business.name,
         number=business.last_order_number + 1,
@@ -90,7 +90,7 @@ def build_preview_values(settings: Settings, business: Business) -> dict[Placeho
         customer_balance=Decimal(1750),
         tracking_url=settings.build_public_url(TRACKING_PATH + PREVIEW_TRACKING_TOKEN),
     )
-    return build_placeholder_values(facts, business.language)
+    return build_placeholder_values(sms_data, business.language)
 
 
 async def read_sms_settings(runtime: Runtime, session: AsyncSession, business: Business) -> schemas.SmsSettings:

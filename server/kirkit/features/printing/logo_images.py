@@ -26,44 +26,46 @@ class LogoImages:
 
 
 def convert_logo(file_content: bytes) -> LogoImages:
-    picture = decode_picture(file_content)
+    image = decode_image(file_content)
     png = BytesIO()
-    picture.save(png, "PNG")
-    return LogoImages(png.getvalue(), build_bitmap(picture))
+    image.save(png, "PNG")
+    return LogoImages(png.getvalue(), build_bitmap(image))
 
 
-def decode_picture(file_content: bytes) -> Image.Image:
+def decode_image(file_content: bytes) -> Image.Image:
     """Return the image on white, without its metadata."""
     try:
-        image = Image.open(BytesIO(file_content), formats=["PNG", "JPEG", "WEBP"])
+        source_image = Image.open(BytesIO(file_content), formats=["PNG", "JPEG", "WEBP"])
         # Only the header has been read so far.
-        if image.width * image.height > MAX_LOGO_PIXELS:
-            raise InvalidDataError(f"image is {image.width}x{image.height}; the limit is {MAX_LOGO_PIXELS} pixels")
-        overlay = image.convert("RGBA")
+        if source_image.width * source_image.height > MAX_LOGO_PIXELS:
+            raise InvalidDataError(
+                f"image is {source_image.width}x{source_image.height}; the limit is {MAX_LOGO_PIXELS} pixels"
+            )
+        overlay = source_image.convert("RGBA")
     except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
         raise InvalidDataError(f"image must be an intact PNG, JPEG or WebP file: {type(error).__name__}") from error
     overlay.thumbnail(PNG_MAX_SIZE)
-    picture = Image.new("RGB", overlay.size, "white")
-    picture.paste(overlay, mask=overlay)
-    return picture
+    image = Image.new("RGB", overlay.size, "white")
+    image.paste(overlay, mask=overlay)
+    return image
 
 
-def measure_contrast(picture: Image.Image) -> Image.Image:
+def measure_contrast(image: Image.Image) -> Image.Image:
     """Return each pixel's difference from the border's colour, so that a coloured background prints white."""
-    border_mask = Image.new("L", picture.size, 255)
-    border_mask.paste(0, (1, 1, picture.width - 1, picture.height - 1))
-    background = Image.new("RGB", picture.size, tuple(ImageStat.Stat(picture, border_mask).median))
-    return reduce(ImageChops.lighter, ImageChops.difference(picture, background).split())
+    border_mask = Image.new("L", image.size, 255)
+    border_mask.paste(0, (1, 1, image.width - 1, image.height - 1))
+    background = Image.new("RGB", image.size, tuple(ImageStat.Stat(image, border_mask).median))
+    return reduce(ImageChops.lighter, ImageChops.difference(image, background).split())
 
 
-def build_bitmap(picture: Image.Image) -> LogoBitmap:
-    contrast = measure_contrast(picture)
+def build_bitmap(image: Image.Image) -> LogoBitmap:
+    contrast = measure_contrast(image)
     _, highest_contrast = ImageStat.Stat(contrast).extrema[0]
     if highest_contrast < MIN_CONTRAST:
         raise InvalidDataError("image is blank on a white background")
     threshold_table = [255 if value > highest_contrast * BLACK_THRESHOLD else 0 for value in range(256)]
 
-    mark = contrast.crop(contrast.point(threshold_table).getbbox())
-    mark.thumbnail(BITMAP_MAX_SIZE)
-    dots = mark.point(threshold_table, "1")
-    return LogoBitmap(width=dots.width, height=dots.height, data=b64encode(dots.tobytes()).decode())
+    foreground = contrast.crop(contrast.point(threshold_table).getbbox())
+    foreground.thumbnail(BITMAP_MAX_SIZE)
+    bitmap = foreground.point(threshold_table, "1")
+    return LogoBitmap(width=bitmap.width, height=bitmap.height, data=b64encode(bitmap.tobytes()).decode())

@@ -32,5 +32,5 @@ li.cancelled strong { color: #B91C1C; }
 li span { display: block; color: #6B7280; font-size: 0.875rem; }
 .help { margin-top: 16px; color: #4B5563; }
 .illustration { display: block; height: 96px; margin: 8px auto 0; }
-.centred { text-align: center; }
+.centered { text-align: center; }
 .note { margin: 20px 0; color: #6B7280; font-size: 0.875rem; text-align: center; }

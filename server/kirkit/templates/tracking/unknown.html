@@ -13,7 +13,7 @@
       <rect x="2" y="2" width="68" height="92" rx="6" fill="#EFF6FF" stroke="#2563EB" stroke-width="2" stroke-dasharray="6 5"/>
       <path d="M27 39a9 9 0 1 1 13 8c-3 1.6-4 3-4 7m0 9v.1" fill="none" stroke="#2563EB" stroke-width="4" stroke-linecap="round"/>
     </svg>
-    <p class="help centred">{{ texts.unknown_help }}</p>
+    <p class="help centered">{{ texts.unknown_help }}</p>
   </div>
   <p class="note">{{ texts.refresh_note }}</p>
 </div>
