@@ -5,21 +5,17 @@ import { QuotaMeter } from '../../components';
 import { useFormat } from '../../i18n';
 import { useBusiness } from '../../store/session/sessionHooks';
 
-const MB_PER_GB = 1024;
-
 export function StorageMeter(): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
+  const { formatStorageSize } = useFormat();
   const { storageUsedMb, storageQuotaMb } = useBusiness();
-  const formatSize = (sizeMb: number) =>
-    sizeMb < MB_PER_GB ? `${formatNumber(sizeMb, 1)} MB` : `${formatNumber(sizeMb / MB_PER_GB, 1)} GB`;
 
   return (
     <QuotaMeter
       label={t('media.storage.title')}
       detail={t('media.storage.usage', {
-        used: formatSize(storageUsedMb),
-        quota: formatSize(storageQuotaMb),
+        used: formatStorageSize(storageUsedMb),
+        quota: formatStorageSize(storageQuotaMb),
       })}
       used={storageUsedMb}
       total={storageQuotaMb}
