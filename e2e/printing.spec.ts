@@ -90,7 +90,7 @@ test("a saved template changes another device's receipt", async ({ api, page, op
   await openApp('settings/printing');
   await page.getByRole('button', { name: 'Receipt template' }).click();
   await page.getByLabel('Footer text').fill('Yine bekleriz');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.keyboard.press('Enter');
 
   await chooseAction(otherPage, 'Print receipt');
 

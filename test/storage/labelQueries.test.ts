@@ -10,7 +10,11 @@ const orders = [
     items: [buildItem({ id: 'aaa111-1' }), buildItem({ id: 'bbb222-1' }), buildItem({ id: 'ccc333-1' })],
   }),
   buildOrder({ number: 1043, items: [buildItem({ id: 'bbb222-2' })] }),
-  buildOrder({ number: 900, stage: 'delivered', items: [buildItem({ id: 'ccc333-2' })] }),
+  buildOrder({
+    number: 900,
+    stage: 'delivered',
+    items: [buildItem({ id: 'ccc333-2', status: 'delivered' })],
+  }),
 ];
 
 async function findText(text) {

@@ -3,17 +3,18 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ErrorNotice, Notice, Screen, TextField, useIsWide, useToast } from '../../components';
+import { Button, ErrorNotice, Notice, Screen, useIsWide, useToast } from '../../components';
 import { DocumentPreview } from '../../containers/printing/DocumentPreview';
 import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
 import { useDiscardGuard } from '../../containers/useDiscardGuard';
-import { MAX_FOOTER_LENGTH, type TemplateSettings, type TemplateType } from '../../domain/templates';
+import type { TemplateSettings, TemplateType } from '../../domain/templates';
 import { playHapticFeedback } from '../../platform/haptics';
 import { buildTemplatePreview } from '../../printing/templatePreview';
 import type { PrintDesign } from '../../storage/templateQueries';
 import { useSaveTemplateMutation } from '../../store/printing/printingEndpoints';
 import { useBusiness, useCanWrite } from '../../store/session/sessionHooks';
 import { useIsOnline } from '../../store/sync/syncHooks';
+import { FooterTextField } from './FooterTextField';
 import { TemplateControls } from './TemplateControls';
 
 export function TemplateEditor({
@@ -51,13 +52,8 @@ export function TemplateEditor({
 
   // On a phone it follows the preview, whose last lines it changes.
   const footerField = (
-    <TextField
-      label={t('templates.footerText')}
-      placeholder={t('templates.footerPlaceholder')}
-      hint={`${template.footerText.length} / ${MAX_FOOTER_LENGTH}`}
+    <FooterTextField
       value={template.footerText}
-      maxLength={MAX_FOOTER_LENGTH}
-      returnKeyType="done"
       onChangeText={(footerText) => setDraft({ ...template, footerText })}
     />
   );

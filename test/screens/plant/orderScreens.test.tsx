@@ -89,7 +89,7 @@ describe('the list', () => {
     const deliveryDate = addDays(TODAY, 2);
     const { server, orders } = await selectOrders([
       { stage: 'washing' },
-      { stage: 'delivered' },
+      { stage: 'delivered', items: [buildItem({ status: 'delivered' })] },
       { pickupDate: addDays(TODAY, 3) },
     ]);
 
