@@ -9,5 +9,5 @@ interface FocusRegionProps {
 
 /** A view that code can focus, but that is no tab stop and shows no focus ring. */
 export function FocusRegion(props: FocusRegionProps): ReactNode {
-  return <View tabIndex={-1} style={{ outlineWidth: 0 }} {...props} />;
+  return <View tabIndex={-1} style={{ outlineStyle: 'solid', outlineWidth: 0 }} {...props} />;
 }

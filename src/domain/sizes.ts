@@ -2,9 +2,9 @@ import Big from 'big.js';
 
 import { MAX_SIZE_CM, MIN_SIZE_CM } from './limits';
 
-export type SizeError = 'unreadable' | 'notWholeCm' | 'looksLikeMetres' | 'outOfRange';
+type SizeError = 'unreadable' | 'notWholeCm' | 'looksLikeMetres' | 'outOfRange';
 
-export type ParsedSize = { sizeCm: number } | { error: SizeError };
+type ParsedSize = { sizeCm: number } | { error: SizeError };
 
 const CM_PER_METRE = 100;
 const SIZE_PATTERN = /^(\d*)(?:[.,](\d*))?\s*(?:(cm|santim(?:etre)?)|(m|mt|metre|metres|meter|meters))?\.?$/i;

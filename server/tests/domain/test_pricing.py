@@ -15,8 +15,8 @@ CASES = load_cases("line_totals")
 AMOUNT = TypeAdapter(Amount)
 
 
-def format_cents(cents):
-    return f"{cents // 100}.{cents % 100:02}"
+def format_kurus(kurus):
+    return f"{kurus // 100}.{kurus % 100:02}"
 
 
 @pytest.mark.parametrize("case", [case for case in CASES if case["expected"] is not None], ids=str)
@@ -31,15 +31,15 @@ def test_item_outside_the_limits_is_refused_by_field_name(case):
 
 
 @given(st.integers(10, 2000), st.integers(10, 2000), st.integers(0, 9_999_999))
-def test_line_total_equals_integer_arithmetic_rounded_half_up(width_cm, length_cm, price_cents):
-    item = NewItem.model_validate(build_item(widthCm=width_cm, lengthCm=length_cm, unitPrice=format_cents(price_cents)))
+def test_line_total_equals_integer_arithmetic_rounded_half_up(width_cm, length_cm, price_kurus):
+    item = NewItem.model_validate(build_item(widthCm=width_cm, lengthCm=length_cm, unitPrice=format_kurus(price_kurus)))
 
-    assert str(calculate_line_total(item)) == format_cents((width_cm * length_cm * price_cents + 5000) // 10_000)
+    assert str(calculate_line_total(item)) == format_kurus((width_cm * length_cm * price_kurus + 5000) // 10_000)
 
 
 @given(st.integers(1, 999_999_999_999))
-def test_amount_survives_parsing_and_serialising(cents):
-    assert AMOUNT.dump_python(AMOUNT.validate_python(format_cents(cents)), mode="json") == format_cents(cents)
+def test_amount_survives_parsing_and_serialising(kurus):
+    assert AMOUNT.dump_python(AMOUNT.validate_python(format_kurus(kurus)), mode="json") == format_kurus(kurus)
 
 
 @pytest.mark.parametrize(("value", "expected"), [(100, "100.00"), (168.15, "168.15"), ("12.5", "12.50")])

@@ -74,6 +74,20 @@ async def test_old_delivered_order_is_pulled_while_an_item_added_later_is_undeli
     assert await is_pulled_after_a_year(admin_client, order) is True
 
 
+@pytest.mark.parametrize(("delivery_age_minutes", "expected_status"), [(10, "received"), (1, "delivered")])
+async def test_offline_delivery_covers_only_the_items_added_before_it(
+    admin_client, field_client, delivery_age_minutes, expected_status
+):
+    order = await create_order(admin_client, stage="distribution", driverId=field_client.user_id)
+    added_at, delivered_at = get_now() - timedelta(minutes=5), get_now() - timedelta(minutes=delivery_age_minutes)
+    await apply_mutations(admin_client, build_mutation("item.create", added_at, **build_item(orderId=order["id"])))
+
+    await apply_mutations(field_client, build_stage_mutation(order, "distribution", "delivered", delivered_at))
+
+    items = (await get_order(admin_client, order["id"]))["items"]
+    assert [item["status"] for item in items] == ["delivered", expected_status]
+
+
 async def list_statuses_after_rejected_pickup(admin_client, field_client, **fields):
     order = await create_cancelled_order(admin_client, "pickup", driverId=field_client.user_id, **fields)
     cursor = (await pull_changes(admin_client))["cursor"]
@@ -82,7 +96,7 @@ async def list_statuses_after_rejected_pickup(admin_client, field_client, **fiel
     return [item["status"] for order in orders for item in order["items"]]
 
 
-async def test_office_pulls_the_carpets_of_a_pickup_that_lost_to_a_cancellation_as_loaded(admin_client, field_client):
+async def test_pickup_rejected_for_a_cancelled_order_marks_its_carpets_loaded(admin_client, field_client):
     items = [build_item(), build_item(status="notCollected")]
 
     statuses = await list_statuses_after_rejected_pickup(admin_client, field_client, items=items)

@@ -6,6 +6,7 @@ import type { LocalDate } from '../../domain/dates';
 import { buildDateMutations, type OrderDateField } from '../../domain/orderDates';
 import type { Order } from '../../domain/records';
 import { useFormat } from '../../i18n';
+import { getPickupDateLabel } from '../../i18n/orderText';
 import { useToday } from '../../store/session/sessionHooks';
 import { useSaveMutations } from '../../store/sync/syncHooks';
 
@@ -42,7 +43,7 @@ export function OrderDatePicker({ orders, field, onSaved, ...pickerProps }: Orde
   return (
     <DatePicker
       {...pickerProps}
-      title={t(`orderForm.${field}`)}
+      title={field === 'pickupDate' ? getPickupDateLabel(t, orders[0]?.module) : t('orderForm.deliveryDate')}
       value={onlyOrder?.[field] ?? null}
       minimumDate={today}
       onSelect={(date) => saveDate(date).catch(showError)}

@@ -22,7 +22,7 @@ export function useStageMove(): MoveStage {
   const { showError, showSuccess } = useToast();
   const saveMutations = useSaveMutations();
 
-  function buildCancelQuestion({ module, stage, paid }: Order): ConfirmOptions {
+  function buildCancelConfirmation({ module, stage, paid }: Order): ConfirmOptions {
     const returnMessage = module === 'carpet' && stage !== 'pickup' && t('stageMoves.cancelReturnMessage');
     const refundMessage =
       isPositiveMoney(paid) && t('stageMoves.cancelRefundMessage', { amount: formatMoney(paid) });
@@ -35,7 +35,7 @@ export function useStageMove(): MoveStage {
     };
   }
 
-  function buildDeliverQuestion(order: Order): ConfirmOptions {
+  function buildDeliverConfirmation(order: Order): ConfirmOptions {
     const amountDue = getAmountDue(order);
     const dueMessage =
       isPositiveMoney(amountDue) && t('stageMoves.deliverDueMessage', { amount: formatMoney(amountDue) });
@@ -68,9 +68,9 @@ export function useStageMove(): MoveStage {
     };
   }
 
-  function buildQuestion(order: Order, to: OrderStage): ConfirmOptions | null {
-    if (to === 'cancelled') return buildCancelQuestion(order);
-    if (to === 'delivered') return buildDeliverQuestion(order);
+  function buildConfirmation(order: Order, to: OrderStage): ConfirmOptions | null {
+    if (to === 'cancelled') return buildCancelConfirmation(order);
+    if (to === 'delivered') return buildDeliverConfirmation(order);
     if (to !== getPreviousStage(order.stage)) return buildAdvanceWarning(order);
     return {
       title: t('stageMoves.moveBackTitle', { stage: t(`stages.${to}`) }),
@@ -84,8 +84,8 @@ export function useStageMove(): MoveStage {
       showError(t('errors.items_not_measured'));
       return false;
     }
-    const question = buildQuestion(order, to);
-    if (question && !(await confirm(question))) return false;
+    const confirmation = buildConfirmation(order, to);
+    if (confirmation && !(await confirm(confirmation))) return false;
     try {
       await saveMutations([...buildStageMutations(order, to), ...followingMutations]);
     } catch (error) {

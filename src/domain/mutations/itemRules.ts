@@ -4,12 +4,12 @@ import { calculateLineTotal, calculateOrderAmounts, validatePricedItem } from '.
 import type { Order, OrderItem } from '../records';
 import { appendOnce, updateById, type MutationPayloads, type MutationRules } from './mutationRule';
 
-function priceItem(item: Omit<OrderItem, 'lineTotal'>): OrderItem {
+function addLineTotal(item: Omit<OrderItem, 'lineTotal'>): OrderItem {
   return { ...item, lineTotal: calculateLineTotal(item) };
 }
 
 export function buildItem(payload: MutationPayloads['item.create']): OrderItem {
-  return priceItem({
+  return addLineTotal({
     index: null,
     labelCode: null,
     priceItemId: null,
@@ -54,7 +54,7 @@ export const ITEM_RULES: MutationRules<'orders', 'item.create' | 'item.update' |
     update: (order, payload) =>
       replaceItems(
         order,
-        updateById(order.items, payload.id, (item) => priceItem({ ...item, ...payload })),
+        updateById(order.items, payload.id, (item) => addLineTotal({ ...item, ...payload })),
       ),
   },
   'item.remove': {

@@ -24,7 +24,7 @@ export function EditOrderScreen(): ReactNode {
   return (
     <OrderFormView
       order={entry.order}
-      freshValues={getOrderFormValues(entry.order)}
+      defaultValues={getOrderFormValues(entry.order)}
       draftStorage={draftStorage}
       buildMutations={(values, initialValues) => buildEditMutations(initialValues, values)}
       onSaved={() => navigation.goBack()}

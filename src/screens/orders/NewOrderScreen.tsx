@@ -46,7 +46,7 @@ export function NewOrderScreen(): ReactNode {
   }
   return (
     <OrderFormView
-      freshValues={values}
+      defaultValues={values}
       draftStorage={{
         ...draftStorage,
         restoredDraft: restoredDraft && !savedOrder.data ? updatePickupDate(restoredDraft, today) : null,

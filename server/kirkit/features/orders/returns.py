@@ -43,7 +43,7 @@ async def add_unlisted_item(context: WriteContext, order: Order) -> None:
 
 
 async def record_rejected_pickup(context: WriteContext, payload: StageChange, error: ApplicationError) -> None:
-    """Mark the carpets as loaded when a pickup lost to a cancellation, which makes the order one to return."""
+    """Mark the carpets as loaded when a pickup is rejected because the order was cancelled meanwhile."""
     if error.code is not ErrorCode.ORDER_CANCELLED or payload.from_stage is not OrderStage.PICKUP:
         return
     order = await get_writable_order(context, payload.order_id)

@@ -1,27 +1,36 @@
 from kirkit.core.errors import ApplicationError, ErrorCode
 from kirkit.domain.permissions import require_permission
-from kirkit.domain.pricing import ItemStatus, get_quantity
+from kirkit.domain.pricing import ItemStatus, OrderModule, get_quantity
 from kirkit.domain.stages import OrderStage, get_move_permission
 from kirkit.features.common.queries import require_unused_ids
 from kirkit.features.common.writes import WriteContext, force_edit
 from kirkit.features.messaging.order_events import announce_stage_move
 from kirkit.features.orders.aggregate import get_writable_order, update_order_totals
-from kirkit.features.orders.items import list_items
+from kirkit.features.orders.items import is_item_added_later, list_items
 from kirkit.features.orders.returns import add_unlisted_item
 from kirkit.features.orders.schemas import StageChange
-from kirkit.models.order import Order, StageEvent
+from kirkit.models.order import Order, OrderItem, StageEvent
 
 
-async def require_measured_items(context: WriteContext, order: Order) -> None:
-    label_codes = [item.label_code for item in await list_items(context, order) if get_quantity(item) is None]
+def require_measured_items(items: list[OrderItem]) -> None:
+    label_codes = [item.label_code for item in items if get_quantity(item) is None]
     if label_codes:
         raise ApplicationError(ErrorCode.ITEMS_NOT_MEASURED, f"Items without a size: {', '.join(label_codes)}")
 
 
-async def set_collected_items_status(context: WriteContext, order: Order, status: ItemStatus) -> None:
-    for item in await list_items(context, order):
+def set_collected_items_status(context: WriteContext, items: list[OrderItem], status: ItemStatus) -> None:
+    for item in items:
         if item.status is not ItemStatus.NOT_COLLECTED:
             force_edit(context, item, "status", status)
+
+
+async def deliver_items(context: WriteContext, order: Order) -> None:
+    """A carpet that was added while the delivery waited in a device's queue stays undelivered, to be returned."""
+    items = await list_items(context, order)
+    if order.module is OrderModule.CARPET:
+        items = [item for item in items if not is_item_added_later(context, item)]
+    require_measured_items(items)
+    set_collected_items_status(context, items, ItemStatus.DELIVERED)
 
 
 async def change_stage(context: WriteContext, payload: StageChange) -> None:
@@ -38,10 +47,9 @@ async def change_stage(context: WriteContext, payload: StageChange) -> None:
         raise ApplicationError(code, f"Order {order.number} is at stage {order.stage}, not {from_stage}")
     await require_unused_ids(context.session, StageEvent, context.origin.mutation_id)
     if to_stage is OrderStage.DELIVERED:
-        await require_measured_items(context, order)
-        await set_collected_items_status(context, order, ItemStatus.DELIVERED)
+        await deliver_items(context, order)
     elif from_stage is OrderStage.DELIVERED:
-        await set_collected_items_status(context, order, ItemStatus.LOADED)
+        set_collected_items_status(context, await list_items(context, order), ItemStatus.LOADED)
     elif to_stage is OrderStage.CANCELLED and from_stage is not OrderStage.PICKUP:
         await add_unlisted_item(context, order)
     order.stage = to_stage

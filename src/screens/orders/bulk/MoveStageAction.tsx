@@ -42,12 +42,12 @@ export function MoveStageAction({ orders, onDone }: BulkActionProps): ReactNode 
   async function moveOrders(movedOrders: Order[], to: TargetStage): Promise<void> {
     const values = { count: movedOrders.length, stage: t(`stages.${to}`) };
     const warnings = listWarnings(movedOrders, to);
-    const question = {
+    const confirmation = {
       title: t('bulk.moveTitle', values),
       message: warnings.join(' '),
       confirmLabel: t('bulk.moveConfirm'),
     };
-    if ((to === 'delivered' || warnings.length > 0) && !(await confirm(question))) return;
+    if ((to === 'delivered' || warnings.length > 0) && !(await confirm(confirmation))) return;
     await saveMutations(movedOrders.flatMap((order) => buildStageMutations(order, to)));
     showSuccess(t('bulk.moved', values));
     onDone();

@@ -8,6 +8,7 @@ import { OrderDatePicker } from '../../../containers/orders/OrderDatePicker';
 import { hasDeliveryVisit, isVisitPending, type OrderDateField } from '../../../domain/orderDates';
 import type { Order } from '../../../domain/records';
 import { useFormat } from '../../../i18n';
+import { getPickupDateLabel } from '../../../i18n/orderText';
 import { useListUsersQuery } from '../../../store/business/businessEndpoints';
 import { useCanWrite } from '../../../store/session/sessionHooks';
 
@@ -64,7 +65,7 @@ export function DetailsSection({ order }: { order: Order }): ReactNode {
       <ListCard>
         <DetailRow
           icon="calendar-outline"
-          label={t(order.module === 'upholstery' ? 'plant.appointment' : 'orderForm.pickupDate')}
+          label={getPickupDateLabel(t, order.module)}
           value={[formatDay(order.pickupDate), order.appointmentTime].filter(Boolean).join(', ')}
           onPress={getDateHandler('pickupDate')}
         />

@@ -20,13 +20,13 @@ import { getCustomerValues, type OrderFieldProps, setOrderValues } from './order
 
 const NO_CUSTOMER = { customerId: '', addressId: '', newCustomer: null };
 
-interface ChosenCustomerProps {
+interface SelectedCustomerProps {
   customer: Pick<Customer, 'name' | 'phone'>;
   description: string;
   onChange?: () => void;
 }
 
-function ChosenCustomer({ customer, description, onChange }: ChosenCustomerProps) {
+function SelectedCustomer({ customer, description, onChange }: SelectedCustomerProps) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-3">
@@ -69,7 +69,7 @@ export function CustomerField({
     if (newCustomer) {
       return (
         <Card className="gap-3">
-          <ChosenCustomer
+          <SelectedCustomer
             customer={newCustomer}
             description={t('customers.newCustomer')}
             onChange={handleChange}
@@ -85,7 +85,7 @@ export function CustomerField({
     if (customer) {
       return (
         <Card className="gap-3">
-          <ChosenCustomer
+          <SelectedCustomer
             customer={customer}
             description={t('orderForm.pastOrders', { count: customer.orderCount })}
             onChange={handleChange}

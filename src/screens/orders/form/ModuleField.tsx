@@ -11,14 +11,14 @@ export function ModuleField({ form, values }: OrderFieldProps): ReactNode {
 
   async function handleChange(module: OrderModule) {
     if (module === values.module) return;
-    const mayChange =
+    const isConfirmed =
       values.items.length === 0 ||
       (await confirm({
         title: t('orderForm.changeModuleTitle', { module: t(`modules.${module}`) }),
         message: t('orderForm.changeModuleMessage'),
         confirmLabel: t('orderForm.changeModuleConfirm'),
       }));
-    if (mayChange) setOrderValues(form, { module, items: [] });
+    if (isConfirmed) setOrderValues(form, { module, items: [] });
   }
 
   return (

@@ -4,13 +4,14 @@ import { View } from 'react-native';
 
 import { SectionLabel } from '../../../components';
 import { DateChips } from '../../../containers/DateChips';
+import { getPickupDateLabel } from '../../../i18n/orderText';
 import { useToday } from '../../../store/session/sessionHooks';
 import { type OrderFieldProps, setOrderValues } from './orderForm';
 
 export function PickupDateField({ form, values: { pickupDate, module } }: OrderFieldProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const label = t(module === 'upholstery' ? 'plant.appointment' : 'orderForm.pickupDate');
+  const label = getPickupDateLabel(t, module);
 
   return (
     <View className="mt-1 gap-1">

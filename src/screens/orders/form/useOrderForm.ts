@@ -12,7 +12,7 @@ import type { OrderDraftStorage } from './useOrderDraft';
 
 export interface OrderFormOptions {
   /** The values without a draft. */
-  freshValues: OrderFormValues;
+  defaultValues: OrderFormValues;
   draftStorage: OrderDraftStorage;
   buildMutations: (values: OrderFormValues, initialValues: OrderFormValues) => MutationDraft[];
   onSaved: (orderId: string) => void;
@@ -30,7 +30,7 @@ interface OrderFormState {
 
 /** Keeps a draft of every edit, and asks before the user leaves one behind. */
 export function useOrderForm({
-  freshValues,
+  defaultValues,
   draftStorage,
   buildMutations,
   onSaved,
@@ -39,11 +39,11 @@ export function useOrderForm({
   const { showError, showSuccess } = useToast();
   const saveMutations = useSaveMutations();
   const { restoredDraft, saveDraft, removeDraft } = draftStorage;
-  const [initialValues, setInitialValues] = useState(restoredDraft?.initialValues ?? freshValues);
+  const [initialValues, setInitialValues] = useState(restoredDraft?.initialValues ?? defaultValues);
   const [saveError, setSaveError] = useState<unknown>(null);
   const isSaved = useRef(false);
   const form = useForm<OrderFormValues>({
-    defaultValues: restoredDraft?.values ?? freshValues,
+    defaultValues: restoredDraft?.values ?? defaultValues,
     resolver: yupResolver(buildOrderSchema(t)) as Resolver<OrderFormValues>,
   });
   const values = useWatch({ control: form.control }) as OrderFormValues;
@@ -78,8 +78,8 @@ export function useOrderForm({
     isDraftRestored: initialValues === restoredDraft?.initialValues,
     saveError,
     handleStartOver: () => {
-      setInitialValues(freshValues);
-      form.reset(freshValues);
+      setInitialValues(defaultValues);
+      form.reset(defaultValues);
     },
     // The field with the error may be scrolled out of view.
     handleSave: () =>

@@ -13,7 +13,7 @@ import { useToday } from '../../../store/session/sessionHooks';
 const PAGE_SIZE = 50;
 const DOWNLOAD_DELAY_MS = 300;
 
-export interface OrderListFilter {
+interface OrderListFilter {
   module: OrderModule;
   group?: OrderGroup;
   query: string;
