@@ -49,6 +49,7 @@ export function buildBusiness(fields: Partial<Business> = {}): Business {
 export function buildUser(fields: Partial<User> = {}): User {
   return {
     id: USER_ID,
+    authUid: fields.id ?? USER_ID,
     businessId: BUSINESS_ID,
     email: 'selin@example.com',
     displayName: 'Selin Acar',

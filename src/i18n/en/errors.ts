@@ -1,5 +1,5 @@
 export const errors = {
-  account_disabled: 'This account has been switched off. Ask your administrator.',
+  account_disabled: 'This user’s account has been switched off by an administrator.',
   already_exists: 'This has already been saved.',
   already_resolved: 'Someone has already dealt with this entry.',
   amount_exceeds_balance: 'Amount exceeds balance',

@@ -2,7 +2,7 @@ import type * as english from '../en/errors';
 import type { Translation } from '../translation';
 
 export const errors: Translation<typeof english.errors> = {
-  account_disabled: 'Bu hesap kapatılmış. Yöneticinize başvurun.',
+  account_disabled: 'Bu kullanıcının hesabı yönetici tarafından kapatılmış.',
   already_exists: 'Bu kayıt zaten var.',
   already_resolved: 'Bu kayıt başka biri tarafından zaten işlendi.',
   amount_exceeds_balance: 'Tutar bakiyeyi aşıyor',
