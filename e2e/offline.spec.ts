@@ -3,10 +3,23 @@ import path from 'node:path';
 
 import { ServerProcess } from '../test/support/ServerProcess';
 import { BusinessApi } from './support/BusinessApi';
-import { expect, test } from './support/fixtures';
+import { waitPastDoubleTap } from './support/doubleTap';
+import { expect, test as base } from './support/fixtures';
+import { goOffline, takePayment } from './support/offline';
 import { openAppAs } from './support/openApp';
+import { addStaffMember } from './support/staff';
 
 const DAY_MS = 86_400_000;
+
+const test = base.extend<{ offlineOrderId: string }>({
+  // An order of 300.00, open in a browser that has lost its network.
+  offlineOrderId: async ({ page, api, t, openApp }, use) => {
+    const order = await api.createOrder();
+    await openApp(`orders/${order.id}`);
+    await goOffline(page, t);
+    await use(order.id);
+  },
+});
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
@@ -16,37 +29,25 @@ function getStage(page: Page) {
   return page.getByRole('progressbar', { name: 'Stage' });
 }
 
-/** Waits until the open order is on the device, and then takes the network away. */
-async function goOffline(page: Page) {
-  await expect(getStage(page)).toBeVisible();
-  await page.context().setOffline(true);
-  await expect(getButton(page, 'Offline')).toBeVisible();
-}
-
-async function takePayment(page: Page, amount: string) {
-  await getButton(page, 'Take payment').click();
-  await page.getByRole('textbox', { name: 'Amount' }).fill(amount);
-  await page.getByRole('button', { name: 'Record' }).click();
+async function confirmSignOut(page: Page) {
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('tab', { name: 'Settings' })).toBeHidden();
 }
 
 test('acceptance check 10: a stage change in airplane mode waits, and syncs on reconnecting', async ({
   page,
   context,
   api,
-  openApp,
+  offlineOrderId,
 }) => {
-  const order = await api.createOrder();
-  await openApp(`orders/${order.id}`);
-  await goOffline(page);
-
   await getButton(page, 'Mark picked up').click();
 
   await expect(getButton(page, 'Offline · 1 change waiting')).toBeVisible();
-  expect(await api.getOrder(order.id)).toMatchObject({ stage: 'pickup' });
+  expect(await api.getOrder(offlineOrderId)).toMatchObject({ stage: 'pickup' });
 
   await context.setOffline(false);
 
-  await expect.poll(() => api.getOrder(order.id)).toMatchObject({ stage: 'washing' });
+  await expect.poll(() => api.getOrder(offlineOrderId)).toMatchObject({ stage: 'washing' });
   await expect(page.getByRole('button', { name: /Offline|waiting/ })).toBeHidden();
 });
 
@@ -54,32 +55,30 @@ test('a driver who advanced offline an order that the office cancelled is told',
   page,
   context,
   api,
-  openApp,
+  offlineOrderId,
 }) => {
-  const order = await api.createOrder();
-  await openApp(`orders/${order.id}`);
-  await goOffline(page);
   await getButton(page, 'Mark picked up').click();
-  await api.changeStages(order.id, 'cancelled');
+  await api.changeStages(offlineOrderId, 'cancelled');
 
   await context.setOffline(false);
 
   await expect(page.getByText(/^A change was not accepted. Tap/)).toBeVisible();
   await getButton(page, '1 change needs attention').click();
   await expect(page.getByRole('alert')).toHaveText('This order has been cancelled.');
-  expect(await api.getOrder(order.id)).toMatchObject({ stage: 'cancelled' });
+  expect(await api.getOrder(offlineOrderId)).toMatchObject({ stage: 'cancelled' });
 });
 
 test('an offline note loses to a later one, even with a clock that is a day fast', async ({
   page,
   context,
   api,
+  t,
   openApp,
 }) => {
   const order = await api.createOrder();
   await page.clock.setSystemTime(Date.now() + DAY_MS);
   await openApp(`orders/${order.id}`);
-  await goOffline(page);
+  await goOffline(page, t);
   await getButton(page, 'More').click();
   await getButton(page, 'Edit order').click();
   await page.getByLabel('Order note').fill('Written at 10:00');
@@ -99,23 +98,41 @@ test('signing out warns of a waiting payment, which is sent after the next sign-
   page,
   context,
   api,
+  t,
   openApp,
+  offlineOrderId,
 }) => {
-  const order = await api.createOrder();
-  await openApp(`orders/${order.id}`);
-  await goOffline(page);
-  await takePayment(page, '100');
+  await takePayment(page, t, '100');
   await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Settings' }).click();
 
   await getButton(page, 'Sign out').click();
   await expect(page.getByText(/^1 change has not reached the server/)).toBeVisible();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByRole('tab', { name: 'Settings' })).toBeHidden();
+  await confirmSignOut(page);
   await context.setOffline(false);
   await openApp();
 
-  await expect.poll(() => api.getOrder(order.id)).toMatchObject({ paid: '100.00' });
+  await expect.poll(() => api.getOrder(offlineOrderId)).toMatchObject({ paid: '100.00' });
+});
+
+test("a deactivated driver's offline payment reaches accounting", async ({
+  page,
+  context,
+  api,
+  t,
+  openApp,
+}) => {
+  const driver = await addStaffMember(api, 'field');
+  const order = await api.createOrder({ driverId: driver.id });
+  await openApp(`orders/${order.id}`, driver.credentials);
+  await goOffline(page, t);
+  await takePayment(page, t, '100');
+  await api.call('PATCH', `/users/${driver.id}`, { data: { active: false } });
+
+  await context.setOffline(false);
+
+  await expect(page.getByText(t('sync.paymentsForwarded'))).toBeVisible();
+  expect(await api.call('GET', '/rejected-payments')).toMatchObject({ items: [{ amount: '100.00' }] });
 });
 
 test('more users can share a browser than expo-sqlite has files', async ({ page, request }) => {
@@ -123,8 +140,7 @@ test('more users can share a browser than expo-sqlite has files', async ({ page,
     const { credentials } = await BusinessApi.register(request);
     await openAppAs(page, credentials, 'settings');
     await getButton(page, 'Sign out').click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-    await expect(page.getByRole('tab', { name: 'Settings' })).toBeHidden();
+    await confirmSignOut(page);
   }
 });
 
@@ -153,13 +169,14 @@ test.describe('with the service worker', () => {
     page,
     context,
     api,
+    t,
     openApp,
   }) => {
     const order = await api.createOrder();
     await openApp(`orders/${order.id}`);
     await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
-    await goOffline(page);
-    await takePayment(page, '100');
+    await goOffline(page, t);
+    await takePayment(page, t, '100');
     await expect(getButton(page, 'Offline · 1 change waiting')).toBeVisible();
 
     await page.reload();
@@ -200,7 +217,8 @@ test.describe('with a second API process', () => {
     await expect(getStage(otherPage)).toHaveAttribute('aria-valuetext', 'In washing');
 
     await secondServer.kill();
-    await getButton(page, 'Send out').click({ delay: 450 });
+    await waitPastDoubleTap(page);
+    await getButton(page, 'Send out').click();
     await secondServer.launch();
     await expect(getStage(otherPage)).toHaveAttribute('aria-valuetext', 'Distribution');
     await otherPage.close();

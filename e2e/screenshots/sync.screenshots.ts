@@ -71,7 +71,10 @@ test('a change that arrives after the trial', async ({ page, api, t, openApp, ca
   const order = await api.createOrder();
   await page.route('**/sync', (route) => {
     const error = { code: 'read_only', message: 'The business is read-only' };
-    const results = route.request().postDataJSON().mutations.map(({ id }) => ({ id, status: 'rejected', error }));
+    const results = route
+      .request()
+      .postDataJSON()
+      .mutations.map(({ id }) => ({ id, status: 'rejected', error }));
     return route.fulfill({ json: { results } });
   });
   await openApp(`orders/${order.id}`);
@@ -94,7 +97,13 @@ test('a deactivated driver', async ({ page, context, api, t, openApp, captureScr
   await captureScreen('deactivated');
 });
 
-test('the first pull, nothing waiting, and another tab', async ({ page, context, t, openApp, captureScreen }) => {
+test('the first pull, nothing waiting, and another tab', async ({
+  page,
+  context,
+  t,
+  openApp,
+  captureScreen,
+}) => {
   let releasePull: () => void;
   const pullRelease = new Promise<void>((resolve) => (releasePull = resolve));
   await page.route('**/sync/changes*', (route) => pullRelease.then(() => route.continue()));

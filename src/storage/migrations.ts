@@ -99,4 +99,8 @@ export const MIGRATIONS: readonly string[] = [
   -- A row exists from before a card is charged until the outcome is known.
   CREATE TABLE card_charges (id TEXT PRIMARY KEY, json TEXT NOT NULL, is_interrupted INTEGER NOT NULL DEFAULT 0);
   `,
+  `
+  -- Set when the order is assigned to someone else and leaves the device, so that its mutations still name it.
+  ALTER TABLE mutations ADD COLUMN removed_order_number INTEGER;
+  `,
 ];

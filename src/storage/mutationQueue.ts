@@ -15,6 +15,8 @@ export interface QueueEntry extends RecordKey {
   status: MutationStatus;
   errorCode: ErrorCode | null;
   failureCount: number;
+  /** The number of the mutation's order, once the device no longer has that order. */
+  removedOrderNumber: number | null;
 }
 
 export interface QueueCounts {
@@ -38,7 +40,7 @@ async function selectEntries(
 ): Promise<QueueEntry[]> {
   const rows = await connection.getAllAsync<QueueRow>(
     `SELECT id, type, payload, occurred_at AS occurredAt, collection, record_id AS recordId, status,
-       error_code AS errorCode, failure_count AS failureCount
+       error_code AS errorCode, failure_count AS failureCount, removed_order_number AS removedOrderNumber
      FROM mutations WHERE ${condition.sql} ORDER BY sequence LIMIT ?`,
     [...condition.parameters, limit],
   );
@@ -130,6 +132,15 @@ export async function incrementFailureCount(connection: SqlConnection, mutationI
   await connection.runAsync('UPDATE mutations SET failure_count = failure_count + 1 WHERE id = ?', [
     mutationId,
   ]);
+}
+
+/** Call it before the orders are removed. */
+export async function storeRemovedOrderNumbers(connection: SqlConnection, orderIds: string[]): Promise<void> {
+  await connection.runAsync(
+    `UPDATE mutations SET removed_order_number = order_index.number FROM order_index
+     WHERE order_index.id = record_id AND record_id ${IN_JSON_ARRAY}`,
+    [JSON.stringify(orderIds)],
+  );
 }
 
 export async function deleteMutations(connection: SqlConnection, mutationIds: string[]): Promise<void> {

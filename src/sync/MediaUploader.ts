@@ -42,6 +42,7 @@ export class MediaUploader {
 
   constructor(options: MediaUploaderOptions) {
     this.options = options;
+    options.session.onStop(() => this.stop());
   }
 
   run(): void {

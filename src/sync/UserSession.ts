@@ -89,6 +89,7 @@ export class UserSession {
 
   /** Starts or restarts the connection to the server. */
   resume(): void {
+    if (this.abortController.signal.aborted) return;
     this.isPaused = false;
     this.liveConnection.connect();
     void this.synchronize();
@@ -144,6 +145,10 @@ export class UserSession {
     }));
     this.user = summary.user;
     if (!this.abortController.signal.aborted) this.options.onLocalChange({ ...summary, progress });
+  }
+
+  onStop(listener: () => void): void {
+    this.abortController.signal.addEventListener('abort', listener);
   }
 
   /** Cancels every request and resolves once the sync no longer uses the database. */

@@ -5,6 +5,7 @@ import {
   getMutationIds,
   listAllEntries,
   listEntriesByStatus,
+  storeRemovedOrderNumbers,
 } from '../storage/mutationQueue';
 import {
   clearCachedRecords,
@@ -29,6 +30,7 @@ async function storePage(connection: SqlConnection, user: User, page: ChangePage
     await clearCachedRecords(connection);
     await refreshRecords(connection, user, await listAllEntries(connection));
   }
+  if (page.removedOrderIds.length > 0) await storeRemovedOrderNumbers(connection, page.removedOrderIds);
   await removeServerRecords(connection, user, 'orders', page.removedOrderIds);
   await removeServerRecords(connection, user, 'customers', page.removedCustomerIds);
   await storeServerRecords(connection, user, page);

@@ -11,7 +11,8 @@ const FULL_PAYMENT = buildPayment({ amount: '300.00' });
 /** Delivered, paid, and last changed 31 days before NOW. */
 function buildOldOrder(fields: Partial<Order> = {}): Order {
   const times = { createdAt: '2027-01-20T09:00:00Z', updatedAt: '2027-01-29T09:00:00Z' };
-  return buildOrder({ stage: 'delivered', payments: [FULL_PAYMENT], ...times, ...fields });
+  const items = [buildItem({ status: 'delivered' })];
+  return buildOrder({ stage: 'delivered', items, payments: [FULL_PAYMENT], ...times, ...fields });
 }
 
 async function countKeptRecords(collection: Collection, record, mutations = []) {

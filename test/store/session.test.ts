@@ -179,7 +179,7 @@ describe('after a deactivation', () => {
 
 test('a start deletes a settled order that is older than 30 days', async () => {
   const longAgo = '2020-01-01T09:00:00Z';
-  const order = buildOrder({ stage: 'cancelled', createdAt: longAgo, updatedAt: longAgo });
+  const order = buildOrder({ stage: 'delivered', items: [], createdAt: longAgo, updatedAt: longAgo });
   const app = await startTestStore({ records: { orders: [order] } });
 
   await app.restartApp();

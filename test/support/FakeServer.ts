@@ -39,6 +39,7 @@ export class FakeServer {
   private readonly handlers = new Map<string, RequestHandler>();
   private readonly refusals = new Map<string, ErrorCode>();
   private readonly sockets = new Set<LiveSocket>();
+  private readonly removedOrderIds: string[] = [];
   private syncDelay: Promise<void> = Promise.resolve();
   private version = 1;
   private lastOrderNumber = 1100;
@@ -75,6 +76,13 @@ export class FakeServer {
       for (const record of records[collection] ?? []) this.storeRecord(collection, record);
     }
     for (const socket of this.sockets) socket.onmessage?.call(socket, { data: '{"type":"changed"}' });
+  }
+
+  /** Takes an order away from a field user, as a reassignment does. */
+  removeOrder(orderId: string) {
+    this.records.get('orders').delete(orderId);
+    this.removedOrderIds.push(orderId);
+    this.version++;
   }
 
   refuseMutations(type: Mutation['type'], code: ErrorCode) {
@@ -168,7 +176,7 @@ export class FakeServer {
     return {
       ...Object.fromEntries(changedRecords),
       business: this.business,
-      removedOrderIds: [],
+      removedOrderIds: this.removedOrderIds,
       removedCustomerIds: [],
       isReset: !cursor,
       cursor: String(this.version),

@@ -29,6 +29,7 @@ export const sync = {
   serverFailed: 'The server could not process this change.',
   failedAdvice: 'It is still saved on this device. Retry to send it again.',
   creationAdvice: 'It is kept on this device only. Open it and correct it, or retry it as it is.',
+  readOnlyAdvice: 'It is kept on this device. Retry once a plan is active.',
   stageAdvice: 'Open the order to see where it stands. If you picked up or delivered it, tell the office.',
   paymentAdvice: 'The money was taken, so the payment has been passed to accounting. Do not record it again.',
   invalidPaymentAdvice: 'The server could not keep this payment. Tell accounting the amount yourself.',

@@ -33,6 +33,7 @@ export const sync: Translation<typeof english.sync> = {
   serverFailed: 'Sunucu bu değişikliği işleyemedi.',
   failedAdvice: 'Değişiklik bu cihazda duruyor. Yeniden göndermek için tekrar deneyin.',
   creationAdvice: 'Bu kayıt yalnızca bu cihazda duruyor. Açıp düzeltin veya olduğu gibi tekrar deneyin.',
+  readOnlyAdvice: 'Değişiklik bu cihazda duruyor. Abonelik başlayınca tekrar deneyin.',
   stageAdvice:
     'Siparişi açıp son durumuna bakın. Ürünleri aldıysanız veya teslim ettiyseniz ofise haber verin.',
   paymentAdvice: 'Para alındığı için ödeme muhasebeye iletildi. Aynı ödemeyi yeniden girmeyin.',

@@ -23,13 +23,12 @@ interface AttentionCardProps {
 
 function getAdviceKey({ mutation, status, errorCode }: QueueEntry) {
   if (status === 'failed') return 'sync.failedAdvice';
-  if (isCreation(mutation)) return 'sync.creationAdvice';
-  if (mutation.type === 'order.change_stage') {
-    // The office may believe that the items are somewhere else.
-    return 'sync.stageAdvice';
+  if (mutation.type === 'payment.create') {
+    return errorCode === 'invalid_data' ? 'sync.invalidPaymentAdvice' : 'sync.paymentAdvice';
   }
-  if (mutation.type !== 'payment.create') return undefined;
-  return errorCode === 'invalid_data' ? 'sync.invalidPaymentAdvice' : 'sync.paymentAdvice';
+  if (errorCode === 'read_only') return 'sync.readOnlyAdvice';
+  if (isCreation(mutation)) return 'sync.creationAdvice';
+  return mutation.type === 'order.change_stage' ? 'sync.stageAdvice' : undefined;
 }
 
 function DependentList({ dependents }: { dependents: QueueEntry[] }) {

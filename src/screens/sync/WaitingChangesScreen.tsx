@@ -93,7 +93,9 @@ function QueueList({ overview }: { overview: QueueOverview }) {
     if (row.kind === 'heading') return <SectionLabel label={t(row.key)} className="pt-1" />;
     if (row.kind === 'upload') return renderUpload(row.upload);
     const entry = row.kind === 'attention' ? row.item.entry : row.entry;
-    const subject = overview.subjects[entry.recordId];
+    const subject = overview.subjects[entry.recordId] ?? {
+      orderNumber: entry.removedOrderNumber ?? undefined,
+    };
     if (row.kind === 'attention') {
       return <AttentionCard item={row.item} subject={subject} onOpen={getOpenHandler(entry)} />;
     }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { WaitingChangesScreen } from '../../../src/screens/sync/WaitingChangesScreen';
 import { captureMedia } from '../../../src/store/media/mediaThunks';
@@ -108,6 +108,21 @@ test("a waiting photo is listed, and opens its order's gallery", async () => {
   fireEvent.press(screen.getByText('Photo added'));
 
   expect(navigations).toMatchObject([{ name: 'MediaGallery', params: { orderId: order.id } }]);
+});
+
+test('a rejected payment still names an order that was assigned to someone else', async () => {
+  const { server, store } = await renderRejected(
+    buildPaymentMutation(order, '100.00'),
+    'amount_exceeds_balance',
+  );
+
+  await act(() => {
+    server.removeOrder(order.id);
+    return store.dispatch(synchronize());
+  });
+
+  expect(await screen.findByText('Order #1042')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
 });
 
 test('a rejected payment can only be acknowledged as passed to accounting', async () => {
