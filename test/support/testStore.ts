@@ -30,11 +30,12 @@ export interface TestStore {
 const stopFunctions: (() => void)[] = [];
 const stores: AppStore[] = [];
 
-// Resetting clears the timers of cached queries, which would keep Jest running for a minute.
-afterAll(() => {
-  for (const store of stores)
-    for (const api of [localApi, remoteApi]) store.dispatch(api.util.resetApiState());
-});
+/** Call it after a file's last test: the timers of cached queries would keep Jest running for a minute. */
+export function clearQueryCaches(store: AppStore): void {
+  for (const api of [localApi, remoteApi]) store.dispatch(api.util.resetApiState());
+}
+
+afterAll(() => stores.forEach(clearQueryCaches));
 
 afterEach(() => stopFunctions.splice(0).forEach((stopApp) => stopApp()));
 
