@@ -129,6 +129,7 @@ export const driving = {
   takePhoto: 'Photo',
   printLabels: 'Labels',
   takeDeposit: 'Deposit',
+  depositTaken: '{{amount}} deposit taken',
   cleanedOnSite: 'Cleaned on site',
   measureTitle: 'Measure before delivering',
   paymentSubtitle: '{{name}} · the order is then delivered',

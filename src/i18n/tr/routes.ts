@@ -137,6 +137,7 @@ export const driving: Translation<typeof english.driving> = {
   takePhoto: 'Fotoğraf',
   printLabels: 'Etiket',
   takeDeposit: 'Kapora',
+  depositTaken: '{{amount}} kapora alındı',
   cleanedOnSite: 'Yerinde yıkandı',
   measureTitle: 'Teslimden önce ölçün',
   paymentSubtitle: '{{name}} · ardından sipariş teslim edilir',

@@ -5,7 +5,14 @@ import { addDays } from '../../../src/domain/dates';
 import { i18n } from '../../../src/i18n/i18n';
 import { saveMapsApp } from '../../../src/platform/mapsApp';
 import { RoutesScreen } from '../../../src/screens/routes/RoutesScreen';
-import { fillField, flushLocalData, listAppliedDrafts, pressControl } from '../../support/interactions';
+import { printerSettingsChanged } from '../../../src/store/printing/printingSlice';
+import {
+  fillField,
+  flushLocalData,
+  listAppliedDrafts,
+  listButtonNames,
+  pressControl,
+} from '../../support/interactions';
 import { buildItem, buildPayment, TODAY } from '../../support/records';
 import { renderScreen, type RenderScreenOptions } from '../../support/renderScreen';
 import {
@@ -290,6 +297,25 @@ describe('a pickup', () => {
       kind: 'labels',
       orderId: pickup.order.id,
     });
+  });
+
+  it('has no Labels button when confirming prints them', async () => {
+    const { store } = await renderDriving([pickup]);
+    act(
+      () => void store.dispatch(printerSettingsChanged({ pairedPrinter: { id: 'printer', name: 'MTP-II' } })),
+    );
+
+    await pressControl('Done');
+
+    expect(listButtonNames(['Photo', 'Labels'])).toEqual(['Photo']);
+  });
+
+  it('shows the deposit that was taken', async () => {
+    await renderDriving([buildPickup('Elif', 41.03, { payments: [buildPayment({ amount: '100.00' })] })]);
+
+    await pressControl('Done');
+
+    expect(screen.getByText('₺100.00 deposit taken')).toBeOnTheScreen();
   });
 
   it('takes a deposit and stays pending', async () => {

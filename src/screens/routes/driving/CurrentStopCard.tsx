@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionFooter, Button, Card, IconButton, Notice, Text, Touchable } from '../../../components';
+import { Button, Card, IconButton, Notice, Text, Touchable } from '../../../components';
 import { RemainingItemsNotice } from '../../../containers/plant/RemainingItemsNotice';
 import { useNavigateToAddress } from '../../../containers/useNavigateToAddress';
 import { useOpenLink } from '../../../containers/useOpenLink';
@@ -25,16 +25,11 @@ import { DoorPositionPrompt } from './DoorPositionPrompt';
 interface CurrentStopCardProps {
   entry: RouteEntry;
   stop: Stop;
-  onDone: () => unknown;
-  onSkip: () => void;
+  /** Skip and Done, unless the screen's footer holds them. */
+  buttons: ReactNode;
 }
 
-export function CurrentStopCard({
-  entry: { route, stops },
-  stop,
-  onDone,
-  onSkip,
-}: CurrentStopCardProps): ReactNode {
+export function CurrentStopCard({ entry: { route, stops }, stop, buttons }: CurrentStopCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -93,12 +88,7 @@ export function CurrentStopCard({
       {address && (
         <Button icon="navigate" label={t('driving.navigate')} onPress={() => navigateToAddress(address)} />
       )}
-      {canWrite && (
-        <ActionFooter>
-          <Button variant="secondary" label={t('driving.skip')} onPress={onSkip} />
-          <Button variant="dark" icon="checkmark" label={t('driving.done')} onPress={onDone} />
-        </ActionFooter>
-      )}
+      {buttons}
       {canWrite && canDeliverPartly && (
         <Button
           variant="text"

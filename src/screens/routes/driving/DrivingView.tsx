@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, Notice } from '../../../components';
+import { ActionFooter, Button, IconButton, Notice } from '../../../components';
 import { ReadOnlyNotice } from '../../../containers/ReadOnlyNotice';
 import { useSheetTarget } from '../../../containers/useSheetTarget';
 import { isStopPending, type RouteEntry, type Stop } from '../../../domain/routes/stops';
@@ -13,6 +13,7 @@ import { OptimiserNotice } from '../stops/OptimiserNotice';
 import { RouteLayout } from '../stops/RouteLayout';
 import { formatRouteTitle, getStopName, joinDetails, summariseStops } from '../stops/routeText';
 import { StopList } from '../stops/StopList';
+import { useIsShort } from '../stops/useIsShort';
 import { useRouteCommands } from '../useRouteCommands';
 import { useSavedRouteOrder } from '../useSavedRouteOrder';
 import { CurrentStopCard } from './CurrentStopCard';
@@ -47,6 +48,7 @@ export function DrivingView({ entry }: { entry: RouteEntry }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const isShort = useIsShort();
   const canWrite = useCanWrite('editOrders');
   const { reorderStops, optimisePendingStops, canOptimise, outcome } = useSavedRouteOrder(entry);
   const { completeStop, completionSheets } = useStopCompletion(entry);
@@ -54,6 +56,21 @@ export function DrivingView({ entry }: { entry: RouteEntry }): ReactNode {
 
   const currentStop = stops.find(isStopPending);
   const unseenStops = stops.filter((stop) => isStopPending(stop) && !stop.isSeen);
+  const newStopsNotice = canWrite && unseenStops.length > 0 && (
+    <NewStopsNotice routeId={route.id} stops={unseenStops} />
+  );
+  const stopButtons = canWrite && currentStop && (
+    <ActionFooter>
+      <Button variant="secondary" label={t('driving.skip')} onPress={() => skipSheet.open(currentStop)} />
+      <Button
+        variant="dark"
+        icon="checkmark"
+        label={t('driving.done')}
+        onPress={() => completeStop(currentStop)}
+      />
+    </ActionFooter>
+  );
+  const footerButtons = isShort && stopButtons;
 
   return (
     <RouteLayout
@@ -74,15 +91,17 @@ export function DrivingView({ entry }: { entry: RouteEntry }): ReactNode {
         </>
       }
       map={{ stops, start: route.start, end: route.end, currentOrderId: currentStop?.orderId }}
-      footer={canWrite && unseenStops.length > 0 && <NewStopsNotice routeId={route.id} stops={unseenStops} />}
+      footer={
+        (newStopsNotice || footerButtons) && (
+          <>
+            {newStopsNotice}
+            {footerButtons}
+          </>
+        )
+      }
     >
       {currentStop ? (
-        <CurrentStopCard
-          entry={entry}
-          stop={currentStop}
-          onDone={() => completeStop(currentStop)}
-          onSkip={() => skipSheet.open(currentStop)}
-        />
+        <CurrentStopCard entry={entry} stop={currentStop} buttons={!isShort && stopButtons} />
       ) : (
         <FinishCard entry={entry} />
       )}

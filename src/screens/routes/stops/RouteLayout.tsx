@@ -1,15 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { EmptyState, Screen, SplitView, useIsWide } from '../../../components';
 import { isStopPlaced, listNumberedStops } from '../../../domain/routes/stops';
 import { useAppDispatch } from '../../../store/hooks';
 import { synchronize } from '../../../store/sync/syncThunks';
 import { RouteMap, type RouteMapProps } from './RouteMap';
-
-// Below this height, a tall map would push the current stop's buttons off the screen.
-const MIN_HEIGHT_FOR_TALL_MAP = 740;
+import { useIsShort } from './useIsShort';
 
 interface RouteLayoutProps extends ComponentProps<typeof Screen> {
   map: RouteMapProps;
@@ -22,7 +19,7 @@ export function RouteLayout({ map, aboveMap, children, ...screenProps }: RouteLa
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isWide = useIsWide();
-  const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_TALL_MAP;
+  const isShort = useIsShort();
   const hasPlacedStops = listNumberedStops(map.stops).some(isStopPlaced);
 
   return (
