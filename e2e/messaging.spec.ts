@@ -105,5 +105,7 @@ test('an edited template is what the next customer gets', async ({ page, api, op
 
   const order = await api.createOrder();
 
-  expect(order.smsLogs).toMatchObject([{ body: 'Thank you, order 1', status: 'sent' }]);
+  await expect
+    .poll(async () => (await api.getOrder(order.id)).smsLogs)
+    .toMatchObject([{ body: 'Thank you, order 1', status: 'sent' }]);
 });

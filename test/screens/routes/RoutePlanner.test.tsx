@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { addDays } from '../../../src/domain/dates';
 import { RoutesScreen } from '../../../src/screens/routes/RoutesScreen';
@@ -220,6 +220,18 @@ describe('the starting point', () => {
     await fillField('Starting address', text);
     await screen.findByText(option, {}, { timeout: 10_000 });
     await pressControl(option);
+
+    expect(listStopNames()).toEqual(['Murat', 'Ayşe', 'Elif']);
+  });
+
+  it('is the only match after Enter', async () => {
+    await renderPlanner();
+    await pressControl(/Starting point/);
+    await fillField('Starting address', '40,97 29,0');
+    await screen.findByText('40.97000, 29.00000', {}, { timeout: 10_000 });
+
+    fireEvent(screen.getByLabelText('Starting address'), 'submitEditing');
+    await flushLocalData();
 
     expect(listStopNames()).toEqual(['Murat', 'Ayşe', 'Elif']);
   });

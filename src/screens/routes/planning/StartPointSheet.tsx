@@ -73,6 +73,12 @@ function StartPointSearch({ onSelect }: Pick<StartPointSheetProps, 'onSelect'>):
     if (position) onSelect({ ...position, label: t('startPoint.myPosition') });
   });
 
+  function handleSubmit(): void {
+    const [option, ...otherOptions] = options;
+    const isSettled = !!query && query === text.trim() && !isSearching;
+    if (isSettled && option && otherOptions.length === 0) onSelect(option);
+  }
+
   return (
     <>
       <TextField
@@ -82,6 +88,7 @@ function StartPointSearch({ onSelect }: Pick<StartPointSheetProps, 'onSelect'>):
         onChangeText={setText}
         autoCorrect={false}
         returnKeyType="search"
+        onSubmitEditing={handleSubmit}
       />
       {!query && <PositionNotice failure={failure} />}
       {!!query && !isSearching && options.length === 0 && (
