@@ -36,8 +36,8 @@ test('a line total equals integer arithmetic rounded half-up', () => {
   );
 });
 
-test('an item that was not collected adds 0', () => {
-  expect(calculateLineTotal(buildItem({ status: 'notCollected' }))).toBe('0.00');
+test.each(['perM2', 'perPiece'])('a %s item that was not collected adds 0', (pricing) => {
+  expect(calculateLineTotal(buildItem({ pricing, pieces: 1, status: 'notCollected' }))).toBe('0.00');
 });
 
 test('discounts never bring the total below 0', () => {
