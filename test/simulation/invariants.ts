@@ -67,11 +67,13 @@ export function checkEveryEntityExistsOnce(history: History, { orders, customers
     ...listAppliedPayloadIds(history, 'customer.create', (payload) => payload.addresses),
     ...listAppliedPayloadIds(history, 'address.create'),
   ];
+  // The server adds an item that is not on the price list to an empty order that is cancelled after its pickup.
+  const listedItems = orders.flatMap(({ items }) => items).filter(({ priceItemId }) => priceItemId);
   const comparisons = [
     [customers, listAppliedPayloadIds(history, 'customer.create')],
     [customers.flatMap(({ addresses }) => addresses), addressIds.sort()],
     [orders, listAppliedPayloadIds(history, 'order.create')],
-    [orders.flatMap(({ items }) => items), itemIds.filter((id) => !removedItemIds.has(id)).sort()],
+    [listedItems, itemIds.filter((id) => !removedItemIds.has(id)).sort()],
     [orders.flatMap(({ payments }) => payments), listAppliedPayloadIds(history, 'payment.create')],
     [orders.flatMap(({ discounts }) => discounts), listAppliedPayloadIds(history, 'discount.create')],
   ] as const;

@@ -58,6 +58,15 @@ async def test_token_of_an_active_user_is_refused(field_client, order):
     assert (await post_unsent_payments(field_client, build_payment_mutation(order, "100"))).status_code == 401
 
 
+async def test_replaced_token_is_refused(admin_client, field_client, order):
+    tokens = field_client.tokens
+    for _ in range(2):
+        tokens = (await field_client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})).json()
+    await set_user_active(admin_client, field_client, False)
+
+    assert (await post_unsent_payments(field_client, build_payment_mutation(order, "100"))).status_code == 401
+
+
 async def test_payment_whose_response_was_lost_is_not_stored_again(admin_client, field_client, order):
     payment = build_payment_mutation(order, "100")
     await apply_mutations(field_client, payment)
