@@ -156,8 +156,4 @@ export const bulk = {
   skipped_one: '{{count}} other order stays as it is.',
   skipped_other: '{{count}} other orders stay as they are.',
   nothingToMove: 'These orders are finished, or must be measured before they are delivered.',
-  setDeliveryDate: 'Set delivery date',
-  dateSet_one: 'Delivery of {{count}} order: {{date}}',
-  dateSet_other: 'Delivery of {{count}} orders: {{date}}',
-  noDateToSet: 'These orders are finished, or are picked up after that day.',
 };

@@ -159,8 +159,4 @@ export const bulk: Translation<typeof english.bulk> = {
   skipped_one: 'Diğer {{count}} sipariş olduğu gibi kalır.',
   skipped_other: 'Diğer {{count}} sipariş olduğu gibi kalır.',
   nothingToMove: 'Bu siparişler tamamlanmış veya teslimden önce ölçülmeleri gerekiyor.',
-  setDeliveryDate: 'Teslim tarihi',
-  dateSet_one: '{{count}} siparişin teslimi: {{date}}',
-  dateSet_other: '{{count}} siparişin teslimi: {{date}}',
-  noDateToSet: 'Bu siparişler tamamlanmış veya o günden sonra alınacak.',
 };

@@ -1,10 +1,9 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addDays } from '../../../src/domain/dates';
 import { OrdersScreen } from '../../../src/screens/orders/OrdersScreen';
 import { fillField, flushLocalData, listButtonNames, pressControl } from '../../support/interactions';
+import { pickDate } from '../../support/pickDate';
 import { buildCustomer, buildItem, buildOrder, TODAY } from '../../support/records';
 import { renderScreen } from '../../support/renderScreen';
 import { renderOrderDetail } from '../orders/renderOrderDetail';
@@ -22,17 +21,6 @@ async function selectOrders(orderFields, role?) {
   await pressControl('Select');
   await pressControl('Select all');
   return app;
-}
-
-async function pickDate(date) {
-  const pickedDate = new Date(`${date}T12:00:00`);
-  if (Platform.OS === 'android') {
-    await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, pickedDate));
-    await flushLocalData();
-  } else {
-    fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, pickedDate);
-    await pressControl('Done');
-  }
 }
 
 describe('the list', () => {
