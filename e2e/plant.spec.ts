@@ -40,7 +40,7 @@ test.describe('with the service worker', () => {
     const [labelUrl] = await listLabelUrls(api, await api.createOrder());
     await installCamera(page);
     await openApp();
-    await page.waitForFunction('navigator.serviceWorker.controller');
+    await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
     await expect(page.getByText('Ayşe Yılmaz')).toBeVisible();
     await context.setOffline(true);
 
@@ -99,6 +99,23 @@ test('carpets racked offline, with the rack field focused, reach the server', as
       { status: 'ready', rack: 'B4' },
       { status: 'ready', rack: 'B4' },
     ]);
+});
+
+test('a scanned row never shows the state from before its scan', async ({ page, api, openApp }) => {
+  const labelUrls = await listLabelUrls(api, await api.createOrder({ items: [{}, {}] }));
+  await openApp('scan');
+  await page.getByRole('radio', { name: 'Ready', exact: true }).click();
+  const shownTexts = await page.evaluateHandle(() => {
+    const texts: string[] = [];
+    const observer = new MutationObserver(() => texts.push(document.body.innerText));
+    observer.observe(document.body, { childList: true, characterData: true, subtree: true });
+    return texts;
+  });
+
+  for (const labelUrl of labelUrls) await scanWithKeyboard(page, labelUrl);
+  await expect(page.getByRole('button', { name: /^1-2.*Ready$/ })).toBeVisible();
+
+  expect((await shownTexts.jsonValue()).filter((text) => text.includes('Received'))).toEqual([]);
 });
 
 test('a carpet is measured from the keyboard alone, and the price SMS is offered', async ({

@@ -72,6 +72,14 @@ async def test_page_uses_the_language_of_the_business(app, anonymous_client):
     assert "Teslimat Bugün için planlandı" in text
 
 
+async def test_pickup_before_its_planned_date_shows_the_actual_date(admin_client, anonymous_client):
+    order = await create_order(admin_client, pickupDate="2025-01-20")
+    move = build_stage_mutation(order, "pickup", "washing", datetime(2025, 1, 7, 9, 0, tzinfo=UTC))
+    await apply_mutations(admin_client, move)
+
+    assert "Pickup 7 January 2025" in get_visible_text(await open_tracking_link(anonymous_client, order))
+
+
 async def test_cancelled_order_says_cancelled(admin_client, anonymous_client):
     order = await create_order(admin_client, stage="cancelled")
 
