@@ -202,6 +202,17 @@ describe('reversal', () => {
     ]);
   });
 
+  test("a customer's card leads to the order with a refund due", async () => {
+    const order = buildOrder({ stage: 'cancelled', payments: [buildPayment()] });
+    const Card = () => <CustomerCollection customer={buildCustomer()} />;
+    const { navigations } = await renderScreen(Card, { records: { orders: [buildOrder(), order] } });
+
+    expect(await screen.findByText('₺100.00 is to be refunded')).toBeOnTheScreen();
+    await pressControl('Review');
+
+    expect(navigations).toMatchObject([{ name: 'OrderDetail', params: { orderId: order.id } }]);
+  });
+
   test('the call centre cannot open a payment', async () => {
     await renderOrderDetail({ payments: [buildPayment()] }, { role: 'callcenter' });
 

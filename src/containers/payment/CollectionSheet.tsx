@@ -28,8 +28,18 @@ export function CollectionSheet({ subtitle, secondaryAction, ...options }: Colle
   const { discountLimitPercent } = useBusiness();
   const isOnline = useIsOnline();
   const collection = useCollectionForm(options);
-  const { form, amount, amountDue, unappliedPayments, rest, method, chargesCard, canDiscountRest, saveError, isSaving } =
-    collection;
+  const {
+    form,
+    amount,
+    amountDue,
+    unappliedPayments,
+    rest,
+    method,
+    chargesCard,
+    canDiscountRest,
+    saveError,
+    isSaving,
+  } = collection;
 
   function getSubmitLabel() {
     if (amount && isPositiveMoney(amount)) {
@@ -74,11 +84,13 @@ export function CollectionSheet({ subtitle, secondaryAction, ...options }: Colle
           name="amount"
           hint={t('paymentSheet.balance', { amount: formatMoney(amountDue) })}
         />
-        {unappliedPayments.length === 0 && (<AmountChips
-          amountDue={amountDue}
-          value={amount}
-          onChange={(value) => form.setValue('amount', formatAmountInput(value), { shouldValidate: true })}
-        />)}
+        {unappliedPayments.length === 0 && (
+          <AmountChips
+            amountDue={amountDue}
+            value={amount}
+            onChange={(value) => form.setValue('amount', formatAmountInput(value), { shouldValidate: true })}
+          />
+        )}
         <MethodField form={form} name="method" />
         {amount !== null && isPositiveMoney(rest) && (
           <FormSwitchRow

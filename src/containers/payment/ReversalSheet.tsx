@@ -93,7 +93,13 @@ export function ReversalSheet({ isVisible, order, payment, onClose }: ReversalSh
       title={t('reversal.title')}
       subtitle={`${formatMoney(payment.amount)} · ${describeEvent(payment)}`}
       onClose={sheetForm.handleClose}
-      footer={<RemoteSaveFooter label={t(`reversal.save.${kind}`)} variant="danger" sheetForm={sheetForm} />}
+      footer={
+        <RemoteSaveFooter
+          label={t(`reversal.save.${kind}`)}
+          variant={kind === 'refund' ? 'primary' : 'danger'}
+          sheetForm={sheetForm}
+        />
+      }
     >
       <FormSegmentedControl
         form={form}

@@ -31,6 +31,7 @@ export function CashHolders({ holders = [] }: { holders: CashHolder[] | undefine
         value={formatMoney(amount)}
         valueColor={isNegativeMoney(amount) ? 'danger' : 'main'}
         valueCaption={canHandOver ? t('cash.handOver') : undefined}
+        valueCaptionColor="primary"
         onPress={canHandOver ? () => open(holder) : undefined}
       />
     );
