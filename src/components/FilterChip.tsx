@@ -46,7 +46,7 @@ export function FilterChip({
       aria-label={accessibilityLabel ?? text}
       aria-checked={isSelected}
       onPress={onPress}
-      className="max-w-full py-1"
+      className="max-w-full rounded-full py-1"
     >
       <View
         className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${className}`}

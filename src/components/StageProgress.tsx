@@ -41,6 +41,7 @@ export function StageProgress({ stage, captions = {} }: StageProgressProps): Rea
             // A single word shrinks to fit; a browser cannot shrink text, so two words wrap.
             numberOfLines={t(`stages.${step}`).split(' ').length}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.1}
           >
             {t(`stages.${step}`)}
           </Text>

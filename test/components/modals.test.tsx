@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Modal } from 'react-native';
 
 import { ActionSheet, BottomSheet, Button, OptionSheet, Text, useConfirm } from '../../src/components';
+import { ModalMock } from '../support/modalMock';
 import { renderComponent } from '../support/renderComponent';
 
 const QUESTION = { title: 'Cancel the order?', confirmLabel: 'Yes' };
@@ -158,4 +159,17 @@ test('an option sheet reports the chosen value', () => {
   fireEvent.press(screen.getByRole('radio', { name: '80 mm', checked: false }));
 
   expect(onSelect.mock.calls).toEqual([[80]]);
+});
+
+test('a tap on the backdrop closes a sheet only once it has opened', () => {
+  const onClose = jest.fn();
+  renderComponent(<BottomSheet isVisible title="Payment" onClose={onClose} />);
+  const getModalProps = () => screen.UNSAFE_getByType(ModalMock).props;
+  const tapBackdrop = () => getModalProps().customBackdrop.props.onResponderRelease();
+
+  tapBackdrop();
+  act(() => getModalProps().onModalShow());
+  tapBackdrop();
+
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

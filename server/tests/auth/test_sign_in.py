@@ -69,3 +69,9 @@ async def test_deactivated_user_cannot_sign_in(field_client):
     await update_row(field_client, User, field_client.actor.user_id, active=False)
 
     assert (await sign_in(field_client, field_client.email)).json()["code"] == "account_disabled"
+
+
+async def test_auth_uid_is_the_id_of_the_user(admin_client):
+    user = admin_client.tokens["user"]
+
+    assert user["authUid"] == user["id"]

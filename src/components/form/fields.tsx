@@ -12,6 +12,7 @@ import { Stepper, type StepperProps } from '../Stepper';
 import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 import { TextField, type TextFieldProps } from '../TextField';
 import { usePressDefaultButton } from './defaultButton';
+import { useFieldFocus } from './useFieldFocus';
 
 interface Binding<Values extends FieldValues, Output> {
   /** The result of `useForm`. */
@@ -37,6 +38,7 @@ function bindTextField<Props extends TextFieldProps>(Field: ComponentType<TextFi
       field: { ref, value, onChange, onBlur },
       fieldState,
     } = useController({ control: form.control, name });
+    const { inputRef, focusField } = useFieldFocus(form.control, name, ref);
     const pressDefaultButton = usePressDefaultButton();
 
     function getReturnKeyProps(): Partial<TextFieldProps> {
@@ -44,7 +46,7 @@ function bindTextField<Props extends TextFieldProps>(Field: ComponentType<TextFi
         return {
           returnKeyType: 'next',
           submitBehavior: 'submit',
-          onSubmitEditing: () => form.setFocus(nextName),
+          onSubmitEditing: () => focusField(nextName),
         };
       if (fieldProps.multiline) return { returnKeyType: 'default' };
       // A phone's Done key is how its keyboard is closed, so there it must not save.
@@ -54,7 +56,7 @@ function bindTextField<Props extends TextFieldProps>(Field: ComponentType<TextFi
 
     return (
       <Field
-        ref={ref}
+        ref={inputRef}
         value={value ?? ''}
         onChangeText={onChange}
         onBlur={onBlur}

@@ -37,12 +37,24 @@ export function Overlay({
   // Dismissing an iOS view controller that presents another one dismisses only the other, and the
   // first then blocks every touch. So this modal stays until the one on top of it has left.
   const [hasNestedModal, setHasNestedModal] = useState(false);
+  const [hasOpened, setHasOpened] = useState(false);
   const { contentRef, focusFirstField, restoreFocus } = useDialogFocus(isVisible);
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const isCentered = placement === 'center';
 
+  function handleShow() {
+    setHasOpened(true);
+    focusFirstField();
+  }
+
+  // The second tap of a double tap on the opener lands on the backdrop.
+  function handleBackdropPress() {
+    if (hasOpened) onClose();
+  }
+
   function handleDismiss() {
+    setHasOpened(false);
     releaseQueue();
     if (isVisible) return;
     restoreFocus();
@@ -62,11 +74,11 @@ export function Overlay({
       customBackdrop={
         <View
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={handleBackdropPress}
           className="flex-1 bg-inverse"
         />
       }
-      onModalShow={focusFirstField}
+      onModalShow={handleShow}
       onBackButtonPress={onClose}
       animationIn={isCentered ? 'fadeIn' : 'slideInUp'}
       animationOut={isCentered ? 'fadeOut' : 'slideOutDown'}
@@ -100,6 +112,8 @@ export function Overlay({
           </ModalQueue>
         </View>
       </KeyboardAvoidingView>
+      {/* A browser drops a click whose target moves between the press and the release. */}
+      {Platform.OS === 'web' && !hasOpened && <View className="absolute inset-0" />}
     </Modal>
   );
 }

@@ -17,7 +17,7 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const dispatch = useAppDispatch();
-  const { hasExpired } = useSession();
+  const { hasExpired, hasForwardedPayments } = useSession();
   const request = useRequestForm(buildSignInSchema(t), { email: '', password: '' }, (values) =>
     dispatch(signIn(values)),
   );
@@ -33,7 +33,12 @@ export function SignInScreen(): ReactNode {
       onBack={() => navigation.popTo('Welcome')}
     >
       <AuthIntro icon="log-in-outline" headline={t('auth.signInHeadline')} message={t('auth.signInHint')} />
-      {hasExpired && <Notice tone="warning" message={t('auth.sessionExpired')} />}
+      {hasExpired && (
+        <Notice
+          tone="warning"
+          message={t(hasForwardedPayments ? 'sync.paymentsForwarded' : 'auth.sessionExpired')}
+        />
+      )}
       <FormTextField
         form={form}
         name="email"

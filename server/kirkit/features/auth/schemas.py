@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from email_validator import validate_email
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, StringConstraints, computed_field
 
 from kirkit.core.schemas import Name, Schema, Token
 from kirkit.domain.languages import Language
@@ -37,6 +37,12 @@ class User(Schema):
     role: Role
     active: bool
     version: int
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def auth_uid(self) -> UUID:
+        """Equals `id`, because this server also holds the sign-in accounts."""
+        return self.id
 
 
 class RegisterRequest(Schema):
