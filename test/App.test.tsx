@@ -2,11 +2,13 @@ import { act, fireEvent, renderAsync, screen } from '@testing-library/react-nati
 import { Dimensions, Linking } from 'react-native';
 
 import { App } from '../App';
+import * as storeModule from '../src/store/createAppStore';
 import { saveTokens } from '../src/store/session/tokenStorage';
 import { FakeDevice } from './support/FakeDevice';
 import { FakeServer } from './support/FakeServer';
 import { fillFields, pressControl } from './support/interactions';
 import { buildUser } from './support/records';
+import { clearQueryCaches } from './support/testStore';
 
 // The tab navigator ends a transition with a timer of 32 ms.
 const TAB_TRANSITION_MS = 50;
@@ -16,6 +18,10 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+
+const createAppStore = jest.spyOn(storeModule, 'createAppStore');
+
+afterAll(() => createAppStore.mock.results.forEach(({ value }) => clearQueryCaches(value)));
 
 async function renderApp({
   isSignedIn = true,

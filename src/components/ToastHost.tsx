@@ -17,6 +17,10 @@ export function replaceToast(message: string, options: ToastOptions): void {
   latestToastId = Toast.show(message, options);
 }
 
+export function hideToast(): void {
+  if (latestToastId) Toast.hide(latestToastId);
+}
+
 function renderToast({ id, message, type }: { id: string; message: ReactNode; type?: string }) {
   if (id !== latestToastId) return <></>;
   return (

@@ -49,5 +49,5 @@ export * from './UiProvider';
 export * from './useAsyncPress';
 export * from './useIsWide';
 export * from './useToast';
-export { ToastAnchor } from './ToastHost';
+export { hideToast, ToastAnchor } from './ToastHost';
 export { useConfirm } from './modal/ConfirmProvider';
