@@ -20,7 +20,7 @@ function createClient(outcomes: ({ status: number; data?: unknown } | string)[],
   return { client, attempts };
 }
 
-async function settle(request: Promise<unknown>) {
+async function settleRequest(request: Promise<unknown>) {
   const outcome = request.catch((error) => error);
   await jest.runAllTimersAsync();
   return outcome;
@@ -37,7 +37,7 @@ test.each([
 ])('a POST that meets %s is retried three times', async (_name, outcome, code) => {
   const { client, attempts } = createClient([outcome]);
 
-  const error = await settle(client.request({ method: 'POST', url: '/sync' }));
+  const error = await settleRequest(client.request({ method: 'POST', url: '/sync' }));
 
   expect([attempts.length, error.code]).toEqual([4, code]);
 });
@@ -50,7 +50,7 @@ test.each([
 ])('status %i with body %j is not retried and becomes %s', async (status, data, code) => {
   const { client, attempts } = createClient([{ status, data }]);
 
-  const error = await settle(client.request({ url: '/orders' }));
+  const error = await settleRequest(client.request({ url: '/orders' }));
 
   expect([attempts.length, error.code]).toEqual([1, code]);
 });
@@ -58,14 +58,14 @@ test.each([
 test('a retry that succeeds returns its body', async () => {
   const { client } = createClient(['ERR_NETWORK', { status: 200, data: { name: 'Moda' } }]);
 
-  expect(await settle(client.request({ url: '/business' }))).toEqual({ name: 'Moda' });
+  expect(await settleRequest(client.request({ url: '/business' }))).toEqual({ name: 'Moda' });
 });
 
 test('the delay doubles with each retry', async () => {
   jest.spyOn(Math, 'random').mockReturnValue(0);
   const { client, attempts } = createClient(['ERR_NETWORK']);
 
-  await settle(client.request({ url: '/business' }));
+  await settleRequest(client.request({ url: '/business' }));
 
   expect(attempts.map(({ startedAtMs }) => startedAtMs - attempts[0].startedAtMs)).toEqual([
     0, 500, 1500, 3500,
@@ -75,7 +75,7 @@ test('the delay doubles with each retry', async () => {
 test('every attempt has 15 seconds', async () => {
   const { client, attempts } = createClient(['ETIMEDOUT']);
 
-  await settle(client.request({ url: '/business' }));
+  await settleRequest(client.request({ url: '/business' }));
 
   expect(attempts.map(({ timeout }) => timeout)).toEqual([15_000, 15_000, 15_000, 15_000]);
 });
@@ -87,7 +87,7 @@ test('an aborted client sends no retry', async () => {
   await jest.advanceTimersByTimeAsync(1);
 
   abortController.abort();
-  await settle(request);
+  await settleRequest(request);
 
   expect(attempts).toHaveLength(1);
 });
@@ -96,7 +96,7 @@ test('each attempt of POST /sync carries its own sentAt', async () => {
   const { client, attempts } = createClient(['ERR_NETWORK', { status: 200, data: { results: [] } }]);
   const times = [new Date('2027-01-10T10:00:00Z'), new Date('2027-01-10T10:00:16Z')];
 
-  await settle(postMutations(client, { mutations: [] }, () => times.shift()));
+  await settleRequest(postMutations(client, { mutations: [] }, () => times.shift()));
 
   expect(attempts.map(({ data }) => JSON.parse(data).sentAt)).toEqual([
     '2027-01-10T10:00:00.000Z',
