@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { BusinessApi } from '../support/BusinessApi';
 import { holdRequests } from '../support/heldRequests';
-import { EXPENSIVE_ITEMS, LONG_NAME, pressButton } from '../support/routes';
+import { pressButton } from '../support/routes';
 import { expect, test } from './fixtures';
+import { LARGE_AMOUNT_ITEMS, LONG_NAME } from './longValues';
 
 const SETTINGS_URL = '**/sms/settings';
 
@@ -50,7 +51,7 @@ test('SMS and notifications of a new business', async ({
   const customer = await api.createCustomer({ name: LONG_NAME });
   const order = await api.createOrder({
     customer,
-    items: EXPENSIVE_ITEMS,
+    items: LARGE_AMOUNT_ITEMS,
   });
   await page.getByRole('button', { name: customer.name }).click();
   const sendRow = page.getByRole('button', { name: t('sms.sendTitle') });

@@ -1,29 +1,12 @@
-import type { Page } from '@playwright/test';
-
 import { BusinessApi } from '../support/BusinessApi';
-import { waitPastDoubleTap } from '../support/doubleTap';
 import { holdRequests } from '../support/heldRequests';
-import {
-  createDelivery,
-  createPickup,
-  EXPENSIVE_ITEMS,
-  locatePlant,
-  LONG_NAME,
-  pressButton,
-  VISITS,
-} from '../support/routes';
+import { createDelivery, createPickup, locatePlant, pressButton, VISITS } from '../support/routes';
 import { addStaffMember } from '../support/staff';
+import { endTrial } from './endTrial';
 import { expect, getSampleCredentials, test } from './fixtures';
+import { LARGE_AMOUNT_ITEMS, LONG_NAME } from './longValues';
 
 const CHANGES_URL = '**/sync/changes*';
-
-function endTrial(page: Page): Promise<unknown> {
-  return page.route(/\/(sync\/changes|business|auth\/)/, async (route) => {
-    const response = await route.fetch();
-    const body = (await response.text()).replace(/("trialEndsAt":")\d{4}/g, '$12020');
-    await route.fulfill({ response, body });
-  });
-}
 
 test('planning in the office', async ({ page, t, openApp, captureScreen }) => {
   await openApp('routes', getSampleCredentials('callcenter'));
@@ -81,6 +64,8 @@ test('a first plan', async ({ page, context, request, t, openApp, captureScreen 
   await locatePlant(api);
   for (const visit of [VISITS.murat, VISITS.ayse, VISITS.sevgi]) await createPickup(api, visit);
   await pressButton(page, t('stops.addLocationFor', { name: VISITS.sevgi.name }));
+  // This chip loads last, and moves the others.
+  await expect(page.getByRole('button', { name: t('locations.useCentre', VISITS.sevgi) })).toBeVisible();
   await page.getByRole('radio', { name: t('locations.pin') }).click();
   await page.getByLabel(t('locations.pinMap')).click({ position: { x: 200, y: 100 } });
   await captureScreen('location');
@@ -98,11 +83,13 @@ test('driving', async ({ page, context, request, t, openApp, captureScreen }) =>
   const driver = await addStaffMember(api, 'field');
   const assignment = { driverId: driver.id };
   const expectStop = (name: string) => expect(page.getByTestId('current-stop')).toContainText(name);
+  // A toast that fades out during a capture fails the contrast check.
+  const waitForToastToClose = (text: string) => expect(page.getByText(text)).toBeHidden();
   await locatePlant(api);
   await createDelivery(api, VISITS.murat, 2, assignment);
   await createDelivery(api, { ...VISITS.ayse, name: LONG_NAME, directions: 'Eczanenin üstü, 3. kat.' }, 1, {
     ...assignment,
-    items: EXPENSIVE_ITEMS,
+    items: LARGE_AMOUNT_ITEMS.map((item) => ({ ...item, status: 'ready' })),
   });
   await createPickup(api, VISITS.elif, { ...assignment, items: [{}, { widthCm: null, lengthCm: null }] });
   await openApp('routes', driver.credentials);
@@ -127,6 +114,7 @@ test('driving', async ({ page, context, request, t, openApp, captureScreen }) =>
   await expectStop(LONG_NAME);
   await createPickup(api, { ...VISITS.ismail, name: 'Can Özdemir' }, assignment);
   await expect(page.getByText(t('driving.newStops', { count: 1 }))).toBeVisible();
+  await waitForToastToClose(t('paymentSheet.recorded', { amount: '' }).trim());
   await captureScreen('new-stop-long-text');
   await pressButton(page, t('driving.acknowledge'));
 
@@ -140,13 +128,14 @@ test('driving', async ({ page, context, request, t, openApp, captureScreen }) =>
   await captureScreen('pickup');
   await pressButton(page, t('driving.confirmPickup', { items: t('orders.itemCount.carpet', { count: 2 }) }));
   await expectStop('Can Özdemir');
+  await waitForToastToClose(t('driving.stopDone', { name: VISITS.elif.name }));
   await captureScreen('driving-offline');
 
   await pressButton(page, t('driving.allStops'));
   await page.getByRole('button', { name: 'Can Özdemir' }).last().click();
   await captureScreen('stop-actions');
   await pressButton(page, t('stops.remove'));
-  await waitPastDoubleTap(page);
+  await expect(page.getByText(t('stops.statuses.removed'))).toBeVisible();
   await captureScreen('progress');
   await pressButton(page, t('common.back'));
   await expect(page.getByText(t('driving.heldCash'))).toBeVisible();

@@ -47,14 +47,6 @@ export const VISITS = {
   },
 };
 
-export const LONG_NAME = 'Abdurrahman Muhammed Karaosmanoğlu Şahin';
-
-/** They total 1,234,567.89. */
-export const EXPENSIVE_ITEMS: OrderFields['items'] = [
-  { status: 'ready', pricing: 'perPiece', pieces: 12, unitPrice: '99999.99' },
-  { status: 'ready', pricing: 'perPiece', unitPrice: '34568.01' },
-];
-
 type Visit = (typeof VISITS)[keyof typeof VISITS] & { directions?: string };
 type OrderFields = Parameters<BusinessApi['createOrder']>[0];
 

@@ -111,7 +111,7 @@ export function SmsSheet({ isVisible, orderId, templateType, onClose }: SmsSheet
       title={t('sms.sendTitle')}
       subtitle={[entry?.customer?.name, options?.to && formatPhoneNumber(options.to)]
         .filter(Boolean)
-        .join(' · ')}
+        .join('\n')}
       onClose={handleClose}
       footer={
         canCompose && (
