@@ -136,7 +136,7 @@ testInOwnBusiness(
     await page.getByLabel(t('orderForm.notes')).fill('Zili iki kez çalın');
     await page
       .getByText(/^Abdurrahman/)
-      .last()
+      .filter({ visible: true })
       .scrollIntoViewIfNeeded();
     await captureScreen('edit-long-text');
 
