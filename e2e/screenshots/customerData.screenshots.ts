@@ -1,8 +1,9 @@
 import { BusinessApi } from '../support/BusinessApi';
 import { chooseImportFile } from '../support/customerData';
+import { LONG_NAME } from '../support/longNames';
 import { endTrial } from './endTrial';
 import { expect, test as base } from './fixtures';
-import { LARGE_AMOUNT_ITEMS, LONG_NAME } from './longValues';
+import { LARGE_AMOUNT_ITEMS } from './largeAmount';
 
 const CUSTOMER_LIST = [
   'ADI SOYADI;Cep Tel;Adres;Borç;Kart No',

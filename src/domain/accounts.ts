@@ -50,8 +50,11 @@ export function getPeriodDates(period: Period, date: LocalDate): DateRange {
   };
 }
 
-/** Returns whole percent, or null when `previous` gives no base to compare with. */
+const MAX_CHANGE_PERCENT = 999;
+
+/** Returns whole percent, or null when `previous` is too small a base for a meaningful comparison. */
 export function calculateChangePercent(current: Money, previous: Money): number | null {
   if (!isPositiveMoney(previous)) return null;
-  return new Big(current).minus(previous).div(previous).times(100).round().toNumber();
+  const percent = new Big(current).minus(previous).div(previous).times(100).round().toNumber();
+  return Math.abs(percent) > MAX_CHANGE_PERCENT ? null : percent;
 }

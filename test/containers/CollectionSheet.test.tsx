@@ -61,6 +61,14 @@ describe('cash and discounts', () => {
     ]);
   });
 
+  test('with the switch off, the rest is said to stay due', async () => {
+    await openSheet();
+
+    await fillField('Amount', '290');
+
+    expect(screen.getByText('Otherwise ₺10.00 stays due')).toBeOnTheScreen();
+  });
+
   test("a rest above the driver's limit cannot be discounted", async () => {
     await openSheet({}, { role: 'field' });
 

@@ -60,6 +60,8 @@ test.each([
   ['112.00', '100.00', 12],
   ['50.00', '200.00', -75],
   ['50.00', '0.00', null],
+  ['1099.00', '100.00', 999],
+  ['1100.00', '100.00', null],
 ])('%s against %s is a change of %s percent', (current, previous, expectedPercent) => {
   expect(calculateChangePercent(current, previous)).toBe(expectedPercent);
 });

@@ -41,6 +41,11 @@ export function CollectionSheet({ subtitle, secondaryAction, ...options }: Colle
     isSaving,
   } = collection;
 
+  function getRestDescriptionKey() {
+    if (!canDiscountRest) return 'collection.aboveLimit';
+    return collection.discountsRest ? 'collection.nothingStaysDue' : 'collection.staysDue';
+  }
+
   function getSubmitLabel() {
     if (amount && isPositiveMoney(amount)) {
       return t(chargesCard ? 'cardCharge.charge' : 'paymentSheet.recordAmount', {
@@ -98,7 +103,7 @@ export function CollectionSheet({ subtitle, secondaryAction, ...options }: Colle
             name="discountsRest"
             variant="inset"
             label={t('collection.discountRest')}
-            description={t(canDiscountRest ? 'collection.nothingStaysDue' : 'collection.aboveLimit', {
+            description={t(getRestDescriptionKey(), {
               amount: formatMoney(rest),
               percent: discountLimitPercent,
             })}

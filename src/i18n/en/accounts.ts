@@ -13,6 +13,7 @@ export const collection = {
   giveDiscount: 'Record the discount',
   nothingStaysDue: '{{amount}} · nothing stays due',
   oldestFirst: 'Oldest order first',
+  staysDue: 'Otherwise {{amount}} stays due',
   tendered: 'Cash received',
   tenderedTooLow: 'This is less than the amount',
 };

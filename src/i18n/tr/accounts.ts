@@ -16,6 +16,7 @@ export const collection: Translation<typeof english.collection> = {
   giveDiscount: 'İndirimi kaydet',
   nothingStaysDue: '{{amount}} · borç kalmaz',
   oldestFirst: 'Önce en eski sipariş',
+  staysDue: 'Kapatılmazsa {{amount}} borç kalır',
   tendered: 'Alınan nakit',
   tenderedTooLow: 'Ödeme tutarından az',
 };

@@ -31,7 +31,7 @@ from kirkit.models.rejected_payment import RejectedPayment
 MAX_LISTED_COUNT = 200
 
 
-async def refresh_order(context: WriteContext, order_id: UUID) -> Order | None:
+async def mark_embedding_order_changed(context: WriteContext, order_id: UUID) -> Order | None:
     """Make devices pull the order, which embeds its unresolved payments. Return None if the business lacks it."""
     order = await context.session.scalar(
         select(Order).where(Order.id == order_id, Order.business_id == context.business.id)
@@ -46,7 +46,7 @@ async def store_rejected_payment(
 ) -> None:
     if await context.session.get(LedgerEntry, payload.id) is not None:
         return
-    order = await refresh_order(context, payload.order_id)
+    order = await mark_embedding_order_changed(context, payload.order_id)
     order_id = order.id if order else None
     context.session.add(
         RejectedPayment(
@@ -103,7 +103,7 @@ async def post_resolution(
     context: WriteContext, rejected: RejectedPayment, request: schemas.RejectedPaymentResolve
 ) -> None:
     rejected.resolution, rejected.version = request.resolution, context.version
-    await refresh_order(context, rejected.order_id)
+    await mark_embedding_order_changed(context, rejected.order_id)
     original = await context.session.get_one(LedgerEntry, rejected.id)
     account = get_entry_account(original)
     if request.resolution is Resolution.RETURNED_BY_OFFICE:

@@ -41,6 +41,7 @@ export function LedgerEntryRow({ entry, onPress }: LedgerEntryRowProps): ReactNo
   const isWide = useIsWide();
   const { kind, amount, method, expectedAmount, orderNumber, balance, syncState = 'synced' } = entry;
   const isOutgoing = isNegativeMoney(amount);
+  const isOfficeSide = !entry.isHeld && (kind === 'handover' || kind === 'advance');
   const details = [
     kind !== 'collection' && entry.customerName,
     orderNumber && t('orders.number', { number: orderNumber }),
@@ -48,6 +49,7 @@ export function LedgerEntryRow({ entry, onPress }: LedgerEntryRowProps): ReactNo
   ];
   const lines = [
     details.filter(Boolean).join(' · '),
+    isOfficeSide && t('cash.office'),
     entry.userName,
     expectedAmount && t('handover.expected', { amount: format.formatMoney(expectedAmount) }),
     expectedAmount && describeDifference(t, format, subtractMoney(negateMoney(amount), expectedAmount)),

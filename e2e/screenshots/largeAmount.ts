@@ -1,4 +1,3 @@
-export const LONG_NAME = 'Abdurrahman Muhammed Karaosmanoğlu Şahin';
 export const LARGE_AMOUNT = '1234567.89';
 
 /** Adds up to LARGE_AMOUNT, within the limit on a unit price. */
