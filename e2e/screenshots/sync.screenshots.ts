@@ -21,8 +21,9 @@ function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name }).click();
 }
 
-async function waitForRejection(page: Page, t: TFunction) {
+async function openAttentionList(page: Page, t: TFunction, count: number) {
   await expect(page.getByText(t('sync.rejectionToast'))).toBeVisible();
+  await pressButton(page, t('sync.attention', { count }));
   await expect(page.getByText(t('sync.rejectionToast'))).toBeHidden();
 }
 
@@ -44,7 +45,7 @@ test('offline, waiting changes and conflicts', async ({ page, context, api, t, o
 
   await api.changeStages(order.id, 'cancelled');
   await context.setOffline(false);
-  await waitForRejection(page, t);
+  await openAttentionList(page, t, 2);
   await captureScreen('needs-attention');
 });
 
@@ -63,7 +64,7 @@ test('a server error, and a change that it fails on', async ({ page, api, t, ope
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await expect(page.getByText(t('sync.serverFailed'))).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [0] });
-  await expect(page.getByText(t('sync.rejectionToast'))).toBeHidden();
+  await openAttentionList(page, t, 2);
   await captureScreen('failed');
 });
 
@@ -79,8 +80,7 @@ test('a change that arrives after the trial', async ({ page, api, t, openApp, ca
   });
   await openApp(`orders/${order.id}`);
   await pressButton(page, t('stageMoves.advanceFrom.pickup'));
-  await waitForRejection(page, t);
-  await pressButton(page, t('sync.attention', { count: 1 }));
+  await openAttentionList(page, t, 1);
   await expect(page.getByText(t('errors.read_only'))).toBeVisible();
   await captureScreen('read-only');
 });

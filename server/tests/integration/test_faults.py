@@ -16,12 +16,12 @@ async def deployment(tmp_path_factory):
 
 
 @pytest.fixture
-async def load(deployment):
+async def write_load(deployment):
     deployment.sms_texts.clear()
-    async with WriteLoad(deployment.api.url) as load:
-        await load.wait_for_orders()
+    async with WriteLoad(deployment.api.url) as write_load:
+        await write_load.wait_for_orders()
         await wait_for_value(lambda: deployment.sms_texts)
-        yield load
+        yield write_load
 
 
 async def list_orders(client):
@@ -34,23 +34,23 @@ async def list_orders(client):
         parameters = {"cursor": page["nextCursor"]}
 
 
-async def assert_recovered(deployment, load):
+async def assert_recovered(deployment, write_load):
     """Writes and SMS have resumed, each acknowledged write is stored once, and no SMS was sent twice."""
-    await load.wait_for_orders()
-    await load.stop()
+    await write_load.wait_for_orders()
+    await write_load.stop()
     await wait_for_value(
         lambda: deployment.execute("SELECT FROM sms_logs WHERE status = 'queued' AND NOT is_attempted") == 0
     )
     await wait_for_value(
-        lambda: any(load.acknowledged_orders[-1]["trackingToken"] in text for text in deployment.sms_texts)
+        lambda: any(write_load.acknowledged_orders[-1]["trackingToken"] in text for text in deployment.sms_texts)
     )
     # Ends the timeout of each attempt that the fault interrupted, which is when a second attempt could occur.
     deployment.execute("UPDATE sms_logs SET due_at = now() WHERE due_at IS NOT NULL")
     await wait_for_value(lambda: deployment.execute("SELECT FROM sms_logs WHERE due_at IS NOT NULL") == 0)
 
-    orders = await list_orders(load.client)
+    orders = await list_orders(write_load.client)
     assert {order["id"]: order["paid"] for order in orders} == {
-        order["id"]: "100.00" for order in load.acknowledged_orders
+        order["id"]: "100.00" for order in write_load.acknowledged_orders
     }
     assert [order["number"] for order in orders] == list(range(len(orders), 0, -1))
     for order in orders:
@@ -59,54 +59,54 @@ async def assert_recovered(deployment, load):
         assert (sms_log["status"], send_count) in {("sent", 1), ("failed", 1), ("failed", 0)}
 
 
-async def test_service_recovers_when_the_api_processes_are_killed(deployment, load):
+async def test_service_recovers_when_the_api_processes_are_killed(deployment, write_load):
     deployment.kill_api_processes()
-    await wait_for_value(lambda: load.failure_count > 0)
+    await wait_for_value(lambda: write_load.failure_count > 0)
 
-    await assert_recovered(deployment, load)
+    await assert_recovered(deployment, write_load)
 
 
 @pytest.mark.parametrize("signal_number", [signal.SIGINT, signal.SIGQUIT], ids=["fast shutdown", "crash"])
-async def test_service_recovers_when_postgresql_restarts(deployment, load, signal_number):
+async def test_service_recovers_when_postgresql_restarts(deployment, write_load, signal_number):
     deployment.postgresql.stop(signal_number)
-    await wait_for_value(lambda: load.failure_count >= 10)
+    await wait_for_value(lambda: write_load.failure_count >= 10)
     deployment.postgresql.start()
 
-    await assert_recovered(deployment, load)
+    await assert_recovered(deployment, write_load)
 
 
-async def test_writes_continue_while_redis_is_stopped(deployment, load):
+async def test_writes_continue_while_redis_is_stopped(deployment, write_load):
     deployment.redis.close()
-    await load.wait_for_orders()
+    await write_load.wait_for_orders()
     deployment.redis.start()
 
-    await assert_recovered(deployment, load)
-    assert load.failure_count == 0
+    await assert_recovered(deployment, write_load)
+    assert write_load.failure_count == 0
 
 
-async def test_no_sms_is_sent_twice_when_the_worker_is_killed(deployment, load):
+async def test_no_sms_is_sent_twice_when_the_worker_is_killed(deployment, write_load):
     deployment.worker.kill()
-    await load.wait_for_orders()
-    await load.stop()
+    await write_load.wait_for_orders()
+    await write_load.stop()
     deployment.worker.start()
 
-    await assert_recovered(deployment, load)
+    await assert_recovered(deployment, write_load)
 
 
-async def test_uploads_fail_and_resume_with_the_media_storage(deployment, load):
-    order = load.acknowledged_orders[0]
-    first_media = await upload_media(load.client, order)
+async def test_uploads_fail_and_resume_with_the_media_storage(deployment, write_load):
+    order = write_load.acknowledged_orders[0]
+    first_media = await upload_media(write_load.client, order)
     # A file in the directory's place fails every access, also for root.
     moved_directory = deployment.media_directory.rename(deployment.media_directory.with_name("unmounted"))
     deployment.media_directory.touch()
-    failed_response = await post_media(load.client, order)
-    await load.wait_for_orders()
+    failed_response = await post_media(write_load.client, order)
+    await write_load.wait_for_orders()
     deployment.media_directory.unlink()
     moved_directory.rename(deployment.media_directory)
-    second_media = await upload_media(load.client, order)
+    second_media = await upload_media(write_load.client, order)
 
-    await assert_recovered(deployment, load)
-    stored_media = (await load.client.get(f"/orders/{order['id']}")).json()["media"]
+    await assert_recovered(deployment, write_load)
+    stored_media = (await write_load.client.get(f"/orders/{order['id']}")).json()["media"]
     assert failed_response.is_server_error
     assert [media["id"] for media in stored_media] == [first_media["id"], second_media["id"]]
-    assert [(await load.client.get(media["url"])).status_code for media in stored_media] == [200, 200]
+    assert [(await write_load.client.get(media["url"])).status_code for media in stored_media] == [200, 200]

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, StatusBarArea, Text, Touchable } from '../../components';
+import { hideToast, Icon, StatusBarArea, Text, Touchable } from '../../components';
 import { useBannerContent, type BannerContent } from './useBannerContent';
 import { useRejectionToast } from './useRejectionToast';
 
@@ -35,5 +35,12 @@ function BannerRow({
 export function SyncBanner({ onPress }: { onPress: () => void }): ReactNode {
   const content = useBannerContent();
   useRejectionToast();
-  return <StatusBarArea>{content && <BannerRow {...content} onPress={onPress} />}</StatusBarArea>;
+
+  function handlePress() {
+    // The rejection toast asks for this press, and would cover the list that it opens.
+    hideToast();
+    onPress();
+  }
+
+  return <StatusBarArea>{content && <BannerRow {...content} onPress={handlePress} />}</StatusBarArea>;
 }

@@ -8,7 +8,7 @@ import type { ActiveTab } from '../../containers/sync/useActiveTab';
 export function InactiveTabScreen({ status, activate }: ActiveTab): ReactNode {
   const { t } = useTranslation();
   return (
-    <View role="main" className="flex-1 bg-card">
+    <View role="main" className="flex-1 bg-card px-5">
       {status === 'unsupported' ? (
         <EmptyState
           icon="lock-closed-outline"
