@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import type { UnappliedPayment } from './accounts';
 import {
   clampMoneyToZero,
   compareMoney,
@@ -29,6 +30,14 @@ export interface CollectionOptions {
 
 export function sumAmountsDue(orders: readonly Order[]): Money {
   return sumMoney(orders.map(getAmountDue));
+}
+
+/** What is left to ask of the customer, given the payments that wait for accounting. */
+export function getUncollectedAmount(
+  amountDue: Money,
+  unappliedPayments: readonly UnappliedPayment[],
+): Money {
+  return clampMoneyToZero(subtractMoney(amountDue, sumMoney(unappliedPayments.map(({ amount }) => amount))));
 }
 
 /** Spreads `amount` over the orders with an amount due, oldest first. */

@@ -8,18 +8,12 @@ import {
   allocateAmount,
   type Allocation,
   buildCollectionDrafts,
+  getUncollectedAmount,
   isRestWithinLimit,
   sumAmountsDue,
 } from '../../domain/collection';
 import { AppError } from '../../domain/errors';
-import {
-  isPositiveMoney,
-  type Money,
-  parseTypedAmount,
-  subtractMoney,
-  sumMoney,
-  ZERO_MONEY,
-} from '../../domain/money';
+import { isPositiveMoney, type Money, parseTypedAmount, sumMoney, ZERO_MONEY } from '../../domain/money';
 import type { MutationDraft } from '../../domain/mutations/applyMutation';
 import type { Order, PaymentMethod } from '../../domain/records';
 import { useFormat } from '../../i18n';
@@ -73,7 +67,7 @@ export function useCollectionForm({
   const { startCharge, approvalSheet } = useCardCharge();
   const amountDue = sumAmountsDue(orders);
   const unappliedPayments = useUnappliedPayments(orders);
-  const uncollectedAmount = subtractMoney(amountDue, sumMoney(unappliedPayments.map(({ amount }) => amount)));
+  const uncollectedAmount = getUncollectedAmount(amountDue, unappliedPayments);
   const isDiscountAllowed = (allocations: Allocation[]) =>
     hasNoLimit || isRestWithinLimit(allocations, discountLimitPercent);
 

@@ -50,6 +50,13 @@ describe('the current stop', () => {
     expect(screen.getByText('Collect ₺300.00')).toBeOnTheScreen();
   });
 
+  it('does not ask again for money that waits for accounting', async () => {
+    const unappliedPayments = [buildPayment({ amount: '100.00' })];
+    await renderDriving([buildDelivery('Murat', 41.02, { stage: 'distribution', unappliedPayments })]);
+
+    expect(screen.getByText('Collect ₺200.00')).toBeOnTheScreen();
+  });
+
   it('shows the directions to the door', async () => {
     await renderDriving([pickup]);
 

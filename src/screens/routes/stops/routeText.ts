@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { getUncollectedAmount } from '../../../domain/collection';
 import { isPositiveMoney } from '../../../domain/money';
 import { countItems, getAmountDue, hasUnmeasuredItems } from '../../../domain/orderSummary';
 import type { Route } from '../../../domain/routes/route';
@@ -32,9 +33,9 @@ export function describeTask(
   if (kind === 'pickup') return { text: t('routes.types.pickup'), color: 'info' };
   if (order.stage === 'cancelled') return { text: t('stops.return'), color: 'danger' };
   if (hasUnmeasuredItems(order)) return { text: t('orderItems.notMeasured'), color: 'warning' };
-  const amountDue = getAmountDue(order);
-  if (!isPositiveMoney(amountDue)) return { text: t('orders.paid'), color: 'success' };
-  return { text: format.formatMoney(amountDue), color: 'main', isAmount: true };
+  const amount = getUncollectedAmount(getAmountDue(order), order.unappliedPayments ?? []);
+  if (!isPositiveMoney(amount)) return { text: t('orders.paid'), color: 'success' };
+  return { text: format.formatMoney(amount), color: 'main', isAmount: true };
 }
 
 export function formatRouteTitle(t: TFunction, { type, tripNumber }: Route): string {
