@@ -4,11 +4,8 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { type BusinessApi, getToday } from './support/BusinessApi';
+import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function createPaymentAt(api: BusinessApi, amount: string, occurredAt: Date) {
   const payload = { id: randomUUID(), orderId: (await api.createOrder()).id, amount, method: 'cash' };

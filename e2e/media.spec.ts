@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { BusinessApi } from './support/BusinessApi';
+import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { chooseFile, createNoisePhoto, fillStorage, recordVideo, uploadMedia } from './support/media';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function listMediaIds(api: BusinessApi, orderId: string) {
   return (await api.getOrder(orderId)).media.map(({ id }) => id);

@@ -1,12 +1,7 @@
-import type { Page } from '@playwright/test';
-
+import { getButton } from './support/buttons';
 import { waitPastDoubleTap } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 import { addStaffMember } from './support/staff';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('acceptance check 3: the driver receives a push for each of two advances', async ({
   page,

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { ServerProcess } from '../test/support/ServerProcess';
 import { BusinessApi } from './support/BusinessApi';
+import { getButton } from './support/buttons';
 import { waitPastDoubleTap } from './support/doubleTap';
 import { expect, test as base } from './support/fixtures';
 import { goOffline, takePayment } from './support/offline';
@@ -20,10 +21,6 @@ const test = base.extend<{ offlineOrderId: string }>({
     await use(order.id);
   },
 });
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getStage(page: Page) {
   return page.getByRole('progressbar', { name: 'Stage' });

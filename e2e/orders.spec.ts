@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { getToday } from './support/BusinessApi';
+import { getButton } from './support/buttons';
 import { waitPastDoubleTap } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function submitPayment(page: Page, amount: string) {
   await getButton(page, 'Take payment').click();

@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { buildUsKeystrokes, TURKISH_Q_KEYS } from '../test/support/keyboardLayouts';
+import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { installCamera, listLabelUrls, scanWithKeyboard, showToCamera } from './support/scanning';
 
 const UNMEASURED = { widthCm: null, lengthCm: null };
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('the camera opens the carpet behind a label, and nothing is fetched from another host', async ({
   page,

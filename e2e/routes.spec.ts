@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
-import { createDelivery, createPickup, locatePlant, pressButton, VISITS } from './support/routes';
+import { createDelivery, createPickup, locatePlant, VISITS } from './support/routes';
 
 // The service worker lets the page reload offline.
 test.use({ serviceWorkers: 'allow' });

@@ -1,10 +1,9 @@
 import { BusinessApi } from '../support/BusinessApi';
 import { holdRequests } from '../support/heldRequests';
-import { LONG_NAME } from '../support/longNames';
+import { LARGE_AMOUNT, LARGE_AMOUNT_ITEMS, LONG_NAME } from '../support/longValues';
 import { addStaffMember } from '../support/staff';
-import { endTrial } from './endTrial';
 import { expect, getSampleCredentials, test } from './fixtures';
-import { LARGE_AMOUNT, LARGE_AMOUNT_ITEMS } from './largeAmount';
+import { endTrial } from './trial';
 
 test('reports', async ({ page, t, openApp, captureScreen }) => {
   const getButton = (name: string) => page.getByRole('button', { name }).first();

@@ -1,5 +1,5 @@
-import { BusinessApi, buildCredentials } from '../support/BusinessApi';
-import { LONG_BUSINESS_NAME } from '../support/longNames';
+import { buildCredentials, BusinessApi } from '../support/BusinessApi';
+import { LONG_BUSINESS_NAME } from '../support/longValues';
 import { createInvitation } from '../support/staff';
 import { expect, test } from './fixtures';
 

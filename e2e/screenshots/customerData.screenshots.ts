@@ -1,9 +1,7 @@
-import { BusinessApi } from '../support/BusinessApi';
 import { chooseImportFile } from '../support/customerData';
-import { LONG_NAME } from '../support/longNames';
-import { endTrial } from './endTrial';
-import { expect, test as base } from './fixtures';
-import { LARGE_AMOUNT_ITEMS } from './largeAmount';
+import { LARGE_AMOUNT_ITEMS, LONG_NAME } from '../support/longValues';
+import { expect, testInOwnBusiness as test } from './fixtures';
+import { endTrial } from './trial';
 
 const CUSTOMER_LIST = [
   'ADI SOYADI;Cep Tel;Adres;Borç;Kart No',
@@ -11,10 +9,6 @@ const CUSTOMER_LIST = [
   'Çağla Öğüt;0544 710 00 02;Lalezar Sk. 8;0;19',
   'İpek Ünal;345 00 03;Bağdat Cd. 120;35,00;20',
 ].join('\n');
-
-const test = base.extend({
-  api: async ({ request, language }, use) => use(await BusinessApi.register(request, { language })),
-});
 
 test('import and export', async ({ page, context, t, openApp, captureScreen }) => {
   await openApp('settings/import');

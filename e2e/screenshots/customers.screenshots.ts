@@ -1,5 +1,7 @@
-import { expect, test } from './fixtures';
-import { createLongTextOrder, delayPulls, openAfterTrial, test as testInOwnBusiness } from './plantFixtures';
+import { delayPulls } from '../support/heldRequests';
+import { createLongTextOrder } from '../support/longValues';
+import { expect, test, testInOwnBusiness } from './fixtures';
+import { openAfterTrial } from './trial';
 
 test('list, card and sheets', async ({ page, t, openApp, captureScreen }) => {
   await openApp('customers');

@@ -38,4 +38,9 @@ export const test = base.extend<ScreenshotOptions & { captureScreen: (name: stri
   },
 });
 
+/** For walks that change data, which would accumulate in the sample business with every project. */
+export const testInOwnBusiness = test.extend({
+  api: async ({ request, language }, use) => use(await BusinessApi.register(request, { language })),
+});
+
 export { expect } from '../support/fixtures';

@@ -1,6 +1,8 @@
+import { delayPulls } from '../support/heldRequests';
+import { createLongTextOrder } from '../support/longValues';
 import { chooseFile, createNoisePhoto, fillStorage } from '../support/media';
-import { expect, test } from './fixtures';
-import { createLongTextOrder, delayPulls, openAfterTrial, test as ownBusinessTest } from './plantFixtures';
+import { expect, test, testInOwnBusiness } from './fixtures';
+import { openAfterTrial } from './trial';
 
 test('photos of an order', async ({ page, api, openApp, t, captureScreen }) => {
   const { items } = await api.call<{ items }>('GET', '/orders?stage=distribution');
@@ -30,7 +32,7 @@ test('photos of an order', async ({ page, api, openApp, t, captureScreen }) => {
   await captureScreen('carpet');
 });
 
-ownBusinessTest('states', async ({ page, context, api, openApp, t, captureScreen }) => {
+testInOwnBusiness('states', async ({ page, context, api, openApp, t, captureScreen }) => {
   const order = await createLongTextOrder(api);
   const photo = await createNoisePhoto(page, 1600, 1600);
   const getButton = (name: string) => page.getByRole('button', { name, exact: true }).last();

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { BusinessApi } from '../support/BusinessApi';
+import { pressButton } from '../support/buttons';
 import { holdRequests } from '../support/heldRequests';
-import { pressButton } from '../support/routes';
+import { LARGE_AMOUNT_ITEMS, LONG_NAME } from '../support/longValues';
 import { expect, test } from './fixtures';
-import { LARGE_AMOUNT_ITEMS, LONG_NAME } from './longValues';
 
 const SETTINGS_URL = '**/sms/settings';
 

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import type { components } from '../../src/types/openapi';
-import { expect, getSampleCredentials, test } from './fixtures';
-import { createLongTextOrder, delayPulls, openAfterTrial, test as testInOwnBusiness } from './plantFixtures';
+import { delayPulls } from '../support/heldRequests';
+import { createLongTextOrder } from '../support/longValues';
+import { expect, getSampleCredentials, test, testInOwnBusiness } from './fixtures';
+import { openAfterTrial } from './trial';
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last();

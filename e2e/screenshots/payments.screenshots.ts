@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { BusinessApi } from '../support/BusinessApi';
-import { expect, test as base } from './fixtures';
-
-const test = base.extend({
-  api: async ({ request, language }, use) => use(await BusinessApi.register(request, { language })),
-});
+import { expect, testInOwnBusiness as test } from './fixtures';
 
 test('collecting', async ({ page, context, t, api, openApp, captureScreen }) => {
   const customer = await api.createCustomer();

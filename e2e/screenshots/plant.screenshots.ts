@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { BusinessApi } from '../support/BusinessApi';
+import { delayPulls } from '../support/heldRequests';
+import { createLongTextOrder } from '../support/longValues';
 import {
   installCamera,
   listLabelUrls,
@@ -9,8 +11,8 @@ import {
   turnCameraOn,
 } from '../support/scanning';
 import { addStaffMember } from '../support/staff';
-import { expect } from './fixtures';
-import { createLongTextOrder, delayPulls, openAfterTrial, test } from './plantFixtures';
+import { expect, testInOwnBusiness as test } from './fixtures';
+import { openAfterTrial } from './trial';
 
 async function createWashedOrder(api: BusinessApi) {
   const order = await api.createOrder({

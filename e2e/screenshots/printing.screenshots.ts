@@ -1,5 +1,7 @@
-import { expect, test } from './fixtures';
-import { createLongTextOrder, delayPulls, openAfterTrial, test as ownBusinessTest } from './plantFixtures';
+import { delayPulls } from '../support/heldRequests';
+import { createLongTextOrder } from '../support/longValues';
+import { expect, test, testInOwnBusiness } from './fixtures';
+import { openAfterTrial } from './trial';
 
 test('templates', async ({ page, t, openApp, captureScreen }) => {
   await openApp('settings/printing');
@@ -34,7 +36,7 @@ test("an order's documents", async ({ api, page, t, openApp, captureScreen }) =>
   await captureScreen('qr-code');
 });
 
-ownBusinessTest('long texts and failed jobs', async ({ api, page, t, openApp, captureScreen }) => {
+testInOwnBusiness('long texts and failed jobs', async ({ api, page, t, openApp, captureScreen }) => {
   const order = await createLongTextOrder(api);
   const chooseAction = async (name: string) => {
     await page.getByRole('button', { name: t('printing.printAndShare') }).click();
@@ -70,7 +72,7 @@ ownBusinessTest('long texts and failed jobs', async ({ api, page, t, openApp, ca
   await captureScreen('failed-jobs');
 });
 
-ownBusinessTest('template states', async ({ page, context, t, openApp, captureScreen }) => {
+testInOwnBusiness('template states', async ({ page, context, t, openApp, captureScreen }) => {
   const releasePulls = await delayPulls(page);
   await openApp('settings/printing/label');
   await expect(page.getByRole('heading', { name: t('templates.label') })).toBeVisible();

@@ -1,10 +1,11 @@
 import { BusinessApi } from '../support/BusinessApi';
+import { pressButton } from '../support/buttons';
 import { holdRequests } from '../support/heldRequests';
-import { createDelivery, createPickup, locatePlant, pressButton, VISITS } from '../support/routes';
+import { LARGE_AMOUNT_ITEMS, LONG_NAME } from '../support/longValues';
+import { createDelivery, createPickup, locatePlant, VISITS } from '../support/routes';
 import { addStaffMember } from '../support/staff';
-import { endTrial } from './endTrial';
 import { expect, getSampleCredentials, test } from './fixtures';
-import { LARGE_AMOUNT_ITEMS, LONG_NAME } from './longValues';
+import { endTrial } from './trial';
 
 const CHANGES_URL = '**/sync/changes*';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { BusinessApi } from '../support/BusinessApi';
 import { holdRequests } from '../support/heldRequests';
-import { LONG_BUSINESS_NAME, LONG_NAME } from '../support/longNames';
+import { LONG_BUSINESS_NAME, LONG_NAME } from '../support/longValues';
 import { expect, getSampleCredentials, test } from './fixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -1,5 +1,5 @@
 import { BusinessApi } from '../support/BusinessApi';
-import { LONG_NAME } from '../support/longNames';
+import { LONG_NAME } from '../support/longValues';
 import { addStaffMember } from '../support/staff';
 import { expect, test } from './fixtures';
 

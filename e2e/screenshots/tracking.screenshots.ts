@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 
 import { getToday } from '../support/BusinessApi';
+import { createLongTextOrder } from '../support/longValues';
 import { LOGO_PATH } from '../support/printing';
-import { createLongTextOrder, test } from './plantFixtures';
+import { testInOwnBusiness as test } from './fixtures';
 
 test('the public tracking page', async ({ page, api, captureScreen }) => {
   const capturePage = async (name: string, { trackingToken }: { trackingToken: string }) => {

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import type { components } from '../../src/types/openapi';
@@ -49,10 +48,6 @@ export const VISITS = {
 
 type Visit = (typeof VISITS)[keyof typeof VISITS] & { directions?: string };
 type OrderFields = Parameters<BusinessApi['createOrder']>[0];
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 export async function locatePlant(api: BusinessApi): Promise<void> {
   await api.call('PATCH', '/business', { data: PLANT });

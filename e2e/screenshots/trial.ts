@@ -8,3 +8,8 @@ export function endTrial(page: Page): Promise<unknown> {
     await route.fulfill({ response, body });
   });
 }
+
+export async function openAfterTrial(page: Page, appPath: string): Promise<void> {
+  await endTrial(page);
+  await page.goto(`/app/${appPath}`);
+}

@@ -1,0 +1,9 @@
+import type { Locator, Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function pressButton(page: Page, name: string): Promise<void> {
+  return getButton(page, name).click();
+}
