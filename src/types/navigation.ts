@@ -1,19 +1,88 @@
-/* eslint-disable @typescript-eslint/no-empty-object-type -- These interfaces are filled by declaration merging. */
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
-// Each feature adds its routes to these two interfaces from its own file in `routes/`.
+import type { components } from './openapi';
+
+type Schemas = components['schemas'];
+
+export type AccountsSection = 'revenue' | 'debts' | 'cash';
+
 // Parameters hold IDs and other short strings only, because they become part of the URL.
 
-export interface TabParams {}
+export type TabParamList = {
+  /** `orderId` is the order beside the list on a wide screen. */
+  Orders: { orderId?: string } | undefined;
+  /** `customerId` is the customer beside the list on a wide screen. */
+  Customers: { customerId?: string } | undefined;
+  Routes: undefined;
+  Accounts: { section?: AccountsSection } | undefined;
+  Settings: undefined;
+};
 
-export interface StackParams {
+export type AppStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-}
 
-// React Navigation needs type aliases: an interface has no implicit index signature.
-export type TabParamList = { [Name in keyof TabParams]: TabParams[Name] };
-export type AppStackParamList = { [Name in keyof StackParams]: StackParams[Name] };
+  Welcome: undefined;
+  Register: undefined;
+  SignIn: undefined;
+  Join: { code?: string } | undefined;
+  PasswordReset: { email?: string } | undefined;
+
+  OrderDetail: { orderId: string };
+  NewOrder: { customerId?: string; repeatOrderId?: string; module?: Schemas['OrderModule'] } | undefined;
+  EditOrder: { orderId: string };
+
+  CustomerDetail: { customerId: string };
+
+  ImportCustomers: undefined;
+  ExportData: undefined;
+  Duplicates: undefined;
+  MergeCustomers: { customerId: string; duplicateId?: string };
+
+  RoutePlan: undefined;
+  RouteDetail: { routeId: string };
+  LoadCheck: { routeId: string };
+
+  Scan: undefined;
+  ItemDetail: { orderId: string; itemId: string };
+  HandOver: { orderId: string };
+
+  MediaCapture: { orderId: string; itemId?: string };
+  MediaGallery: { orderId: string };
+  MediaViewer: { orderId: string; mediaId: string };
+  Storage: undefined;
+
+  Printing: undefined;
+  PairPrinter: undefined;
+  LabelTemplate: undefined;
+  ReceiptTemplate: undefined;
+
+  FigureRows: {
+    figure: Schemas['Figure'];
+    startDate: string;
+    endDate: string;
+    method?: Schemas['PaymentMethod'];
+    module?: Schemas['OrderModule'];
+    hour?: string;
+  };
+  RejectedPayments: undefined;
+
+  Notifications: undefined;
+  SmsSettings: undefined;
+  SmsCredits: undefined;
+  SmsTemplate: { type: Schemas['SmsTemplateType'] };
+
+  BusinessDetails: undefined;
+  PriceList: undefined;
+
+  Profile: undefined;
+  DeleteBusiness: undefined;
+  Staff: undefined;
+  Plan: undefined;
+  Setup: undefined;
+
+  WaitingChanges: undefined;
+};
 
 /** For `useNavigation<AppNavigation>()`, where a screen needs `push`, `replace` or `popTo`. */
 export type AppNavigation = NativeStackNavigationProp<AppStackParamList>;
@@ -22,6 +91,7 @@ export type TabRoute<Name extends keyof TabParamList> = RouteProp<TabParamList, 
 
 declare global {
   namespace ReactNavigation {
-    interface RootParamList extends StackParams {}
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation reads this interface.
+    interface RootParamList extends AppStackParamList {}
   }
 }

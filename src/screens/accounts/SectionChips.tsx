@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipRow, FilterChip } from '../../components';
-import type { TabParamList } from '../../types/navigation';
-import type { AccountsSection } from '../../types/routes/accounts';
+import type { TabParamList, AccountsSection } from '../../types/navigation';
 
 const SECTIONS: AccountsSection[] = ['revenue', 'debts', 'cash'];
 

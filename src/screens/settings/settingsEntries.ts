@@ -2,13 +2,13 @@ import type { ParseKeys } from 'i18next';
 
 import type { IconName } from '../../components';
 import type { Permission } from '../../domain/permissions';
-import type { StackParams } from '../../types/navigation';
+import type { AppStackParamList } from '../../types/navigation';
 
 export type SettingsGroup = 'business' | 'data' | 'device' | 'account';
 
 type RouteWithoutParams = {
-  [Name in keyof StackParams]: undefined extends StackParams[Name] ? Name : never;
-}[keyof StackParams];
+  [Name in keyof AppStackParamList]: undefined extends AppStackParamList[Name] ? Name : never;
+}[keyof AppStackParamList];
 
 interface SettingsEntry {
   group: SettingsGroup;

@@ -1,10 +1,10 @@
 import type { Figure, RevenueReport } from '../../../domain/accounts';
 import type { Schemas } from '../../../domain/records';
 import type { Formatter } from '../../../i18n';
-import type { StackParams } from '../../../types/navigation';
+import type { AppStackParamList } from '../../../types/navigation';
 
 /** The dates default to the report's. */
-export type OpenFigure = (selection: Partial<StackParams['FigureRows']> & { figure: Figure }) => void;
+export type OpenFigure = (selection: Partial<AppStackParamList['FigureRows']> & { figure: Figure }) => void;
 
 export interface ReportSectionProps {
   report: RevenueReport;

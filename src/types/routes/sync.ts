@@ -1,7 +1,0 @@
-export {};
-
-declare module '../navigation' {
-  interface StackParams {
-    WaitingChanges: undefined;
-  }
-}
