@@ -4,7 +4,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { i18n } from '../i18n/i18n';
 import { createBankPosTerminal } from '../platform/cardTerminal';
 import { deviceContactBook } from '../platform/contacts/deviceContactBook';
-import { clearCustomerCaches } from '../platform/deviceCaches';
+import { clearRecordCaches } from '../platform/deviceCaches';
 import { deviceEvents } from '../platform/deviceEvents';
 import { mediaDevice } from '../platform/media/mediaDevice';
 import { getPosition } from '../platform/position';
@@ -23,7 +23,7 @@ export function createDeviceDependencies(serverUrl: string): AppDependencies {
     settingsStorage: AsyncStorage,
     deviceEvents,
     contactBook: deviceContactBook,
-    clearCustomerCaches,
+    clearRecordCaches,
     printer: createBluetoothPrinter(),
     mediaDevice,
     pushService: createPushService(() => i18n.t('notifications.channelName')),

@@ -20,7 +20,7 @@ export interface AppDependencies {
   settingsStorage: Pick<SecureStorage, 'getItem' | 'setItem'>;
   deviceEvents: DeviceEvents;
   contactBook: ContactBook;
-  clearCustomerCaches(customerIds: string[]): Promise<void>;
+  clearRecordCaches(recordIds: string[]): Promise<void>;
   printer: Printer;
   createCardTerminal(askForApprovalCode: AskForApprovalCode): CardTerminal;
   pushService: PushService;

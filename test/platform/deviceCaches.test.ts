@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { clearCustomerCaches } from '../../src/platform/deviceCaches';
+import { clearRecordCaches } from '../../src/platform/deviceCaches';
 
 jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 
@@ -12,7 +12,7 @@ test("an erasure deletes the customer's drafts and every route plan, and keeps o
     ['orderDraft:user:other', '{"customerId":"other-id"}'],
   ]);
 
-  await clearCustomerCaches(['erased-id']);
+  await clearRecordCaches(['erased-id']);
 
   expect(await AsyncStorage.getAllKeys()).toEqual(['orderDraft:user:other']);
 });

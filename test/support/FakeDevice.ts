@@ -57,7 +57,7 @@ export class FakeDevice {
       settingsStorage: this.secureStorage,
       deviceEvents: this.deviceEvents,
       contactBook: new FakeContactBook(),
-      clearCustomerCaches: async () => undefined,
+      clearRecordCaches: async () => undefined,
       printer: this.printer,
       pushService: this.pushService,
       getPosition: async () => ({ status: 'denied' }),

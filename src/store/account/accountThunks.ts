@@ -52,6 +52,7 @@ export function deleteBusiness(request: BusinessDeletion): AppThunk<Promise<void
       for (const upload of await session.database.read(listUploads)) {
         await removeUpload(session, services.dependencies.mediaDevice.files, upload);
       }
+      await services.dependencies.clearRecordCaches([session.user.id]);
     } finally {
       await dispatch(endSession('deleted'));
     }

@@ -23,7 +23,7 @@ function isSyncCompletion(action: unknown, { session }: RootState): boolean {
 function deleteDeviceCopies(user: User, customers: ContactCustomer[]): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     const session = requireSession(services);
-    const { contactBook, clearCustomerCaches } = services.dependencies;
+    const { contactBook, clearRecordCaches } = services.dependencies;
     const customerIds = customers.map(({ id }) => id);
     const orderIds = await session.database.read((connection) =>
       listOrderIdsByCustomer(connection, customerIds),
@@ -32,7 +32,7 @@ function deleteDeviceCopies(user: User, customers: ContactCustomer[]): AppThunk<
     for (const upload of await session.database.read(listUploads)) {
       if (orderIds.includes(upload.orderId)) await dispatch(discardUpload(upload.id));
     }
-    await clearCustomerCaches(customerIds);
+    await clearRecordCaches(customerIds);
     // The write-ahead log still holds the pages from before the erasure.
     await session.database.read((connection) => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
     if ((await contactBook.getAccess()) === 'granted') await updateContacts(contactBook, customers);

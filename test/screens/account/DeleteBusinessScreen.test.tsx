@@ -69,3 +69,14 @@ test("deletion removes the device's database even with unsent changes", async ()
   await waitForState(store, ({ session }) => session.status === 'signedOut');
   expect(deleteDatabase).toHaveBeenCalledTimes(1);
 });
+
+test("deletion removes the user's drafts", async () => {
+  const clearRecordCaches = jest.fn(async () => undefined);
+  const { store } = await renderDeletion({ dependencies: { clearRecordCaches } });
+  const userId = store.getState().session.user.id;
+
+  await confirmDeletion('Moda Halı Yıkama');
+
+  await waitForState(store, ({ session }) => session.status === 'signedOut');
+  expect(clearRecordCaches).toHaveBeenCalledWith([userId]);
+});

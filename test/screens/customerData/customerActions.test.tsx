@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
-import { clearCustomerCaches } from '../../../src/platform/deviceCaches';
+import { clearRecordCaches } from '../../../src/platform/deviceCaches';
 import { CustomerDetailScreen } from '../../../src/screens/customers/CustomerDetailScreen';
 import { CustomersScreen } from '../../../src/screens/customers/CustomersScreen';
 import { FakeContactBook } from '../../support/FakeContactBook';
@@ -20,7 +20,7 @@ async function renderWithContacts(Component, contactFields = {}, options = {}) {
   const app = await renderScreen(Component, {
     records: { customers: [buildCustomer()] },
     params: { customerId: CUSTOMER_ID },
-    dependencies: { contactBook, clearCustomerCaches },
+    dependencies: { contactBook, clearRecordCaches },
     ...options,
   });
   await flushLocalData();
