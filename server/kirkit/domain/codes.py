@@ -17,6 +17,6 @@ def generate_code() -> str:
     return encode_code(secrets.token_bytes(CODE_LENGTH))
 
 
-def normalise_code(text: str) -> str:
+def normalize_code(text: str) -> str:
     """Ignore case, spaces and punctuation, and read a look-alike letter as its digit."""
     return "".join(filter(str.isalnum, text.upper().translate(LOOK_ALIKE_TABLE)))

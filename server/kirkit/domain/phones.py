@@ -11,7 +11,7 @@ DEFAULT_REGION = "TR"
 PHONE_CHARACTERS = re.compile(r"[0-9\s+().\-/\u2010-\u2015]+")
 
 
-def normalise_phone(text: str) -> str | None:
+def normalize_phone(text: str) -> str | None:
     """Return the E.164 form of a typed or pasted number, or None if it is not a valid number."""
     # A number copied from a contacts app is wrapped in invisible direction marks.
     visible_text = "".join(character for character in text if unicodedata.category(character) != "Cf")
@@ -28,7 +28,7 @@ def normalise_phone(text: str) -> str | None:
 
 
 def parse_phone(text: str) -> str:
-    phone = normalise_phone(text)
+    phone = normalize_phone(text)
     if phone is None:
         raise ValueError("must be a valid phone number with its area code")
     return phone

@@ -1,7 +1,7 @@
 import re
 import unicodedata
 
-from kirkit.domain.phones import PHONE_CHARACTERS, normalise_phone
+from kirkit.domain.phones import PHONE_CHARACTERS, normalize_phone
 
 # str.lower() leaves ı as it is, and turns İ into two code points.
 TURKISH_FOLDING = str.maketrans("İIıŞşĞğÜüÖöÇç", "iiissgguuoocc")
@@ -25,7 +25,7 @@ def build_search_text(name: str, *phones: str | None) -> str:
 
 def get_search_terms(query: str) -> list[str]:
     """Return the substrings that a search text must all contain. A spaced phone number is one term."""
-    phone = normalise_phone(query)
+    phone = normalize_phone(query)
     if phone is not None:
         return [phone.removeprefix("+")]
     digits = re.sub(r"[^0-9]", "", query)

@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from kirkit.domain.phones import normalise_phone
+from kirkit.domain.phones import normalize_phone
 from kirkit.domain.search import build_search_text, fold_text, get_search_terms
 from tests.support.cases import load_cases
 
@@ -13,21 +13,21 @@ TURKISH_WORDS = st.text("abcçdefgğhıijklmnoöprsştuüvyzâ", min_size=1)
 
 @pytest.mark.parametrize("case", load_cases("phone_numbers"), ids=str)
 def test_phone_number_matches_the_shared_case(case):
-    assert normalise_phone(case["input"]) == case["expected"]
+    assert normalize_phone(case["input"]) == case["expected"]
 
 
 def test_phone_number_copied_with_direction_marks_is_accepted():
-    assert normalise_phone("\u202a+90\u00a0532\u2011000\u201100\u201101\u202c") == "+905320000001"
+    assert normalize_phone("\u202a+90\u00a0532\u2011000\u201100\u201101\u202c") == "+905320000001"
 
 
 @given(st.from_regex(r"532[0-9]{7}", fullmatch=True), st.sampled_from(["", "0", "90", "+90", "0090"]))
 def test_every_prefix_gives_the_same_phone_number(digits, prefix):
-    assert normalise_phone(f"{prefix} {digits[:3]} {digits[3:]}") == f"+90{digits}"
+    assert normalize_phone(f"{prefix} {digits[:3]} {digits[3:]}") == f"+90{digits}"
 
 
 @given(st.text())
 def test_any_text_gives_a_number_or_none(text):
-    assert (normalise_phone(text) or "+").startswith("+")
+    assert (normalize_phone(text) or "+").startswith("+")
 
 
 @given(TURKISH_WORDS)

@@ -6,7 +6,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from kirkit.core.clock import get_now
-from kirkit.domain.codes import encode_code, normalise_code
+from kirkit.domain.codes import encode_code, normalize_code
 from kirkit.models.credentials import Invitation
 from tests.support.clients import build_email, register_business, update_row
 from tests.support.mutations import pull_changes
@@ -92,7 +92,7 @@ def test_code_typed_with_look_alikes_and_spaces_is_the_same_code(random_bytes):
     code = encode_code(random_bytes)
     typed_code = " ".join(code.lower().replace("0", "o").replace("1", "ı").replace("-", ""))
 
-    assert normalise_code(typed_code) == code.replace("-", "")
+    assert normalize_code(typed_code) == code.replace("-", "")
 
 
 async def test_concurrent_uses_of_a_code_admit_one_person(app, invitation):

@@ -68,7 +68,7 @@ export function CustomerFormSheet({
         </>
       }
     >
-      {isDraftRestored && <Notice message={t('orderForm.draftRestored')} />}
+      {isDraftRestored && <Notice message={t('common.draftRestored')} />}
       <FormProvider {...form}>
         <FormPhoneField
           form={form}

@@ -43,6 +43,7 @@ export const common = {
   trialDaysLeft_one: 'Trial: {{count}} day left',
   trialDaysLeft_other: 'Trial: {{count}} days left',
   yesterday: 'Yesterday',
+  draftRestored: 'Your unsaved draft is back.',
 };
 
 export const validation = {

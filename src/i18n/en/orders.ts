@@ -181,7 +181,6 @@ export const orderForm = {
   changeModuleTitle: 'Switch to {{module}}?',
   changeModuleMessage: 'Carpets and upholstery are separate orders, so the items you added will be removed.',
   changeModuleConfirm: 'Switch',
-  draftRestored: 'Your unsaved draft is back.',
   startOver: 'Start over',
 };
 

@@ -46,6 +46,7 @@ export const common: Translation<typeof english.common> = {
   trialDaysLeft_one: 'Deneme: {{count}} gün kaldı',
   trialDaysLeft_other: 'Deneme: {{count}} gün kaldı',
   yesterday: 'Dün',
+  draftRestored: 'Kaydedilmemiş taslağınız açıldı.',
 };
 
 export const validation: Translation<typeof english.validation> = {

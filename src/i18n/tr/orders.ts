@@ -176,7 +176,6 @@ export const orderForm: Translation<typeof english.orderForm> = {
   changeModuleTitle: '{{module}} siparişine geçilsin mi?',
   changeModuleMessage: 'Halı ve koltuk ayrı siparişlerdir; eklediğiniz ürünler kaldırılır.',
   changeModuleConfirm: 'Geç',
-  draftRestored: 'Kaydedilmemiş taslağınız açıldı.',
   startOver: 'Baştan başla',
 };
 

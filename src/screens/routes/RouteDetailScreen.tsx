@@ -15,7 +15,7 @@ import { RouteProgress } from './RouteProgress';
 import { EstimateNote } from './stops/EstimateNote';
 import { OptimiserNotice } from './stops/OptimiserNotice';
 import { RouteLayout } from './stops/RouteLayout';
-import { formatRouteTitle, joinDetails, summariseStops } from './stops/routeText';
+import { formatRouteTitle, joinDetails, summarizeStops } from './stops/routeText';
 import { StopList } from './stops/StopList';
 import { useDriverName } from './useDriverName';
 import { useOwnRunningRoute, useRouteCommands } from './useRouteCommands';
@@ -39,7 +39,7 @@ function RouteDetail({ entry }: { entry: RouteEntry }): ReactNode {
   return (
     <RouteLayout
       title={formatRouteTitle(t, route)}
-      subtitle={joinDetails(format.formatRelativeDate(route.date), summariseStops(t, format, stops, route))}
+      subtitle={joinDetails(format.formatRelativeDate(route.date), summarizeStops(t, format, stops, route))}
       onBack={navigation.goBack}
       actions={<RouteMenu entry={entry} />}
       map={{ stops, start: route.start, end: route.end, currentOrderId }}

@@ -74,7 +74,7 @@ export function BusinessDetailsScreen(): ReactNode {
       }
     >
       <ReadOnlyNotice />
-      {isDraftRestored && <Notice message={t('orderForm.draftRestored')} />}
+      {isDraftRestored && <Notice message={t('common.draftRestored')} />}
       <LogoCard />
       <View pointerEvents={canEdit ? 'auto' : 'none'} className="gap-3">
         <Card className="gap-4">

@@ -2,7 +2,7 @@ import hmac
 
 from kirkit.core.errors import ApplicationError, ErrorCode
 from kirkit.core.settings import Settings
-from kirkit.domain.codes import normalise_code
+from kirkit.domain.codes import normalize_code
 
 
 class InvalidCodeError(ApplicationError):
@@ -15,4 +15,4 @@ def calculate_keyed_hash(settings: Settings, purpose: str, text: str) -> bytes:
 
 
 def hash_code(settings: Settings, code: str) -> str:
-    return calculate_keyed_hash(settings, "code", normalise_code(code)).hex()
+    return calculate_keyed_hash(settings, "code", normalize_code(code)).hex()

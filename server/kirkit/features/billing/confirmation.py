@@ -7,7 +7,7 @@ from kirkit.core.clock import get_now
 from kirkit.core.database import Database
 from kirkit.core.errors import ApplicationError, ErrorCode, NotFoundError
 from kirkit.core.packages import PackageKind
-from kirkit.domain.codes import normalise_code
+from kirkit.domain.codes import normalize_code
 from kirkit.domain.purchases import MB_PER_GB, PurchaseStatus, add_months
 from kirkit.features.common.writes import lock_business
 from kirkit.features.messaging.credits import add_sms_credits
@@ -45,7 +45,7 @@ def grant_package(session: AsyncSession, business: Business, purchase: Purchase)
 async def confirm_purchase(database: Database, reference: str) -> str:
     """Grant the package once, and describe it. A cancelled request is accepted too, since its money has arrived."""
     async with database.open_transaction() as session:
-        purchase = await session.scalar(select(Purchase).where(Purchase.reference == normalise_code(reference)))
+        purchase = await session.scalar(select(Purchase).where(Purchase.reference == normalize_code(reference)))
         if purchase is None:
             raise NotFoundError("Purchase", reference)
         business = await lock_business(session, purchase.business_id)

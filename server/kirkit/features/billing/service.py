@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kirkit.core.errors import ApplicationError, ErrorCode
 from kirkit.core.packages import Package
 from kirkit.core.settings import Settings
-from kirkit.domain.codes import generate_code, normalise_code
+from kirkit.domain.codes import generate_code, normalize_code
 from kirkit.domain.permissions import Actor, Permission, require_permission
 from kirkit.domain.purchases import PurchaseStatus
 from kirkit.features.billing import schemas
@@ -57,7 +57,7 @@ async def create_purchase(context: WriteContext, payload: schemas.PurchaseCreate
     fields = {"business_id": context.business.id, **get_package(context.runtime.settings, payload).model_dump()}
     purchase = await context.session.scalar(select(Purchase).filter_by(**fields, status=PurchaseStatus.PENDING))
     if purchase is None:
-        purchase = Purchase(**fields, id=payload.id, reference=normalise_code(generate_code()))
+        purchase = Purchase(**fields, id=payload.id, reference=normalize_code(generate_code()))
         context.session.add(purchase)
         await context.session.flush()
     return purchase

@@ -9,10 +9,10 @@ router = APIRouter(prefix="/business", tags=["business"])
 
 @router.get("")
 async def get_business(runtime: CurrentRuntime, actor: CurrentActor, session: ReadSession) -> schemas.Business:
-    return service.serialise_business(runtime.settings, await session.get_one(Business, actor.business_id))
+    return service.serialize_business(runtime.settings, await session.get_one(Business, actor.business_id))
 
 
 @router.patch("")
 async def update_business(context: Write, body: schemas.BusinessUpdate) -> schemas.Business:
     service.update_business(context, body)
-    return service.serialise_business(context.runtime.settings, context.business)
+    return service.serialize_business(context.runtime.settings, context.business)

@@ -10,7 +10,7 @@ from kirkit.models.business import Business
 TRACKING_PATH = "/public/track/"
 
 
-def serialise_business(settings: Settings, business: Business) -> schemas.Business:
+def serialize_business(settings: Settings, business: Business) -> schemas.Business:
     columns = {column.name: getattr(business, column.name) for column in Business.__table__.columns}
     return schemas.Business(
         **columns,

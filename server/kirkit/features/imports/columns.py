@@ -3,7 +3,7 @@
 import re
 from collections.abc import Sequence
 
-from kirkit.domain.phones import normalise_phone
+from kirkit.domain.phones import normalize_phone
 from kirkit.domain.search import fold_text
 from kirkit.features.imports.schemas import ImportField
 
@@ -56,7 +56,7 @@ def find_header_index(rows: Sequence[Sequence[object]]) -> int | None:
     counts = [count_known_headers(cells) for cells in first_rows]
     if max(counts) >= len(REQUIRED_FIELDS):
         return counts.index(max(counts))
-    has_phones = [any(normalise_phone(str(cell)) for cell in cells) for cells in first_rows]
+    has_phones = [any(normalize_phone(str(cell)) for cell in cells) for cells in first_rows]
     first_data_index = has_phones.index(True) if any(has_phones) else 1
     return first_data_index - 1 if first_data_index else None
 

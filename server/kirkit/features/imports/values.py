@@ -6,7 +6,7 @@ from collections.abc import Iterable
 from decimal import Decimal
 
 from kirkit.domain.money import ZERO, round_money
-from kirkit.domain.phones import normalise_phone
+from kirkit.domain.phones import normalize_phone
 from kirkit.features.imports.errors import RowError
 from kirkit.features.imports.schemas import RowCause
 from kirkit.features.imports.tables import Cell
@@ -82,9 +82,9 @@ def parse_phones(cell: Cell) -> list[str]:
         if len(match[1]) < int(match[2]):
             raise RowError(RowCause.SHORTENED_PHONE, cell)
         text = str(int(Decimal(text.replace(",", "."))))
-    if phone := normalise_phone(NUMBER_FORMATTING.sub("", text)):
+    if phone := normalize_phone(NUMBER_FORMATTING.sub("", text)):
         return [phone]
-    phones = [normalise_phone(part) for part in PHONE_SEPARATOR.split(text)]
+    phones = [normalize_phone(part) for part in PHONE_SEPARATOR.split(text)]
     if None in phones:
         raise RowError(RowCause.INVALID_PHONE, cell)
     return list(filter(None, phones))

@@ -29,7 +29,7 @@ def derive_code(settings: Settings, code_seed: UUID) -> str:
     return encode_code(calculate_keyed_hash(settings, "invitation", str(code_seed)))
 
 
-def serialise_invitation(settings: Settings, invitation: Invitation) -> schemas.Invitation:
+def serialize_invitation(settings: Settings, invitation: Invitation) -> schemas.Invitation:
     code = derive_code(settings, invitation.code_seed)
     return schemas.Invitation(
         id=invitation.id,
@@ -50,7 +50,7 @@ async def list_invitations(session: AsyncSession, settings: Settings, actor: Act
         .where(Invitation.business_id == actor.business_id, ~Invitation.is_accepted, Invitation.expires_at > get_now())
         .order_by(Invitation.expires_at.desc())
     )
-    return [serialise_invitation(settings, invitation) for invitation in invitations]
+    return [serialize_invitation(settings, invitation) for invitation in invitations]
 
 
 async def replace_invitation(context: WriteContext, payload: schemas.InvitationCreate) -> Invitation:
@@ -81,8 +81,8 @@ async def create_invitation(runtime: Runtime, actor: Actor, payload: schemas.Inv
         require_writable(context)
         if await context.session.get(Invitation, payload.id) is not None:
             stored_invitation = await get_record(context.session, actor, Invitation, payload.id)
-            return serialise_invitation(runtime.settings, stored_invitation)
-        invitation = serialise_invitation(runtime.settings, await replace_invitation(context, payload))
+            return serialize_invitation(runtime.settings, stored_invitation)
+        invitation = serialize_invitation(runtime.settings, await replace_invitation(context, payload))
         queue_invitation_email(context, invitation, INVITATION_LIFETIME.days)
         return invitation
 

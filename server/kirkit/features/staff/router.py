@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from kirkit.domain.codes import normalise_code
+from kirkit.domain.codes import normalize_code
 from kirkit.features.auth.rate_limits import ClientAddress, limit_failures
 from kirkit.features.auth.schemas import AuthTokens, User
 from kirkit.features.common.dependencies import CurrentActor, CurrentRuntime, ReadSession
@@ -49,7 +49,7 @@ async def revoke_invitation(runtime: CurrentRuntime, actor: CurrentActor, invita
 async def preview_invitation(
     runtime: CurrentRuntime, client_address: ClientAddress, body: schemas.InvitationCode
 ) -> schemas.InvitationPreview:
-    async with limit_failures(runtime, normalise_code(body.code), client_address):
+    async with limit_failures(runtime, normalize_code(body.code), client_address):
         return await acceptance.preview_invitation(runtime, body.code)
 
 
@@ -57,5 +57,5 @@ async def preview_invitation(
 async def accept_invitation(
     runtime: CurrentRuntime, client_address: ClientAddress, body: schemas.InvitationAcceptance
 ) -> AuthTokens:
-    async with limit_failures(runtime, normalise_code(body.code), client_address):
+    async with limit_failures(runtime, normalize_code(body.code), client_address):
         return await acceptance.accept_invitation(runtime, body)

@@ -17,7 +17,7 @@ from kirkit.core.schemas import Schema
 from kirkit.core.settings import Settings
 from kirkit.domain.permissions import Actor, Permission, Role, has_permission
 from kirkit.features.auth.schemas import User
-from kirkit.features.business.service import serialise_business
+from kirkit.features.business.service import serialize_business
 from kirkit.features.common.collections import SyncedCollection
 from kirkit.features.customers.queries import load_customers
 from kirkit.features.orders.collections import find_removed_customer_ids
@@ -119,7 +119,7 @@ async def pull_changes(session: AsyncSession, settings: Settings, actor: Actor, 
     records["customers"] += await load_customers(session, list(missing_customer_ids))
     return ChangePage(
         **records,
-        business=serialise_business(settings, business),
+        business=serialize_business(settings, business),
         removed_customer_ids=await find_removed_customer_ids(session, actor, records["removed_order_ids"]),
         is_reset=resumed_cursor is None,
         cursor=encode_cursor(cursor),

@@ -90,7 +90,7 @@ export function OrderFormView({ order, ...options }: OrderFormViewProps): ReactN
       <ReadOnlyNotice />
       {isDraftRestored && (
         <Notice
-          message={t('orderForm.draftRestored')}
+          message={t('common.draftRestored')}
           action={{ label: t('orderForm.startOver'), onPress: handleStartOver }}
         />
       )}

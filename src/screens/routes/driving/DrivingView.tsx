@@ -11,7 +11,7 @@ import { useCanWrite } from '../../../store/session/sessionHooks';
 import { EstimateNote } from '../stops/EstimateNote';
 import { OptimiserNotice } from '../stops/OptimiserNotice';
 import { RouteLayout } from '../stops/RouteLayout';
-import { formatRouteTitle, getStopName, joinDetails, summariseStops } from '../stops/routeText';
+import { formatRouteTitle, getStopName, joinDetails, summarizeStops } from '../stops/routeText';
 import { StopList } from '../stops/StopList';
 import { useIsShort } from '../stops/useIsShort';
 import { useRouteCommands } from '../useRouteCommands';
@@ -75,7 +75,7 @@ export function DrivingView({ entry }: { entry: RouteEntry }): ReactNode {
   return (
     <RouteLayout
       title={formatRouteTitle(t, route)}
-      subtitle={joinDetails(format.formatRelativeDate(route.date), summariseStops(t, format, stops, route))}
+      subtitle={joinDetails(format.formatRelativeDate(route.date), summarizeStops(t, format, stops, route))}
       actions={
         <>
           <IconButton

@@ -13,7 +13,7 @@ import { useListRoutesQuery, useListVisitsQuery } from '../../../store/routes/ro
 import { useCanWrite, useCurrentUser, usePermission, useToday } from '../../../store/session/sessionHooks';
 import { OptimiserNotice } from '../stops/OptimiserNotice';
 import { RouteLayout } from '../stops/RouteLayout';
-import { summariseStops } from '../stops/routeText';
+import { summarizeStops } from '../stops/routeText';
 import { useOptimiser } from '../stops/useOptimiser';
 import { useOwnRunningRoute, useRouteCommands } from '../useRouteCommands';
 import { ExcludedStops } from './ExcludedStops';
@@ -106,7 +106,7 @@ export function RoutePlanner({ onBack }: { onBack?: () => void }): ReactNode {
   return (
     <RouteLayout
       title={t('tabs.routes')}
-      subtitle={trip.length > 0 ? summariseStops(t, format, trip, ends) : undefined}
+      subtitle={trip.length > 0 ? summarizeStops(t, format, trip, ends) : undefined}
       onBack={onBack}
       map={{ stops: trip, ...ends }}
       aboveMap={

@@ -43,7 +43,7 @@ export function formatRouteTitle(t: TFunction, { type, tripNumber }: Route): str
 }
 
 /** "6 stops · about 14 km". */
-export function summariseStops(
+export function summarizeStops(
   t: TFunction,
   format: Formatter,
   stops: readonly Stop[],
