@@ -7,7 +7,7 @@ import { OrderCard } from '../../components/OrderCard';
 import { OlderOrdersStatus } from '../../containers/orders/OlderOrdersStatus';
 import type { OlderOrders } from '../../containers/orders/useOlderOrders';
 import type { OrderEntry } from '../../storage/orderQueries';
-import { useGrowingList } from './useGrowingList';
+import { useIncrementalRows } from './useIncrementalRows';
 
 interface CustomerOrdersSectionProps {
   entries: OrderEntry[];
@@ -17,7 +17,7 @@ interface CustomerOrdersSectionProps {
 export function CustomerOrdersSection({ entries, olderOrders }: CustomerOrdersSectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { visibleRows, showMore } = useGrowingList(entries);
+  const { visibleRows, showMore } = useIncrementalRows(entries);
 
   return (
     <>

@@ -6,12 +6,12 @@ import { Button, ListCard, SectionLabel, Text } from '../../components';
 import { PaymentRow } from '../../containers/payment/PaymentRow';
 import { formatOrderNumber } from '../../i18n/orderText';
 import type { OrderEntry } from '../../storage/orderQueries';
-import { useGrowingList } from './useGrowingList';
+import { useIncrementalRows } from './useIncrementalRows';
 
 export function PaymentHistorySection({ entries }: { entries: OrderEntry[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { visibleRows, showMore } = useGrowingList(
+  const { visibleRows, showMore } = useIncrementalRows(
     entries
       .flatMap(({ order }) => order.payments.map((payment) => ({ order, payment })))
       .sort((left, right) => Date.parse(right.payment.at) - Date.parse(left.payment.at)),

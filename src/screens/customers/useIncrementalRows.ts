@@ -4,7 +4,7 @@ const INITIAL_ROW_COUNT = 5;
 const ADDED_ROW_COUNT = 20;
 
 /** Shows the first rows of a section that is not virtualised. `showMore` is null once all are shown. */
-export function useGrowingList<Row>(rows: Row[]): { visibleRows: Row[]; showMore: (() => void) | null } {
+export function useIncrementalRows<Row>(rows: Row[]): { visibleRows: Row[]; showMore: (() => void) | null } {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return {
     visibleRows: rows.slice(0, rowCount),
