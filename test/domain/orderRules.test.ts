@@ -1,5 +1,6 @@
 import { ORDER_RULES } from '../../src/domain/mutations/orderRules';
-import { buildItem, buildOrder } from '../support/records';
+import { buildStageMutations } from '../../src/domain/plant/stageAdvance';
+import { buildItem, buildOrder, buildUser } from '../support/records';
 
 function validateMove(orderFields, from, to) {
   const order = buildOrder(orderFields);
@@ -18,4 +19,15 @@ test('a move cannot skip a stage', () => {
 
 test('a move from a stage that the order has left is refused', () => {
   expect(validateMove({ stage: 'distribution' }, 'pickup', 'washing')).toThrow('not from=pickup');
+});
+
+test('a queued delivery leaves out a carpet that is pulled after it', () => {
+  const order = buildOrder({ stage: 'distribution', items: [buildItem({ status: 'loaded' })] });
+  const [{ payload }] = buildStageMutations(order, 'delivered');
+  const pulledOrder = { ...order, items: [...order.items, buildItem({ status: 'received' })] };
+  const context = { mutationId: 'move', occurredAt: '2027-01-10T09:00:00Z', user: buildUser() };
+
+  const { items } = ORDER_RULES['order.change_stage'].update(pulledOrder, payload, context);
+
+  expect(items.map(({ status }) => status)).toEqual(['delivered', 'received']);
 });

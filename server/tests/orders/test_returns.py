@@ -74,18 +74,16 @@ async def test_old_delivered_order_is_pulled_while_an_item_added_later_is_undeli
     assert await is_pulled_after_a_year(admin_client, order) is True
 
 
-@pytest.mark.parametrize(("delivery_age_minutes", "expected_status"), [(10, "received"), (1, "delivered")])
-async def test_offline_delivery_covers_only_the_items_added_before_it(
-    admin_client, field_client, delivery_age_minutes, expected_status
-):
+@pytest.mark.parametrize("size", [{}, {"widthCm": None, "lengthCm": None}], ids=["measured", "unmeasured"])
+async def test_delivery_leaves_out_an_item_that_the_driver_never_saw(admin_client, field_client, size):
     order = await create_order(admin_client, stage="distribution", driverId=field_client.user_id)
-    added_at, delivered_at = get_now() - timedelta(minutes=5), get_now() - timedelta(minutes=delivery_age_minutes)
-    await apply_mutations(admin_client, build_mutation("item.create", added_at, **build_item(orderId=order["id"])))
+    delivery = build_stage_mutation(order, "distribution", "delivered", itemIds=[order["items"][0]["id"]])
+    await apply_mutations(admin_client, build_mutation("item.create", **build_item(orderId=order["id"], **size)))
 
-    await apply_mutations(field_client, build_stage_mutation(order, "distribution", "delivered", delivered_at))
+    await apply_mutations(field_client, delivery)
 
     items = (await get_order(admin_client, order["id"]))["items"]
-    assert [item["status"] for item in items] == ["delivered", expected_status]
+    assert [item["status"] for item in items] == ["delivered", "received"]
 
 
 async def list_statuses_after_rejected_pickup(admin_client, field_client, **fields):

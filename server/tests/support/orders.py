@@ -48,8 +48,9 @@ def build_order_mutation(customer, total=None, **fields):
     return build_mutation("order.create", **defaults | fields)
 
 
-def build_stage_mutation(order, from_stage, to_stage, occurred_at=None):
-    return build_mutation("order.change_stage", occurred_at, orderId=order["id"], to=to_stage, **{"from": from_stage})
+def build_stage_mutation(order, from_stage, to_stage, occurred_at=None, **fields):
+    move = {"orderId": order["id"], "from": from_stage, "to": to_stage}
+    return build_mutation("order.change_stage", occurred_at, **move | fields)
 
 
 def build_payment_mutation(order, amount, **fields):

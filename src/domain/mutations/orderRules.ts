@@ -48,8 +48,8 @@ function validateStageMove({ from, to }: StageMove, order: Order): void {
   }
 }
 
-function moveItem(item: OrderItem, { from, to }: StageMove): OrderItem {
-  if (!isItemCollected(item)) return item;
+function moveItem(item: OrderItem, { from, to, itemIds }: StageMove): OrderItem {
+  if (!isItemCollected(item) || (itemIds && !itemIds.includes(item.id))) return item;
   if (to === 'delivered') return { ...item, status: 'delivered' };
   if (from === 'delivered') return { ...item, status: 'loaded' };
   return item;
@@ -58,11 +58,13 @@ function moveItem(item: OrderItem, { from, to }: StageMove): OrderItem {
 function moveOrder(order: Order, move: StageMove, { mutationId, occurredAt, user }: MutationContext): Order {
   const isRecorded = order.stageEvents.some(({ id }) => id === mutationId);
   if (isRecorded || order.stage !== move.from) return order;
+  const { orderId, from, to } = move;
+  const event = { id: mutationId, orderId, from, to, byUserId: user.id, at: occurredAt };
   return {
     ...order,
-    stage: move.to,
+    stage: to,
     items: order.items.map((item) => moveItem(item, move)),
-    stageEvents: [...order.stageEvents, { ...move, id: mutationId, byUserId: user.id, at: occurredAt }],
+    stageEvents: [...order.stageEvents, event],
   };
 }
 

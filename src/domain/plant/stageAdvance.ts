@@ -3,18 +3,20 @@ import { hasUnmeasuredItems } from '../orderSummary';
 import type { Order, OrderStage } from '../records';
 import { getNextStage, isStageFinished } from '../stages';
 
+/** A delivery names its carpets, so that one which this device has not pulled yet is not marked delivered. */
+function buildMove({ id, stage, module, items }: Order, to: OrderStage): MutationDraft {
+  const move = { orderId: id, from: stage, to };
+  const isCarpetDelivery = module === 'carpet' && to === 'delivered';
+  const payload = isCarpetDelivery ? { ...move, itemIds: items.map((item) => item.id) } : move;
+  return { type: 'order.change_stage', payload };
+}
+
 /** Returns the move of `order` to `to`. Delivered is reached with one move for each stage on the way. */
-export function buildStageMutations(
-  { id, stage }: Pick<Order, 'id' | 'stage'>,
-  to: OrderStage,
-): MutationDraft[] {
-  const nextStage = getNextStage(stage);
+export function buildStageMutations(order: Order, to: OrderStage): MutationDraft[] {
+  const nextStage = getNextStage(order.stage);
   const stepStage = to === 'delivered' && nextStage ? nextStage : to;
-  const move: MutationDraft = {
-    type: 'order.change_stage',
-    payload: { orderId: id, from: stage, to: stepStage },
-  };
-  return stepStage === to ? [move] : [move, ...buildStageMutations({ id, stage: stepStage }, to)];
+  const move = buildMove(order, stepStage);
+  return stepStage === to ? [move] : [move, ...buildStageMutations({ ...order, stage: stepStage }, to)];
 }
 
 /** Upholstery is cleaned at the customer's home, so one visit takes it through every stage. */

@@ -16,17 +16,6 @@ from kirkit.features.orders.aggregate import get_writable_order, update_order_to
 from kirkit.models.order import Order, OrderItem
 from kirkit.models.price_item import PriceItem
 
-# The entry of `field_edits` that holds the time and the device of an `item.create`.
-CREATION_EDIT_KEY = "created"
-
-
-def is_item_added_later(context: WriteContext, item: OrderItem) -> bool:
-    """Return whether another device added `item` after the current mutation occurred."""
-    if CREATION_EDIT_KEY not in item.field_edits:
-        return False
-    created_at, device_id = item.field_edits[CREATION_EDIT_KEY]
-    return device_id != str(context.origin.device_id) and float(created_at) > context.origin.occurred_at.timestamp()
-
 
 async def list_items(context: WriteContext, order: Order) -> list[OrderItem]:
     statement = select(OrderItem).where(OrderItem.order_id == order.id).order_by(OrderItem.index)
@@ -79,8 +68,6 @@ async def add_items(context: WriteContext, order: Order, new_items: Sequence[sch
 async def create_item(context: WriteContext, payload: schemas.ItemCreate) -> None:
     require_permission(context.actor, Permission.EDIT_ITEMS)
     await add_items(context, await get_writable_order(context, payload.order_id), [payload])
-    item = await context.session.get_one(OrderItem, payload.id)
-    item.field_edits = {CREATION_EDIT_KEY: [context.origin.occurred_at.timestamp(), str(context.origin.device_id)]}
 
 
 async def update_item(context: WriteContext, payload: schemas.ItemUpdate) -> None:

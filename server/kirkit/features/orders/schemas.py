@@ -4,7 +4,15 @@ from uuid import UUID
 from pydantic import Field, StringConstraints, model_validator
 
 from kirkit.core.schemas import OMITTED, CalendarDate, Name, Note, Price, Schema, ShortText, UpdateSchema, require_pair
-from kirkit.domain.pricing import MAX_PIECES, MAX_SIZE_CM, MIN_SIZE_CM, ItemStatus, OrderModule, Pricing
+from kirkit.domain.pricing import (
+    MAX_ITEMS_PER_ORDER,
+    MAX_PIECES,
+    MAX_SIZE_CM,
+    MIN_SIZE_CM,
+    ItemStatus,
+    OrderModule,
+    Pricing,
+)
 from kirkit.domain.stages import OrderStage
 from kirkit.features.common.pagination import PageQuery
 
@@ -101,3 +109,4 @@ class StageChange(Schema):
     order_id: UUID
     from_stage: OrderStage = Field(alias="from")
     to_stage: OrderStage = Field(alias="to")
+    item_ids: list[UUID] | None = Field(default=None, max_length=MAX_ITEMS_PER_ORDER)

@@ -1,12 +1,14 @@
+from uuid import UUID
+
 from kirkit.core.errors import ApplicationError, ErrorCode
 from kirkit.domain.permissions import require_permission
-from kirkit.domain.pricing import ItemStatus, OrderModule, get_quantity
+from kirkit.domain.pricing import ItemStatus, get_quantity
 from kirkit.domain.stages import OrderStage, get_move_permission
 from kirkit.features.common.queries import require_unused_ids
 from kirkit.features.common.writes import WriteContext, force_edit
 from kirkit.features.messaging.order_events import announce_stage_move
 from kirkit.features.orders.aggregate import get_writable_order, update_order_totals
-from kirkit.features.orders.items import is_item_added_later, list_items
+from kirkit.features.orders.items import list_items
 from kirkit.features.orders.returns import add_unlisted_item
 from kirkit.features.orders.schemas import StageChange
 from kirkit.models.order import Order, OrderItem, StageEvent
@@ -24,11 +26,9 @@ def set_collected_items_status(context: WriteContext, items: list[OrderItem], st
             force_edit(context, item, "status", status)
 
 
-async def deliver_items(context: WriteContext, order: Order) -> None:
-    """A carpet that was added while the delivery waited in a device's queue stays undelivered, to be returned."""
-    items = await list_items(context, order)
-    if order.module is OrderModule.CARPET:
-        items = [item for item in items if not is_item_added_later(context, item)]
+async def deliver_items(context: WriteContext, order: Order, item_ids: list[UUID] | None) -> None:
+    """An item that is not in `item_ids` stays undelivered, to be returned. Without `item_ids`, all are delivered."""
+    items = [item for item in await list_items(context, order) if item_ids is None or item.id in item_ids]
     require_measured_items(items)
     set_collected_items_status(context, items, ItemStatus.DELIVERED)
 
@@ -47,7 +47,7 @@ async def change_stage(context: WriteContext, payload: StageChange) -> None:
         raise ApplicationError(code, f"Order {order.number} is at stage {order.stage}, not {from_stage}")
     await require_unused_ids(context.session, StageEvent, context.origin.mutation_id)
     if to_stage is OrderStage.DELIVERED:
-        await deliver_items(context, order)
+        await deliver_items(context, order, payload.item_ids)
     elif from_stage is OrderStage.DELIVERED:
         set_collected_items_status(context, await list_items(context, order), ItemStatus.LOADED)
     elif to_stage is OrderStage.CANCELLED and from_stage is not OrderStage.PICKUP:
