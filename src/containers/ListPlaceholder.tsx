@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ErrorState, SkeletonList } from '../components';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { useHasCaughtUp } from '../store/sync/syncHooks';
-import { synchronize } from '../store/sync/syncThunks';
+import { syncChanges } from '../store/sync/syncThunks';
 
 interface ListPlaceholderProps {
   query: { isLoading: boolean; error?: unknown; refetch: () => unknown };
@@ -18,6 +18,6 @@ export function ListPlaceholder({ query, children }: ListPlaceholderProps): Reac
   const syncError = useAppSelector((state) => state.sync.lastError);
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   if (!hasCaughtUp && syncError)
-    return <ErrorState error={syncError} onRetry={() => dispatch(synchronize())} />;
+    return <ErrorState error={syncError} onRetry={() => dispatch(syncChanges())} />;
   return query.isLoading || !hasCaughtUp ? <SkeletonList /> : children;
 }

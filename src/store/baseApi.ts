@@ -71,7 +71,7 @@ export function createSyncedWrite<Argument = void, Result = unknown>(
   return createEndpoint(async (services, argument: Argument) => {
     const session = requireSession(services);
     const result = await call(session.httpClient, argument);
-    await session.synchronize();
+    await session.syncChanges();
     return result;
   });
 }

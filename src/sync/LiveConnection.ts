@@ -8,7 +8,7 @@ export type LiveSocket = Pick<WebSocket, 'send' | 'close' | 'onopen' | 'onmessag
 interface LiveConnectionOptions {
   openSocket(): LiveSocket;
   getAccessToken(): string;
-  synchronize(): Promise<void>;
+  syncChanges(): Promise<void>;
 }
 
 /** Holds the WebSocket that announces changes. The server announces one on each connection, to catch up. */
@@ -44,7 +44,7 @@ export class LiveConnection {
   private handleMessage({ type }: { type: string }): void {
     this.reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
     this.restartIdleTimer();
-    if (type === 'changed') void this.options.synchronize();
+    if (type === 'changed') void this.options.syncChanges();
   }
 
   /**
@@ -53,7 +53,7 @@ export class LiveConnection {
    */
   private handleLoss(): void {
     this.disconnect();
-    void this.options.synchronize();
+    void this.options.syncChanges();
     // The random factor spreads the reconnections of all devices after a server restart.
     this.timer = setTimeout(() => this.connect(), this.reconnectDelayMs * (1 + Math.random() / 2));
     this.reconnectDelayMs = Math.min(this.reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);

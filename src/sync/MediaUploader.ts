@@ -134,7 +134,7 @@ export class MediaUploader {
       return session.write((connection) => updateUpload(connection, { ...upload, errorCode: details.code }));
     }
     // Pull first, so that the stored copy replaces the waiting one without a gap.
-    await session.synchronize();
+    await session.syncChanges();
     await removeUpload(session, device.files, upload);
   }
 }

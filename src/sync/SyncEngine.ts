@@ -36,7 +36,7 @@ export class SyncEngine {
   }
 
   /** Resolves after a run that started no earlier than this call. It never rejects. */
-  synchronize(): Promise<void> {
+  syncChanges(): Promise<void> {
     if (!this.isStopped && !this.isRunWaiting) {
       this.isRunWaiting = true;
       this.listener.onStarted();
@@ -92,7 +92,7 @@ export class SyncEngine {
   }
 
   private scheduleRetry(): void {
-    this.retryTimer = setTimeout(() => void this.synchronize(), this.retryDelayMs);
+    this.retryTimer = setTimeout(() => void this.syncChanges(), this.retryDelayMs);
     this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 }

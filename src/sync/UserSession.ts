@@ -83,7 +83,7 @@ export class UserSession {
     this.liveConnection = new LiveConnection({
       openSocket: () => options.openSocket(getLiveUpdatesUrl(server.url)),
       getAccessToken: authenticator.getAccessToken,
-      synchronize: () => this.synchronize(),
+      syncChanges: () => this.syncChanges(),
     });
   }
 
@@ -92,7 +92,7 @@ export class UserSession {
     if (this.abortController.signal.aborted) return;
     this.isPaused = false;
     this.liveConnection.connect();
-    void this.synchronize();
+    void this.syncChanges();
   }
 
   pause(): void {
@@ -101,8 +101,8 @@ export class UserSession {
   }
 
   /** Does nothing while paused, and never rejects. */
-  async synchronize(): Promise<void> {
-    if (!this.isPaused) await this.syncEngine.synchronize();
+  async syncChanges(): Promise<void> {
+    if (!this.isPaused) await this.syncEngine.syncChanges();
   }
 
   /** Stores all of `mutations` or, when one is invalid, none. It does not wait for the network. */
@@ -113,14 +113,14 @@ export class UserSession {
       await retryRejectedCreations(connection, this.user, recordIds, this.options.createId);
       await holdDependentMutations(connection, this.user);
     });
-    void this.synchronize();
+    void this.syncChanges();
   }
 
   async resolveAttentionItem(mutationId: string, action: AttentionAction): Promise<void> {
     await this.write((connection) =>
       resolveAttentionItem(connection, this.user, { mutationId, action }, this.options.createId),
     );
-    void this.synchronize();
+    void this.syncChanges();
   }
 
   /** Stores records that an ordinary endpoint returned. */

@@ -50,7 +50,7 @@ async function runTurn(
     if (!(await device.performAction((session) => chooseDrafts(session, { ...business, random })))) break;
     await sleep(random.nextInteger(0, 3));
   }
-  await device.session.synchronize();
+  await device.session.syncChanges();
   await device.restartIfKilled();
 }
 
@@ -69,8 +69,8 @@ async function settleDevices(devices: SimulatedDevice[]): Promise<void> {
   }
   for (const device of [...devices, ...devices]) {
     // The first run may have started before the faults ended.
-    await device.session.synchronize();
-    await device.session.synchronize();
+    await device.session.syncChanges();
+    await device.session.syncChanges();
     await device.dismissRejections();
     assert.deepEqual(await device.session.database.read(listAllEntries), []);
   }

@@ -4,7 +4,7 @@ import { listUploads } from '../../src/storage/mediaUploads';
 import { captureMedia } from '../../src/store/media/mediaThunks';
 import { requireSession } from '../../src/store/services';
 import { signIn, signOut } from '../../src/store/session/sessionThunks';
-import { saveMutations, synchronize } from '../../src/store/sync/syncThunks';
+import { saveMutations, syncChanges } from '../../src/store/sync/syncThunks';
 import { HttpError } from '../support/FakeServer';
 import { FakeMediaDevice, getUploadRequests, PHOTO, serveMedia, VIDEO } from '../support/media';
 import { buildCustomer, buildItem, buildOrder } from '../support/records';
@@ -123,7 +123,7 @@ test('a server error is retried after 30 seconds with the same ID, and not on ev
   await queueCapture();
   app.server.on('POST /orders/*/media', handleUpload);
 
-  await app.store.dispatch(synchronize());
+  await app.store.dispatch(syncChanges());
   await advanceTime(20_000);
   expect(await getWaitingUploads()).toHaveLength(1);
   await advanceTime(11_000);
@@ -168,7 +168,7 @@ test.each([{ storageQuotaMb: 99_999 }, { mediaPolicy: 'autoDeleteOldest' as cons
     app.server.on('POST /orders/*/media', handleUpload);
 
     app.server.business = { ...app.server.business, ...changes };
-    await app.store.dispatch(synchronize());
+    await app.store.dispatch(syncChanges());
     await advanceTime();
 
     expect(await getWaitingUploads()).toEqual([]);

@@ -4,7 +4,7 @@ import type { MutationDraft } from '../../src/domain/mutations/applyMutation';
 import type { Order, OrderStage } from '../../src/domain/records';
 import { savePrinterSettings } from '../../src/store/printing/printerSettings';
 import { queuePrintJobs, retryPrintJobs } from '../../src/store/printing/printingThunks';
-import { saveMutations, synchronize } from '../../src/store/sync/syncThunks';
+import { saveMutations, syncChanges } from '../../src/store/sync/syncThunks';
 import { decodeQrCode } from '../support/printing/escPosParser';
 import {
   getPrintedPages,
@@ -202,7 +202,7 @@ describe('stored jobs', () => {
     app.device.setConnected(true);
     await restartedApp.store.dispatch(retryPrintJobs([jobs[0].id]));
     await waitForPrinting(restartedApp);
-    await restartedApp.store.dispatch(synchronize());
+    await restartedApp.store.dispatch(syncChanges());
     expect(getPrintedTitles(app)).toEqual(['Order #1042']);
     expect(app.server.mutations.map(({ type }) => type)).toEqual(['payment.create']);
   });

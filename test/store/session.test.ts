@@ -2,7 +2,7 @@ import { listAllEntries } from '../../src/storage/mutationQueue';
 import { listPrintJobs, queuePrintJob } from '../../src/storage/printJobs';
 import { listRecords } from '../../src/storage/recordQueries';
 import { signIn, signOut } from '../../src/store/session/sessionThunks';
-import { saveMutations, synchronize } from '../../src/store/sync/syncThunks';
+import { saveMutations, syncChanges } from '../../src/store/sync/syncThunks';
 import { HttpError, type FakeServer } from '../support/FakeServer';
 import { buildCustomer, buildOrder, buildPaymentMutation, buildUser, USER_ID } from '../support/records';
 import { startTestStore, waitForState } from '../support/testStore';
@@ -89,7 +89,7 @@ test('a waiting change is sent after its user signs in again', async () => {
   device.setConnected(true);
 
   await store.dispatch(signIn(CREDENTIALS));
-  await store.dispatch(synchronize());
+  await store.dispatch(syncChanges());
 
   expect(server.mutations).toHaveLength(1);
 });
@@ -101,7 +101,7 @@ test("another user does not send the first user's waiting change", async () => {
   server.user = buildUser({ id: 'other-user' });
 
   await store.dispatch(signIn(CREDENTIALS));
-  await store.dispatch(synchronize());
+  await store.dispatch(syncChanges());
 
   expect(server.mutations).toEqual([]);
 });
@@ -110,7 +110,7 @@ test('a refused refresh token ends the session', async () => {
   const { store, server } = await startTestStore();
   revokeTokens(server);
 
-  await store.dispatch(synchronize());
+  await store.dispatch(syncChanges());
   await waitForState(store, ({ session }) => session.status === 'signedOut');
 
   expect(store.getState().session.hasExpired).toBe(true);

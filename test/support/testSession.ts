@@ -51,7 +51,7 @@ export function failMutations(server: FakeServer, isFailing: (mutation: Mutation
   });
 }
 
-/** A UserSession that has pulled two orders of 300.00. It syncs only during `synchronize`. */
+/** A UserSession that has pulled two orders of 300.00. It syncs only during `syncChanges`. */
 export async function startTestSession() {
   const [order, otherOrder] = [buildOrder(), buildOrder({ number: 1043 })];
   const server = new FakeServer({ records: { customers: [buildCustomer()], orders: [order, otherOrder] } });
@@ -69,23 +69,23 @@ export async function startTestSession() {
   });
   sessions.push(session);
 
-  async function synchronize(runCount = 1) {
+  async function syncChanges(runCount = 1) {
     for (let index = 0; index < runCount; index++) {
       session.resume();
-      const run = session.synchronize();
+      const run = session.syncChanges();
       session.pause();
       await run;
     }
   }
 
-  await synchronize();
+  await syncChanges();
   return {
     ...listener,
     session,
     server,
     order,
     otherOrder,
-    synchronize,
+    syncChanges,
     getOrder: ({ id }) => session.database.read((connection) => getRecord(connection, 'orders', id)),
     listStatuses: async () => (await session.database.read(listAllEntries)).map(({ status }) => status),
   };

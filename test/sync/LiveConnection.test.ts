@@ -2,9 +2,9 @@ import { LiveConnection } from '../../src/sync/LiveConnection';
 
 function connect() {
   const sockets = [];
-  const synchronize = jest.fn(async () => undefined);
+  const syncChanges = jest.fn(async () => undefined);
   const connection = new LiveConnection({
-    synchronize,
+    syncChanges,
     getAccessToken: () => `token-${sockets.length}`,
     openSocket: () => {
       sockets.push({ send: jest.fn(), close: jest.fn(), openedAtMs: Date.now() });
@@ -12,7 +12,7 @@ function connect() {
     },
   });
   connection.connect();
-  return { connection, sockets, synchronize };
+  return { connection, sockets, syncChanges };
 }
 
 function closeAndWaitForReconnection(sockets): number {
@@ -41,19 +41,19 @@ test.each([
   ['changed', 1],
   ['ping', 0],
 ])('a "%s" message starts %i syncs', (type, syncCount) => {
-  const { sockets, synchronize } = connect();
+  const { sockets, syncChanges } = connect();
 
   sockets[0].onmessage({ data: JSON.stringify({ type }) });
 
-  expect(synchronize).toHaveBeenCalledTimes(syncCount);
+  expect(syncChanges).toHaveBeenCalledTimes(syncCount);
 });
 
 test('a closed socket starts a sync, which refreshes the token or finds the server unreachable', () => {
-  const { sockets, synchronize } = connect();
+  const { sockets, syncChanges } = connect();
 
   sockets[0].onclose({ code: 4401 });
 
-  expect(synchronize).toHaveBeenCalledTimes(1);
+  expect(syncChanges).toHaveBeenCalledTimes(1);
 });
 
 test('the reconnection delay doubles up to 15 seconds', () => {

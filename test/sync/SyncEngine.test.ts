@@ -13,7 +13,7 @@ test('requests that arrive during a run share one further run', async () => {
   await new Promise(setImmediate);
   server.requests.length = 0;
 
-  const runs = Array.from({ length: 10 }, () => session.synchronize());
+  const runs = Array.from({ length: 10 }, () => session.syncChanges());
   releaseSync();
   await Promise.all(runs);
 
@@ -24,12 +24,12 @@ test('an unreachable server is reported even while another run waits', async () 
   const { session, server, onSyncFinished } = await startTestSession();
   onSyncFinished.mockClear();
   server.on('GET /sync/changes', () => {
-    void session.synchronize();
+    void session.syncChanges();
     throw new AxiosError('Network Error', 'ERR_NETWORK');
   });
 
   session.resume();
-  await session.synchronize();
+  await session.syncChanges();
   session.pause();
 
   expect(onSyncFinished).toHaveBeenCalledWith(expect.objectContaining({ code: 'network_unreachable' }));

@@ -23,7 +23,7 @@ async function startWithRejections(code: string, buildMutations) {
     ),
   }));
   await app.session.saveMutations(mutations);
-  await app.synchronize();
+  await app.syncChanges();
   return { ...app, mutations };
 }
 
@@ -32,7 +32,7 @@ async function startWithFailures(buildMutations) {
   const mutations = buildMutations(app.order);
   failMutations(app.server, () => true);
   await app.session.saveMutations(mutations);
-  await app.synchronize(5);
+  await app.syncChanges(5);
   failMutations(app.server, () => false);
   return { ...app, mutations };
 }
@@ -88,13 +88,13 @@ test.each([
 });
 
 test('a retried rejection is applied, under a new ID', async () => {
-  const { session, order, mutations, synchronize, getOrder } = await startWithRejections(
+  const { session, order, mutations, syncChanges, getOrder } = await startWithRejections(
     'read_only',
     (target) => [buildNoteMutation(target, 'Ring twice')],
   );
 
   await session.resolveAttentionItem(mutations[0].id, 'retry');
-  await synchronize();
+  await syncChanges();
 
   expect(await getOrder(order)).toMatchObject({ notes: 'Ring twice', syncState: 'synced' });
 });
@@ -121,13 +121,13 @@ describe('an order whose creation was rejected', () => {
   });
 
   test('is retried with its items and stage, but not with the payment that accounting has', async () => {
-    const { session, mutations, synchronize, getOrder } = await startWithRejections(
+    const { session, mutations, syncChanges, getOrder } = await startWithRejections(
       'read_only',
       buildWorkedOrder,
     );
 
     await session.resolveAttentionItem(mutations[0].id, 'retry');
-    await synchronize();
+    await syncChanges();
 
     expect(await getOrder(mutations[0].payload)).toMatchObject({
       number: 1101,
@@ -148,14 +148,14 @@ describe('an order whose creation was rejected', () => {
 });
 
 test('editing a rejected customer sends the corrected creation, and then its order', async () => {
-  const { session, server, mutations, synchronize } = await startWithRejections(
+  const { session, server, mutations, syncChanges } = await startWithRejections(
     'invalid_data',
     buildCustomerWithOrder,
   );
   const payload = { id: mutations[0].payload.id, phone: '+905320000003' };
 
   await session.saveMutations([buildMutation({ type: 'customer.update', payload })]);
-  await synchronize();
+  await syncChanges();
 
   expect(server.mutations).toMatchObject([
     { type: 'customer.create', payload: { name: 'İsmail Kaya', phone: '+905320000003' } },
@@ -165,10 +165,10 @@ test('editing a rejected customer sends the corrected creation, and then its ord
 
 describe('a change that the server could not process', () => {
   test('is retried under its own ID, with the changes behind it', async () => {
-    const { session, server, mutations, synchronize } = await startWithFailures(buildWorkedOrder);
+    const { session, server, mutations, syncChanges } = await startWithFailures(buildWorkedOrder);
 
     await session.resolveAttentionItem(mutations[0].id, 'retry');
-    await synchronize();
+    await syncChanges();
 
     expect(server.mutations).toEqual(mutations);
   });
@@ -180,10 +180,10 @@ describe('a change that the server could not process', () => {
   });
 
   test('releases the payment behind it when it is discarded', async () => {
-    const { session, server, mutations, synchronize } = await startWithFailures(buildWorkedOrder);
+    const { session, server, mutations, syncChanges } = await startWithFailures(buildWorkedOrder);
 
     await session.resolveAttentionItem(mutations[0].id, 'discard');
-    await synchronize();
+    await syncChanges();
 
     expect(server.mutations).toEqual([mutations[2]]);
   });

@@ -40,7 +40,7 @@ test('saving does not wait for a delayed server', async () => {
 });
 
 test('a payment whose responses are lost is sent with one ID, and counted once', async () => {
-  const { session, server, order, synchronize, getOrder } = await startTestSession();
+  const { session, server, order, syncChanges, getOrder } = await startTestSession();
   await session.saveMutations([buildPaymentMutation(order, '100.00')]);
   server.on('POST /sync', ({ body }) => {
     const results = body.mutations.map((mutation) => server.processMutation(mutation));
@@ -48,30 +48,30 @@ test('a payment whose responses are lost is sent with one ID, and counted once',
     return { results };
   });
 
-  await synchronize(3);
+  await syncChanges(3);
 
   expect(server.mutations).toHaveLength(1);
   expect(await getOrder(order)).toMatchObject({ paid: '100.00', balance: '200.00', syncState: 'synced' });
 });
 
 test('a change stays queued while the server answers 503, however often', async () => {
-  const { session, server, order, synchronize, listStatuses } = await startTestSession();
+  const { session, server, order, syncChanges, listStatuses } = await startTestSession();
   await session.saveMutations([buildPaymentMutation(order, '100.00')]);
   server.on('POST /sync', () => Promise.reject(new HttpError(503, 'service_unavailable')));
 
-  await synchronize(6);
+  await syncChanges(6);
 
   expect(await listStatuses()).toEqual(['queued']);
 });
 
 test('a rejected stage move does not hold up a payment on another order', async () => {
-  const { session, server, order, otherOrder, synchronize, getOrder, listStatuses } =
+  const { session, server, order, otherOrder, syncChanges, getOrder, listStatuses } =
     await startTestSession();
   server.refuseMutations('order.change_stage', 'stage_conflict');
   await session.saveMutations([buildMoveMutation(order, 'pickup', 'washing')]);
   await session.saveMutations([buildPaymentMutation(otherOrder, '100.00')]);
 
-  await synchronize();
+  await syncChanges();
 
   expect(await listStatuses()).toEqual(['rejected']);
   expect(await getOrder(order)).toMatchObject({ stage: 'pickup', syncState: 'failed' });
@@ -79,26 +79,26 @@ test('a rejected stage move does not hold up a payment on another order', async 
 });
 
 test('a long queue is sent in order, in batches of 100, with progress', async () => {
-  const { session, server, order, synchronize, onLocalChange } = await startTestSession();
+  const { session, server, order, syncChanges, onLocalChange } = await startTestSession();
   const mutations = Array.from({ length: 250 }, (_, index) => buildNoteMutation(order, `note ${index}`));
   await session.saveMutations(mutations);
   onLocalChange.mockClear();
 
-  await synchronize();
+  await syncChanges();
 
   expect(server.mutations).toEqual(mutations);
   expect(onLocalChange.mock.calls.map(([{ waitingCount }]) => waitingCount)).toEqual([150, 50, 0, 0]);
 });
 
 test('a batch of large changes stays under the limit of 1 MB', async () => {
-  const { session, server, synchronize } = await startTestSession();
+  const { session, server, syncChanges } = await startTestSession();
   const creations = Array.from({ length: 4 }, () => buildOrderCreation());
   for (const { payload } of creations) {
     payload.items = Array.from({ length: 70 }, () => ({ ...payload.items[0], note: '₺'.repeat(2000) }));
   }
   await session.saveMutations(creations);
 
-  await synchronize();
+  await syncChanges();
 
   const byteCounts = server
     .getRequests('POST /sync')
@@ -120,24 +120,24 @@ describe('a change that makes the server fail', () => {
   }
 
   test('keeps the rest queued for four attempts', async () => {
-    const { synchronize, listStatuses } = await startWithFailingNote();
+    const { syncChanges, listStatuses } = await startWithFailingNote();
 
-    await synchronize(4);
+    await syncChanges(4);
 
     expect(await listStatuses()).toEqual(['queued', 'queued', 'queued']);
   });
 
   test("is set aside on the fifth, with its order's later changes", async () => {
-    const { synchronize, listStatuses } = await startWithFailingNote();
+    const { syncChanges, listStatuses } = await startWithFailingNote();
 
-    await synchronize(5);
+    await syncChanges(5);
 
     expect(await listStatuses()).toEqual(['failed', 'failed', 'queued']);
   });
 
   test("holds back its order's new changes too", async () => {
-    const { session, order, synchronize, listStatuses } = await startWithFailingNote();
-    await synchronize(6);
+    const { session, order, syncChanges, listStatuses } = await startWithFailingNote();
+    await syncChanges(6);
 
     await session.saveMutations([buildMoveMutation(order, 'pickup', 'washing')]);
 
@@ -145,21 +145,21 @@ describe('a change that makes the server fail', () => {
   });
 
   test("does not stop other devices' changes from arriving", async () => {
-    const { server, otherOrder, synchronize, getOrder } = await startWithFailingNote();
+    const { server, otherOrder, syncChanges, getOrder } = await startWithFailingNote();
     server.setRecords({ orders: [{ ...otherOrder, stage: 'washing' }] });
 
-    await synchronize();
+    await syncChanges();
 
     expect(await getOrder(otherOrder)).toMatchObject({ stage: 'washing' });
   });
 
   test('holds back the orders of a new customer', async () => {
-    const { session, server, synchronize, listStatuses } = await startTestSession();
+    const { session, server, syncChanges, listStatuses } = await startTestSession();
     const customerCreation = buildCustomerCreation();
     failMutations(server, ({ type }) => type === 'customer.create');
     await session.saveMutations([customerCreation, buildOrderCreation(customerCreation.payload.id)]);
 
-    await synchronize(5);
+    await syncChanges(5);
 
     expect(await listStatuses()).toEqual(['failed', 'failed']);
   });

@@ -86,7 +86,7 @@ test('whatever part of a batch is answered, each saved change is applied once an
   const steps = fc.array(fc.tuple(mutationBuilders, fc.option(faults, { freq: 2 })), { maxLength: 12 });
   await fc.assert(
     fc.asyncProperty(steps, async (history) => {
-      const { session, server, order, synchronize, getOrder, listStatuses } = await startTestSession();
+      const { session, server, order, syncChanges, getOrder, listStatuses } = await startTestSession();
       const savedMutations = [];
       let currentFault = null;
       server.on('POST /sync', ({ body }) => {
@@ -103,12 +103,12 @@ test('whatever part of a batch is answered, each saved change is applied once an
           (error) => expect(error).toBeInstanceOf(AppError),
         );
         currentFault = fault;
-        if (fault) await synchronize();
+        if (fault) await syncChanges();
         const { stage, total, paid, notes } = applyMutations(order, savedMutations);
         expect(await getOrder(order)).toMatchObject({ stage, total, paid, notes });
       }
       currentFault = null;
-      await synchronize();
+      await syncChanges();
 
       expect(server.mutations).toEqual(savedMutations);
       expect(await listStatuses()).toEqual([]);

@@ -30,7 +30,7 @@ import { useGetCustomerQuery } from '../../store/customers/customerEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { useCanWrite } from '../../store/session/sessionHooks';
 import { useHasCaughtUp } from '../../store/sync/syncHooks';
-import { synchronize } from '../../store/sync/syncThunks';
+import { syncChanges } from '../../store/sync/syncThunks';
 import type { StackRoute } from '../../types/navigation';
 import { DuplicateSearch } from './DuplicateSearch';
 
@@ -127,7 +127,7 @@ export function MergeScreen(): ReactNode {
         title={t('merging.title')}
         onBack={navigation.goBack}
         error={customer === null && hasCaughtUp ? { code: 'not_found' } : error}
-        onRetry={() => dispatch(synchronize())}
+        onRetry={() => dispatch(syncChanges())}
       />
     );
   }

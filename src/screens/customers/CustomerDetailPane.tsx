@@ -14,7 +14,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { useListCustomerOrdersQuery } from '../../store/orders/orderEndpoints';
 import { useCanWrite } from '../../store/session/sessionHooks';
 import { useHasCaughtUp } from '../../store/sync/syncHooks';
-import { synchronize } from '../../store/sync/syncThunks';
+import { syncChanges } from '../../store/sync/syncThunks';
 import { AddressesSection } from './AddressesSection';
 import { CustomerHeaderActions } from './CustomerHeaderActions';
 import { CustomerOrdersSection } from './CustomerOrdersSection';
@@ -50,7 +50,7 @@ function CustomerDetail({ customer, onBack }: { customer: WithSyncState<Customer
           />
         )
       }
-      onRefresh={() => dispatch(synchronize())}
+      onRefresh={() => dispatch(syncChanges())}
     >
       <ReadOnlyNotice />
       <SyncStateNotice syncState={customer.syncState} />
@@ -79,7 +79,7 @@ export function CustomerDetailPane({ customerId, onBack }: CustomerDetailPanePro
       title={t('customers.title')}
       onBack={onBack}
       error={customer === null && hasCaughtUp ? { code: 'not_found' } : error}
-      onRetry={() => dispatch(synchronize()).then(refetch)}
+      onRetry={() => dispatch(syncChanges()).then(refetch)}
     />
   );
 }

@@ -21,7 +21,7 @@ import { MEDIA_POLICIES, type MediaPolicy } from '../../domain/media';
 import { useUpdateBusinessMutation } from '../../store/business/businessEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { useBusiness, useCanWrite, usePermission } from '../../store/session/sessionHooks';
-import { synchronize } from '../../store/sync/syncThunks';
+import { syncChanges } from '../../store/sync/syncThunks';
 import { WaitingUploads } from './WaitingUploads';
 
 function PolicyOptions() {
@@ -77,7 +77,7 @@ export function StorageScreen(): ReactNode {
       title={t('media.storage.title')}
       subtitle={t('media.storage.description')}
       onBack={navigation.goBack}
-      onRefresh={() => dispatch(synchronize())}
+      onRefresh={() => dispatch(syncChanges())}
     >
       <ReadOnlyNotice />
       <Card className="gap-3">

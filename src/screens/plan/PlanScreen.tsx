@@ -8,7 +8,7 @@ import { useGetBillingQuery } from '../../store/billing/billingEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { useBusiness } from '../../store/session/sessionHooks';
 import { useIsOnline } from '../../store/sync/syncHooks';
-import { synchronize } from '../../store/sync/syncThunks';
+import { syncChanges } from '../../store/sync/syncThunks';
 import { BillingSections } from './BillingSections';
 import { PlanStatusCard } from './PlanStatusCard';
 
@@ -26,7 +26,7 @@ export function PlanScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t('plan.title')} onBack={navigation.goBack} onRefresh={() => dispatch(synchronize())}>
+    <Screen title={t('plan.title')} onBack={navigation.goBack} onRefresh={() => dispatch(syncChanges())}>
       <PlanStatusCard />
       <ConnectionNotice />
       {renderBilling()}

@@ -21,7 +21,7 @@ import { useListPriceItemsQuery } from '../../store/business/businessEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { useCanWrite } from '../../store/session/sessionHooks';
 import { useSyncStatus } from '../../store/sync/syncHooks';
-import { synchronize } from '../../store/sync/syncThunks';
+import { syncChanges } from '../../store/sync/syncThunks';
 import { PriceItemSheet, type PriceItemTarget } from './PriceItemSheet';
 
 const MODULES: OrderModule[] = ['carpet', 'upholstery'];
@@ -39,7 +39,7 @@ export function PriceListScreen(): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const listModuleItems = (value: OrderModule) => priceItems?.filter((item) => item.module === value);
-  const handleRefresh = () => dispatch(synchronize());
+  const handleRefresh = () => dispatch(syncChanges());
 
   function openSheet(priceItem: PriceItem | null) {
     setTarget({ id: priceItem?.id ?? createId(), module, priceItem });

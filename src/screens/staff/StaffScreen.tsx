@@ -25,7 +25,7 @@ import { useListUsersQuery } from '../../store/business/businessEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { useBusiness, useCurrentUser, useIsReadOnly } from '../../store/session/sessionHooks';
 import { useListInvitationsQuery } from '../../store/staff/staffEndpoints';
-import { synchronize } from '../../store/sync/syncThunks';
+import { syncChanges } from '../../store/sync/syncThunks';
 import { InvitationSheet } from './InvitationSheet';
 import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
@@ -108,7 +108,7 @@ export function StaffScreen(): ReactNode {
     <Screen
       title={t('staff.title')}
       onBack={navigation.goBack}
-      onRefresh={() => dispatch(synchronize())}
+      onRefresh={() => dispatch(syncChanges())}
       footer={
         !isReadOnly && (
           <Button

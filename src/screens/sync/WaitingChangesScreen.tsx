@@ -21,7 +21,7 @@ import type { QueueEntry } from '../../storage/mutationQueue';
 import { useAppDispatch } from '../../store/hooks';
 import { useGetQueueOverviewQuery, type QueueOverview } from '../../store/sync/queueEndpoints';
 import { useIsOnline, usePullToRefresh, useSyncStatus } from '../../store/sync/syncHooks';
-import { synchronize } from '../../store/sync/syncThunks';
+import { syncChanges } from '../../store/sync/syncThunks';
 import { layout } from '../../theme';
 import { AttentionCard } from './AttentionCard';
 import { ChangeSummary } from './ChangeSummary';
@@ -158,7 +158,7 @@ export function WaitingChangesScreen(): ReactNode {
           <Button
             label={t('sync.sendNow')}
             icon="cloud-upload-outline"
-            onPress={() => dispatch(synchronize())}
+            onPress={() => dispatch(syncChanges())}
           />
         )
       }

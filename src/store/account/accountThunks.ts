@@ -39,7 +39,7 @@ export function deleteBusiness(request: BusinessDeletion): AppThunk<Promise<void
   return async (dispatch, _getState, services) => {
     const session = requireSession(services);
     // A sync in flight or the WebSocket would otherwise report the deletion first, as an expired session.
-    const lastSync = session.synchronize();
+    const lastSync = session.syncChanges();
     session.pause();
     await lastSync;
     try {

@@ -34,7 +34,7 @@ export function concludeCardCharge(chargeId: string, result: ChargeResult): AppT
     });
     if (mutations.length === 0) return;
     dispatch(mutationsSaved(mutations));
-    void session.synchronize();
+    void session.syncChanges();
   };
 }
 
@@ -45,7 +45,7 @@ export function chargeCard(
 ): AppThunk<Promise<ChargeResult>> {
   return async (dispatch, getState, services) => {
     const session = requireSession(services);
-    await session.synchronize();
+    await session.syncChanges();
     const { isConnected, lastError } = getState().sync;
     if (!isConnected) throw new AppError('network_unreachable', 'a card charge requires isConnected=true');
     if (lastError) throw new AppError(lastError.code, lastError.message);

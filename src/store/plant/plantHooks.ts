@@ -14,7 +14,7 @@ export function useFindLabel(): (text: string) => Promise<LabelMatch> {
       const isFirstPullRunning = !getState().sync.hasCaughtUp && selectIsOnline(getState());
       const match = await readMatch();
       if (match.kind !== 'unknown' || !isFirstPullRunning) return match;
-      await session.synchronize();
+      await session.syncChanges();
       return readMatch();
     });
 }

@@ -93,7 +93,7 @@ async function waitForNumbering(session: UserSession, { orderId }: OrderPrintReq
   if (order.number !== null && order.items.every(({ labelCode }) => labelCode !== null)) return;
   await new Promise<void>((resolve) => {
     const timer = setTimeout(resolve, NUMBERING_TIMEOUT_MS);
-    void session.synchronize().then(() => {
+    void session.syncChanges().then(() => {
       clearTimeout(timer);
       resolve();
     });

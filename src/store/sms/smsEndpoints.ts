@@ -16,7 +16,7 @@ import { requireSession, type StoreServices } from '../services';
 /** Sends the queued changes first, because the server fills in the texts from its own copy of the order. */
 async function loadSmsOptions(services: StoreServices, orderId: string): Promise<SmsOptions> {
   const session = requireSession(services);
-  await session.synchronize();
+  await session.syncChanges();
   return fetchSmsOptions(session.httpClient, orderId);
 }
 

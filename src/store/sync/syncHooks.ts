@@ -6,7 +6,7 @@ import { playHapticFeedback } from '../../platform/haptics';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import type { RootState } from '../storeTypes';
 import type { SyncSliceState } from './syncSlice';
-import { saveMutations, synchronize } from './syncThunks';
+import { saveMutations, syncChanges } from './syncThunks';
 
 export function selectIsOnline({ sync }: RootState): boolean {
   return sync.isConnected && !(sync.lastError && isConnectionError(sync.lastError));
@@ -44,7 +44,7 @@ export function usePullToRefresh(): { refreshing: boolean; onRefresh(): void } {
   const [refreshing, setRefreshing] = useState(false);
   const onRefresh = useCallback(() => {
     setRefreshing(true);
-    void dispatch(synchronize()).then(() => setRefreshing(false));
+    void dispatch(syncChanges()).then(() => setRefreshing(false));
   }, [dispatch]);
   return { refreshing, onRefresh };
 }

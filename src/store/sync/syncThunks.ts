@@ -14,8 +14,8 @@ export function saveMutations(drafts: MutationDraft[]): AppThunk<Promise<void>> 
   };
 }
 
-export function synchronize(): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, services) => services.session?.synchronize();
+export function syncChanges(): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, services) => services.session?.syncChanges();
 }
 
 export function resolveAttentionItem(mutationId: string, action: AttentionAction): AppThunk<Promise<void>> {

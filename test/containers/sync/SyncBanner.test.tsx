@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SyncBanner } from '../../../src/containers/sync/SyncBanner';
 import { captureMedia } from '../../../src/store/media/mediaThunks';
-import { saveMutations, synchronize } from '../../../src/store/sync/syncThunks';
+import { saveMutations, syncChanges } from '../../../src/store/sync/syncThunks';
 import { FakeMediaDevice } from '../../support/media';
 import { buildCustomer, buildOrder, buildPaymentMutation } from '../../support/records';
 import { renderScreen } from '../../support/renderScreen';
@@ -18,7 +18,7 @@ async function renderBanner(options = {}) {
   const reconnect = () =>
     act(() => {
       app.device.setConnected(true);
-      return app.store.dispatch(synchronize());
+      return app.store.dispatch(syncChanges());
     });
   return { ...app, onPress, save, reconnect };
 }
@@ -61,7 +61,7 @@ test('it reads "Offline" when the device has a network and the server does not a
   const { store, server } = await renderBanner();
   server.isReachable = false;
 
-  await act(() => store.dispatch(synchronize()));
+  await act(() => store.dispatch(syncChanges()));
 
   expect(screen.getByRole('button', { name: 'Offline' })).toBeVisible();
 });

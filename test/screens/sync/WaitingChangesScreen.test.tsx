@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { WaitingChangesScreen } from '../../../src/screens/sync/WaitingChangesScreen';
 import { captureMedia } from '../../../src/store/media/mediaThunks';
-import { saveMutations, synchronize } from '../../../src/store/sync/syncThunks';
+import { saveMutations, syncChanges } from '../../../src/store/sync/syncThunks';
 import { pressControl } from '../../support/interactions';
 import { FakeMediaDevice } from '../../support/media';
 import { buildCustomer, buildOrder, buildPaymentMutation } from '../../support/records';
@@ -24,7 +24,7 @@ async function renderRejected(mutation, code) {
   const app = await startTestStore({ records });
   app.server.refuseMutations(mutation.type, code);
   await app.store.dispatch(saveMutations([mutation]));
-  await app.store.dispatch(synchronize());
+  await app.store.dispatch(syncChanges());
   app.server.refuseMutations(mutation.type, undefined);
   return renderScreen(WaitingChangesScreen, { app });
 }
@@ -118,7 +118,7 @@ test('a rejected payment still names an order that was assigned to someone else'
 
   await act(() => {
     server.removeOrder(order.id);
-    return store.dispatch(synchronize());
+    return store.dispatch(syncChanges());
   });
 
   expect(await screen.findByText('Order #1042')).toBeVisible();

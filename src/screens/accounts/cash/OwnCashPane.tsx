@@ -12,7 +12,7 @@ import { useGetOwnCashQuery } from '../../../store/accounts/accountEndpoints';
 import { useAppDispatch } from '../../../store/hooks';
 import { useCanWrite } from '../../../store/session/sessionHooks';
 import { useHasCaughtUp } from '../../../store/sync/syncHooks';
-import { synchronize } from '../../../store/sync/syncThunks';
+import { syncChanges } from '../../../store/sync/syncThunks';
 import { TotalCard } from '../TotalCard';
 import { ExpenseSheet } from './ExpenseSheet';
 import { LedgerEntryRow } from './LedgerEntryRow';
@@ -57,7 +57,7 @@ export function OwnCashPane(): ReactNode {
           <Button label={t('cash.addExpense')} icon="add" onPress={() => setIsAddingExpense(true)} />
         )
       }
-      onRefresh={() => dispatch(synchronize())}
+      onRefresh={() => dispatch(syncChanges())}
     >
       <ReadOnlyNotice />
       {query.data && hasCaughtUp && <HeldCashCard cash={query.data} />}

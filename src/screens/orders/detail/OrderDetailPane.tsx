@@ -15,7 +15,7 @@ import { SyncStateNotice } from '../../../containers/SyncStateNotice';
 import { formatOrderTitle } from '../../../i18n/orderText';
 import type { OrderEntry } from '../../../storage/orderQueries';
 import { useAppDispatch } from '../../../store/hooks';
-import { synchronize } from '../../../store/sync/syncThunks';
+import { syncChanges } from '../../../store/sync/syncThunks';
 import { CustomerSection } from './CustomerSection';
 import { DetailsSection } from './DetailsSection';
 import { HistorySection } from './HistorySection';
@@ -48,7 +48,7 @@ function OrderDetail({ entry, onBack }: { entry: OrderEntry; onBack?: () => void
         </>
       }
       footer={footer}
-      onRefresh={() => dispatch(synchronize())}
+      onRefresh={() => dispatch(syncChanges())}
     >
       <ReadOnlyNotice />
       <SyncStateNotice syncState={order.syncState} />

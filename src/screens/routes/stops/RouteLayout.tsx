@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, SplitView, useIsWide } from '../../../components';
 import { isStopPlaced, listNumberedStops } from '../../../domain/routes/stops';
 import { useAppDispatch } from '../../../store/hooks';
-import { synchronize } from '../../../store/sync/syncThunks';
+import { syncChanges } from '../../../store/sync/syncThunks';
 import { RouteMap, type RouteMapProps } from './RouteMap';
 import { useIsShort } from './useIsShort';
 
@@ -25,7 +25,7 @@ export function RouteLayout({ map, aboveMap, children, ...screenProps }: RouteLa
   return (
     <SplitView
       list={
-        <Screen {...screenProps} onRefresh={() => dispatch(synchronize())}>
+        <Screen {...screenProps} onRefresh={() => dispatch(syncChanges())}>
           {aboveMap}
           {!isWide && hasPlacedStops && (
             <RouteMap
