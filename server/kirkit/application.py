@@ -85,7 +85,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
 def build_api() -> FastAPI:
     app = FastAPI(
         title="Kirkit",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=run_lifespan,
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: route.name,
