@@ -2,17 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  ListCard,
-  ListRow,
-  Screen,
-  SegmentedControl,
-  SkeletonList,
-  Text,
-} from '../../components';
+import { Button, EmptyState, ListCard, ListRow, Screen, SegmentedControl, Text } from '../../components';
+import { ListPlaceholder } from '../../containers/ListPlaceholder';
 import { ReadOnlyNotice } from '../../containers/ReadOnlyNotice';
 import type { OrderModule, PriceItem } from '../../domain/records';
 import { useFormat } from '../../i18n';
@@ -20,7 +11,6 @@ import { createId } from '../../platform/random';
 import { useListPriceItemsQuery } from '../../store/business/businessEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { useCanWrite } from '../../store/session/sessionHooks';
-import { useSyncStatus } from '../../store/sync/syncHooks';
 import { syncChanges } from '../../store/sync/syncThunks';
 import { PriceItemSheet, type PriceItemTarget } from './PriceItemSheet';
 
@@ -32,13 +22,12 @@ export function PriceListScreen(): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const canEdit = useCanWrite('manageBusiness');
-  const { hasCaughtUp, lastError } = useSyncStatus();
-  const { data: priceItems, error, refetch } = useListPriceItemsQuery(undefined);
+  const query = useListPriceItemsQuery(undefined);
   const [module, setModule] = useState<OrderModule>('carpet');
   const [target, setTarget] = useState<PriceItemTarget | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const listModuleItems = (value: OrderModule) => priceItems?.filter((item) => item.module === value);
+  const listModuleItems = (value: OrderModule) => query.data?.filter((item) => item.module === value);
   const handleRefresh = () => dispatch(syncChanges());
 
   function openSheet(priceItem: PriceItem | null) {
@@ -48,17 +37,15 @@ export function PriceListScreen(): ReactNode {
 
   function renderContent() {
     const moduleItems = listModuleItems(module);
-    const awaitsFirstPull = priceItems?.length === 0 && !hasCaughtUp;
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (awaitsFirstPull && lastError) return <ErrorState error={lastError} onRetry={handleRefresh} />;
-    if (!moduleItems || awaitsFirstPull) return <SkeletonList />;
-    if (moduleItems.length === 0) {
+    if (!moduleItems?.length) {
       return (
-        <EmptyState
-          icon="pricetags-outline"
-          title={t('priceList.emptyTitle')}
-          message={t(canEdit ? 'priceList.emptyMessage' : 'priceList.emptyMessageForStaff')}
-        />
+        <ListPlaceholder query={query}>
+          <EmptyState
+            icon="pricetags-outline"
+            title={t('priceList.emptyTitle')}
+            message={t(canEdit ? 'priceList.emptyMessage' : 'priceList.emptyMessageForStaff')}
+          />
+        </ListPlaceholder>
       );
     }
     return (
