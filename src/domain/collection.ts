@@ -10,14 +10,18 @@ import {
   roundMoney,
   subtractMoney,
   sumMoney,
+  ZERO_MONEY,
 } from './money';
 import type { MutationDraft } from './mutations/applyMutation';
 import { getAmountDue } from './orderSummary';
 import type { Order, Payment, PaymentMethod } from './records';
 
-/** What one order receives of a collected amount, and what then remains due on it. */
+/** An order whose unapplied payments may come from this device's queue. */
+type PayableOrder = Omit<Order, 'unappliedPayments'> & { unappliedPayments?: UnappliedPayment[] };
+
+/** What one order receives of a collected amount, and what is then left to collect for it. */
 export interface Allocation {
-  order: Order;
+  order: PayableOrder;
   amount: Money;
   rest: Money;
 }
@@ -33,28 +37,46 @@ export function sumAmountsDue(orders: readonly Order[]): Money {
 }
 
 /** What is left to ask of the customer, given the payments that wait for accounting. */
-export function getUncollectedAmount(
-  amountDue: Money,
-  unappliedPayments: readonly UnappliedPayment[],
-): Money {
-  return clampMoneyToZero(subtractMoney(amountDue, sumMoney(unappliedPayments.map(({ amount }) => amount))));
+export function getUncollectedAmount(order: PayableOrder): Money {
+  const unappliedAmount = sumMoney((order.unappliedPayments ?? []).map(({ amount }) => amount));
+  return clampMoneyToZero(subtractMoney(getAmountDue(order), unappliedAmount));
 }
 
-/** Spreads `amount` over the orders with an amount due, oldest first. */
-export function allocateAmount(orders: readonly Order[], amount: Money): Allocation[] {
+/** Fills each of `limits` in turn, until `amount` is used up. */
+function splitAmount(amount: Money, limits: readonly Money[]): Money[] {
+  let unallocatedAmount = amount;
+  return limits.map((limit) => {
+    const share = getMinimumMoney(unallocatedAmount, limit);
+    unallocatedAmount = subtractMoney(unallocatedAmount, share);
+    return share;
+  });
+}
+
+/**
+ * Spreads `amount` over the orders with an amount due, oldest first. The part of a balance that a payment
+ * waiting for accounting covers is filled last.
+ */
+export function allocateAmount(orders: readonly PayableOrder[], amount: Money): Allocation[] {
   const openOrders = orders
     .filter((order) => isPositiveMoney(getAmountDue(order)))
     .sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
-  let unallocatedAmount = amount;
-  return openOrders.map((order) => {
-    const share = getMinimumMoney(unallocatedAmount, getAmountDue(order));
-    unallocatedAmount = subtractMoney(unallocatedAmount, share);
-    return { order, amount: share, rest: subtractMoney(getAmountDue(order), share) };
+  const shares = splitAmount(amount, openOrders.map(getUncollectedAmount));
+  const excessShares = splitAmount(
+    subtractMoney(amount, sumMoney(shares)),
+    openOrders.map((order) => subtractMoney(getAmountDue(order), getUncollectedAmount(order))),
+  );
+  return openOrders.map((order, index) => {
+    const share = sumMoney([shares[index] ?? ZERO_MONEY, excessShares[index] ?? ZERO_MONEY]);
+    return {
+      order,
+      amount: share,
+      rest: clampMoneyToZero(subtractMoney(getUncollectedAmount(order), share)),
+    };
   });
 }
 
 /** The limit is a share of the order's items, and covers all of its discounts together. */
-export function calculateDiscountAllowance(order: Order, limitPercent: number): Money {
+export function calculateDiscountAllowance(order: PayableOrder, limitPercent: number): Money {
   const subtotal = sumMoney(order.items.map((item) => item.lineTotal));
   const limit = roundMoney(new Big(subtotal).times(limitPercent).div(100));
   return clampMoneyToZero(subtractMoney(limit, sumMoney(order.discounts.map(({ amount }) => amount))));

@@ -26,6 +26,27 @@ test('an amount settles the oldest order first and skips a cancelled one', () =>
   ]);
 });
 
+test.each([
+  ['200.00', ['0.00', '200.00']],
+  ['250.00', ['50.00', '200.00']],
+])('of %s, an order whose payment waits for accounting gets only the excess', (amount, expectedShares) => {
+  const orders = [
+    buildOrderWorth('300.00', {
+      createdAt: '2027-01-01T10:00:00Z',
+      unappliedPayments: [{ amount: '300.00' }],
+    }),
+    buildOrderWorth('200.00', { createdAt: '2027-01-02T10:00:00Z' }),
+  ];
+
+  expect(allocateAmount(orders, amount).map((allocation) => allocation.amount)).toEqual(expectedShares);
+});
+
+test('money that waits for accounting is not left over for a discount', () => {
+  const order = buildOrderWorth('500.00', { unappliedPayments: [{ amount: '300.00' }] });
+
+  expect(allocateAmount([order], '200.00')).toMatchObject([{ rest: '0.00' }]);
+});
+
 test('the shares add up to the amount, and no order is overpaid', () => {
   const money = fc.integer({ min: 0, max: 9_999_999 }).map(convertKurusToMoney);
   fc.assert(

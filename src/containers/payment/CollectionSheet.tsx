@@ -41,7 +41,7 @@ export function CollectionSheet({ subtitle, secondaryAction, ...options }: Colle
     isSaving,
   } = collection;
 
-  function getRestDescriptionKey() {
+  function getRemainderDescriptionKey() {
     if (!canDiscountRest) return 'collection.aboveLimit';
     return collection.discountsRest ? 'collection.nothingStaysDue' : 'collection.staysDue';
   }
@@ -103,7 +103,7 @@ export function CollectionSheet({ subtitle, secondaryAction, ...options }: Colle
             name="discountsRest"
             variant="inset"
             label={t('collection.discountRest')}
-            description={t(getRestDescriptionKey(), {
+            description={t(getRemainderDescriptionKey(), {
               amount: formatMoney(rest),
               percent: discountLimitPercent,
             })}

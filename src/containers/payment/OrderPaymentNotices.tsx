@@ -39,6 +39,7 @@ function RefundDueNotice({ order }: { order: Order }) {
 export function OrderPaymentNotices({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const listUnappliedPayments = useUnappliedPayments();
   const canResolve = useCanWrite('manageAccounts');
   const reviewAction = {
     label: t('rejectedPayments.review'),
@@ -47,7 +48,7 @@ export function OrderPaymentNotices({ order }: { order: Order }): ReactNode {
   return (
     <>
       <UnappliedPaymentNotice
-        payments={useUnappliedPayments([order])}
+        payments={listUnappliedPayments(order)}
         action={canResolve ? reviewAction : undefined}
       />
       {canResolve && <RefundDueNotice order={order} />}

@@ -66,14 +66,19 @@ export function useCollectionForm({
   const saveMutations = useSaveMutations();
   const { startCharge, approvalSheet } = useCardCharge();
   const amountDue = sumAmountsDue(orders);
-  const unappliedPayments = useUnappliedPayments(orders);
-  const uncollectedAmount = getUncollectedAmount(amountDue, unappliedPayments);
+  const listUnappliedPayments = useUnappliedPayments();
+  const payableOrders = orders.map((order) => ({
+    ...order,
+    unappliedPayments: listUnappliedPayments(order),
+  }));
+  const unappliedPayments = orders.flatMap(listUnappliedPayments);
+  const uncollectedAmount = sumMoney(payableOrders.map(getUncollectedAmount));
   const isDiscountAllowed = (allocations: Allocation[]) =>
     hasNoLimit || isRestWithinLimit(allocations, discountLimitPercent);
 
   async function saveCollection(values: PaymentFormValues) {
     const { amount, method } = values;
-    const allocations = allocateAmount(orders, amount);
+    const allocations = allocateAmount(payableOrders, amount);
     if (values.discountsRest && !isDiscountAllowed(allocations)) {
       throw new AppError('discount_exceeds_limit', `the rest exceeds limitPercent=${discountLimitPercent}`);
     }
@@ -105,7 +110,7 @@ export function useCollectionForm({
     name: ['amount', 'method', 'discountsRest'],
   });
   const amount = parseTypedAmount(amountText);
-  const allocations = allocateAmount(orders, amount ?? ZERO_MONEY);
+  const allocations = allocateAmount(payableOrders, amount ?? ZERO_MONEY);
 
   return {
     ...sheetForm,

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { getUncollectedAmount } from '../../../domain/collection';
 import { isPositiveMoney } from '../../../domain/money';
-import { countItems, getAmountDue, hasUnmeasuredItems } from '../../../domain/orderSummary';
+import { countItems, hasUnmeasuredItems } from '../../../domain/orderSummary';
 import type { Route } from '../../../domain/routes/route';
 import { listUndeliveredItems } from '../../../domain/routes/routeMutations';
 import { estimateRoute, listNumberedStops, type RouteEnds, type Stop } from '../../../domain/routes/stops';
@@ -33,7 +33,7 @@ export function describeTask(
   if (kind === 'pickup') return { text: t('routes.types.pickup'), color: 'info' };
   if (order.stage === 'cancelled') return { text: t('stops.return'), color: 'danger' };
   if (hasUnmeasuredItems(order)) return { text: t('orderItems.notMeasured'), color: 'warning' };
-  const amount = getUncollectedAmount(getAmountDue(order), order.unappliedPayments ?? []);
+  const amount = getUncollectedAmount(order);
   if (!isPositiveMoney(amount)) return { text: t('orders.paid'), color: 'success' };
   return { text: format.formatMoney(amount), color: 'main', isAmount: true };
 }
