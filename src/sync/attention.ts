@@ -17,6 +17,8 @@ import type { SqlConnection } from '../storage/sql';
 export interface AttentionItem {
   entry: QueueEntry;
   dependents: QueueEntry[];
+  /** The server has not accepted the creation of the entry's record. */
+  isRecordUnsent: boolean;
 }
 
 export type AttentionAction = 'retry' | 'discard' | 'acknowledge';
@@ -49,8 +51,15 @@ function findAttentionDependents(entry: QueueEntry, laterEntries: QueueEntry[]):
   return findDependents(entry.mutation, candidates).filter(({ status }) => status === 'failed');
 }
 
+async function listUnsentRecordIds(connection: SqlConnection): Promise<string[]> {
+  const entries = await listEntriesByStatus(connection, ['queued', 'rejected', 'failed']);
+  return entries.filter(({ mutation }) => isCreation(mutation)).map(({ recordId }) => recordId);
+}
+
 export async function listAttentionItems(connection: SqlConnection): Promise<AttentionItem[]> {
   const entries = await listEntriesByStatus(connection, ['rejected', 'failed']);
+  if (entries.length === 0) return [];
+  const unsentRecordIds = await listUnsentRecordIds(connection);
   const items: AttentionItem[] = [];
   const groupedEntries = new Set<QueueEntry>();
   entries.forEach((entry, index) => {
@@ -58,13 +67,14 @@ export async function listAttentionItems(connection: SqlConnection): Promise<Att
     const laterEntries = entries.slice(index + 1).filter((laterEntry) => !groupedEntries.has(laterEntry));
     const dependents = findAttentionDependents(entry, laterEntries);
     dependents.forEach((dependent) => groupedEntries.add(dependent));
-    items.push({ entry, dependents });
+    items.push({ entry, dependents, isRecordUnsent: unsentRecordIds.includes(entry.recordId) });
   });
   return items;
 }
 
-export function getAttentionActions({ entry, dependents }: AttentionItem): AttentionAction[] {
-  if (isRejectedPayment(entry)) return ['acknowledge'];
+export function getAttentionActions({ entry, dependents, isRecordUnsent }: AttentionItem): AttentionAction[] {
+  // Until the server has the order, only this entry shows that its money was taken.
+  if (isRejectedPayment(entry)) return isRecordUnsent ? [] : ['acknowledge'];
   // Neither money that only this device knows of, nor the customer of an unsent order, may be dropped.
   const isIndispensable =
     entry.mutation.type === 'payment.create' ||

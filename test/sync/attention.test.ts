@@ -79,12 +79,21 @@ test.each([
     (order) => [buildPaymentMutation(order, '1.00')],
     [['acknowledge']],
   ],
-  ['an order and its payment', 'read_only', buildWorkedOrder, [['retry', 'discard'], ['acknowledge']]],
+  ['an order and its payment', 'read_only', buildWorkedOrder, [['retry', 'discard'], []]],
   ['a customer with an order', 'invalid_data', buildCustomerWithOrder, [['retry']]],
 ])('the actions for the rejection of %s', async (_name, code, buildMutations, expectedActions) => {
   const { session } = await startWithRejections(code, buildMutations);
 
   expect(await listActions(session)).toEqual(expectedActions);
+});
+
+test.each(['retry', 'discard'])("an order's %s lets its rejected payment be acknowledged", async (action) => {
+  const { session, mutations, syncChanges } = await startWithRejections('read_only', buildWorkedOrder);
+
+  await session.resolveAttentionItem(mutations[0].id, action);
+  await syncChanges();
+
+  expect(await listActions(session)).toEqual([['acknowledge']]);
 });
 
 test('a retried rejection is applied, under a new ID', async () => {
