@@ -103,4 +103,12 @@ export const MIGRATIONS: readonly string[] = [
   -- Set when the order is assigned to someone else and leaves the device, so that its mutations still name it.
   ALTER TABLE mutations ADD COLUMN removed_order_number INTEGER;
   `,
+  `
+  -- A delivered order with an undelivered carpet is one to return.
+  UPDATE order_index SET is_to_return = 1 WHERE stage = 'delivered' AND module = 'carpet' AND EXISTS (
+    SELECT 1 FROM records, json_each(coalesce(visible_json, server_json), '$.items') AS item
+    WHERE collection = 'orders' AND records.id = order_index.id
+      AND json_extract(item.value, '$.status') IN ('received', 'ready', 'loaded')
+  );
+  `,
 ];

@@ -9,9 +9,10 @@ import { listRecords } from '../../src/storage/recordQueries';
 import { refreshRecords } from '../../src/storage/recordWrites';
 import { SqliteFiles } from '../support/sqlite';
 
-async function openReleasedDatabase() {
+async function openReleasedDatabase(setupSql = '') {
   const connection = await new SqliteFiles().open('test.db');
   await connection.execAsync(readFileSync(path.join(__dirname, '../cases/release-1.0.0/device.sql'), 'utf8'));
+  await connection.execAsync(setupSql);
   return openLocalDatabase(connection);
 }
 
@@ -36,4 +37,14 @@ test('the current rules apply the queue of release 1.0.0 to its server copies', 
     ['washing', '145.00', '50.00'],
     ['washing', '290.00', '100.00'],
   ]);
+});
+
+test('a delivered order of release 1.0.0 with an undelivered carpet becomes one to return', async () => {
+  const database = await openReleasedDatabase("UPDATE order_index SET stage = 'delivered', is_to_return = 0");
+
+  const rows = await database.read((connection) =>
+    connection.getAllAsync('SELECT DISTINCT is_to_return AS isToReturn FROM order_index', []),
+  );
+
+  expect(rows).toEqual([{ isToReturn: 1 }]);
 });

@@ -62,3 +62,11 @@ async def test_device_applies_its_queue_once_and_resumes_from_its_cursor(client)
 
     changes = await pull_changes(client, json.loads(cursor_json))
     assert sorted(pick_fields(changes["orders"], "total", "paid")) == [("145.00", "50.00"), ("290.00", "100.00")]
+
+
+async def test_device_pulls_the_users_again(client):
+    [(cursor_json,)] = query_device("SELECT json FROM sync_values WHERE name = 'cursor'")
+
+    changes = await pull_changes(client, json.loads(cursor_json))
+
+    assert client.user_id in [user["id"] for user in changes["users"]]

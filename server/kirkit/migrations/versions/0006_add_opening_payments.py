@@ -12,15 +12,12 @@ def upgrade() -> None:
     op.create_index(
         "ix_rejected_payments_unresolved", "rejected_payments", ["order_id"], postgresql_where="resolution IS NULL"
     )
-    # A new version makes devices pull the affected orders again.
+    # A new version makes devices pull the affected orders again, and the users without their e-mail addresses.
+    op.execute("UPDATE businesses SET version = version + 1")
+    op.execute("UPDATE users SET version = businesses.version FROM businesses WHERE businesses.id = users.business_id")
     op.execute("""
-        WITH changed AS (
-            UPDATE businesses SET version = version + 1
-            WHERE id IN (SELECT business_id FROM rejected_payments WHERE resolution IS NULL)
-            RETURNING id, version
-        )
-        UPDATE orders SET version = changed.version FROM changed
-        WHERE orders.business_id = changed.id
+        UPDATE orders SET version = businesses.version FROM businesses
+        WHERE businesses.id = orders.business_id
             AND orders.id IN (SELECT order_id FROM rejected_payments WHERE resolution IS NULL)
     """)
 
