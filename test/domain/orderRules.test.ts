@@ -31,3 +31,11 @@ test('a queued delivery leaves out a carpet that is pulled after it', () => {
 
   expect(items.map(({ status }) => status)).toEqual(['delivered', 'received']);
 });
+
+test('a delivery does not name a carpet that was not collected', () => {
+  const items = [buildItem({ status: 'loaded' }), buildItem({ status: 'notCollected' })];
+
+  const mutations = buildStageMutations(buildOrder({ stage: 'distribution', items }), 'delivered');
+
+  expect(mutations).toMatchObject([{ payload: { itemIds: [items[0].id] } }]);
+});

@@ -20,6 +20,10 @@ def build_status_mutation(order, item_index, status):
     return build_mutation("item.update", id=order["items"][item_index]["id"], orderId=order["id"], status=status)
 
 
+async def list_item_statuses(client, order):
+    return [item["status"] for item in (await get_order(client, order["id"]))["items"]]
+
+
 async def is_pulled_after_a_year(client, order):
     await update_row(client, Order, UUID(order["id"]), updated_at=get_now() - timedelta(days=365))
     return order["id"] in [pulled_order["id"] for pulled_order in (await pull_changes(client))["orders"]]
@@ -82,8 +86,39 @@ async def test_delivery_leaves_out_an_item_that_the_driver_never_saw(admin_clien
 
     await apply_mutations(field_client, delivery)
 
-    items = (await get_order(admin_client, order["id"]))["items"]
-    assert [item["status"] for item in items] == ["delivered", "received"]
+    assert await list_item_statuses(admin_client, order) == ["delivered", "received"]
+
+
+async def create_partly_delivered_order(client):
+    order = await create_order(client, stage="distribution", items=[build_item(), build_item()])
+    delivery = build_stage_mutation(order, "distribution", "delivered", itemIds=[order["items"][0]["id"]])
+    await apply_mutations(client, delivery)
+    return order
+
+
+async def test_second_delivery_adds_the_items_that_the_first_left_out(admin_client):
+    order = await create_partly_delivered_order(admin_client)
+    item_ids = [item["id"] for item in order["items"]]
+
+    await apply_mutations(admin_client, build_stage_mutation(order, "distribution", "delivered", itemIds=item_ids))
+
+    assert await list_item_statuses(admin_client, order) == ["delivered", "delivered"]
+
+
+async def test_moving_back_loads_only_the_delivered_items(admin_client):
+    order = await create_partly_delivered_order(admin_client)
+
+    await apply_mutations(admin_client, build_stage_mutation(order, "delivered", "distribution"))
+
+    assert await list_item_statuses(admin_client, order) == ["loaded", "received"]
+
+
+async def test_late_pickup_leaves_carpets_that_reached_the_plant_before_the_cancellation(admin_client):
+    order = await create_cancelled_order(admin_client, "washing")
+
+    await get_rejection_code(admin_client, build_stage_mutation(order, "pickup", "washing"))
+
+    assert await list_item_statuses(admin_client, order) == ["received"]
 
 
 async def list_statuses_after_rejected_pickup(admin_client, field_client, **fields):

@@ -51,7 +51,7 @@ function validateStageMove({ from, to }: StageMove, order: Order): void {
 function moveItem(item: OrderItem, { from, to, itemIds }: StageMove): OrderItem {
   if (!isItemCollected(item) || (itemIds && !itemIds.includes(item.id))) return item;
   if (to === 'delivered') return { ...item, status: 'delivered' };
-  if (from === 'delivered') return { ...item, status: 'loaded' };
+  if (from === 'delivered' && item.status === 'delivered') return { ...item, status: 'loaded' };
   return item;
 }
 

@@ -1,5 +1,6 @@
 import type { MutationDraft } from '../mutations/applyMutation';
 import { hasUnmeasuredItems } from '../orderSummary';
+import { isItemCollected } from '../pricing';
 import type { Order, OrderStage } from '../records';
 import { getNextStage, isStageFinished } from '../stages';
 
@@ -7,7 +8,9 @@ import { getNextStage, isStageFinished } from '../stages';
 function buildMove({ id, stage, module, items }: Order, to: OrderStage): MutationDraft {
   const move = { orderId: id, from: stage, to };
   const isCarpetDelivery = module === 'carpet' && to === 'delivered';
-  const payload = isCarpetDelivery ? { ...move, itemIds: items.map((item) => item.id) } : move;
+  const payload = isCarpetDelivery
+    ? { ...move, itemIds: items.filter(isItemCollected).map((item) => item.id) }
+    : move;
   return { type: 'order.change_stage', payload };
 }
 

@@ -1,8 +1,9 @@
 """Finished carpet orders whose carpets the business still holds."""
 
-from uuid import uuid4
+from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy.orm import QueryableAttribute
 
 from kirkit.core.errors import ApplicationError, ErrorCode
 from kirkit.domain.languages import Language
@@ -18,18 +19,21 @@ from kirkit.models.order import IS_ITEM_UNDELIVERED, Order, OrderItem, StageEven
 UNLISTED_ITEM_KINDS = {Language.EN: "Unlisted carpets", Language.TR: "Kaydedilmemiş halılar"}
 
 
-def build_to_return_condition() -> ColumnElement[bool]:
-    """Match a finished carpet order with an undelivered item, except one that was only booked and then cancelled."""
-    is_cancelled_before_pickup = select(StageEvent.id).where(
-        StageEvent.order_id == OrderItem.order_id,
+def select_cancellation_before_pickup(order_id: QueryableAttribute[UUID] | UUID) -> Select[UUID]:
+    return select(StageEvent.id).where(
+        StageEvent.order_id == order_id,
         StageEvent.to_stage == OrderStage.CANCELLED,
         StageEvent.from_stage == OrderStage.PICKUP,
     )
+
+
+def build_to_return_condition() -> ColumnElement[bool]:
+    """Match a finished carpet order with an undelivered item, except one that was only booked and then cancelled."""
     held_items = select(OrderItem.id).where(
         OrderItem.order_id == Order.id,
         OrderItem.business_id == Order.business_id,
         IS_ITEM_UNDELIVERED,
-        (OrderItem.status != ItemStatus.RECEIVED) | ~is_cancelled_before_pickup.exists(),
+        (OrderItem.status != ItemStatus.RECEIVED) | ~select_cancellation_before_pickup(OrderItem.order_id).exists(),
     )
     return Order.stage.not_in(UNFINISHED_STAGES) & (Order.module == OrderModule.CARPET) & held_items.exists()
 
@@ -47,7 +51,8 @@ async def record_rejected_pickup(context: WriteContext, payload: StageChange, er
     if error.code is not ErrorCode.ORDER_CANCELLED or payload.from_stage is not OrderStage.PICKUP:
         return
     order = await get_writable_order(context, payload.order_id)
-    if order.module is not OrderModule.CARPET:
+    cancellation_id = await context.session.scalar(select_cancellation_before_pickup(order.id))
+    if order.module is not OrderModule.CARPET or cancellation_id is None:
         return
     await add_unlisted_item(context, order)
     for item in await list_items(context, order):

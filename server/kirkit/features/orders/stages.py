@@ -20,17 +20,19 @@ def require_measured_items(items: list[OrderItem]) -> None:
         raise ApplicationError(ErrorCode.ITEMS_NOT_MEASURED, f"Items without a size: {', '.join(label_codes)}")
 
 
-def set_collected_items_status(context: WriteContext, items: list[OrderItem], status: ItemStatus) -> None:
-    for item in items:
-        if item.status is not ItemStatus.NOT_COLLECTED:
-            force_edit(context, item, "status", status)
-
-
 async def deliver_items(context: WriteContext, order: Order, item_ids: list[UUID] | None) -> None:
     """An item that is not in `item_ids` stays undelivered, to be returned. Without `item_ids`, all are delivered."""
     items = [item for item in await list_items(context, order) if item_ids is None or item.id in item_ids]
     require_measured_items(items)
-    set_collected_items_status(context, items, ItemStatus.DELIVERED)
+    for item in items:
+        if item.status is not ItemStatus.NOT_COLLECTED:
+            force_edit(context, item, "status", ItemStatus.DELIVERED)
+
+
+async def reload_delivered_items(context: WriteContext, order: Order) -> None:
+    for item in await list_items(context, order):
+        if item.status is ItemStatus.DELIVERED:
+            force_edit(context, item, "status", ItemStatus.LOADED)
 
 
 async def change_stage(context: WriteContext, payload: StageChange) -> None:
@@ -41,6 +43,10 @@ async def change_stage(context: WriteContext, payload: StageChange) -> None:
     require_permission(context.actor, permission)
     order = await get_writable_order(context, payload.order_id)
     if order.stage is to_stage:
+        # The device that delivered the order first may not have known all of these items.
+        if to_stage is OrderStage.DELIVERED and payload.item_ids:
+            await deliver_items(context, order, payload.item_ids)
+            await update_order_totals(context, order)
         return
     if order.stage is not from_stage:
         code = ErrorCode.ORDER_CANCELLED if order.stage is OrderStage.CANCELLED else ErrorCode.STAGE_CONFLICT
@@ -49,7 +55,7 @@ async def change_stage(context: WriteContext, payload: StageChange) -> None:
     if to_stage is OrderStage.DELIVERED:
         await deliver_items(context, order, payload.item_ids)
     elif from_stage is OrderStage.DELIVERED:
-        set_collected_items_status(context, await list_items(context, order), ItemStatus.LOADED)
+        await reload_delivered_items(context, order)
     elif to_stage is OrderStage.CANCELLED and from_stage is not OrderStage.PICKUP:
         await add_unlisted_item(context, order)
     order.stage = to_stage
