@@ -17,7 +17,7 @@ from kirkit.features.sync.schemas import Mutation, UnsentPaymentsRequest
 from kirkit.models.user import AuthSession, User
 
 
-async def get_deactivated_sign_in(session: AsyncSession, claims: TokenClaims) -> tuple[AuthSession, User]:
+async def get_deactivated_auth_session(session: AsyncSession, claims: TokenClaims) -> tuple[AuthSession, User]:
     auth_session = await session.get(AuthSession, claims.auth_session_id)
     if auth_session is None:
         raise NotAuthenticatedError("The sign-in was revoked")
@@ -44,12 +44,12 @@ async def reject_payment(context: WriteContext, batch: Batch, mutation: Mutation
 async def store_unsent_payments(runtime: Runtime, request: UnsentPaymentsRequest) -> None:
     claims = decode_token(runtime.settings, "refresh", request.refresh_token)
     async with runtime.database.open_snapshot() as session:
-        _, user = await get_deactivated_sign_in(session, claims)
+        _, user = await get_deactivated_auth_session(session, claims)
         actor = Actor(user.id, user.business_id, user.role)
     batch = build_batch(runtime, actor, request)
     async with open_write(runtime, actor) as context:
         # Read again under the business lock, so that two concurrent requests cannot both use the token.
-        auth_session, _ = await get_deactivated_sign_in(context.session, claims)
+        auth_session, _ = await get_deactivated_auth_session(context.session, claims)
         await context.session.delete(auth_session)
         for mutation in request.mutations:
             await reject_payment(context, batch, mutation)

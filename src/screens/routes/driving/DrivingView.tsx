@@ -13,7 +13,7 @@ import { OptimiserNotice } from '../stops/OptimiserNotice';
 import { RouteLayout } from '../stops/RouteLayout';
 import { formatRouteTitle, getStopName, joinDetails, summarizeStops } from '../stops/routeText';
 import { StopList } from '../stops/StopList';
-import { useIsShort } from '../stops/useIsShort';
+import { useIsShortViewport } from '../stops/useIsShortViewport';
 import { useRouteCommands } from '../useRouteCommands';
 import { useSavedRouteOrder } from '../useSavedRouteOrder';
 import { CurrentStopCard } from './CurrentStopCard';
@@ -48,7 +48,7 @@ export function DrivingView({ entry }: { entry: RouteEntry }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const isShort = useIsShort();
+  const isShortViewport = useIsShortViewport();
   const canWrite = useCanWrite('editOrders');
   const { reorderStops, optimisePendingStops, canOptimise, outcome } = useSavedRouteOrder(entry);
   const { completeStop, completionSheets } = useStopCompletion(entry);
@@ -70,7 +70,7 @@ export function DrivingView({ entry }: { entry: RouteEntry }): ReactNode {
       />
     </ActionFooter>
   );
-  const footerButtons = isShort && stopButtons;
+  const footerButtons = isShortViewport && stopButtons;
 
   return (
     <RouteLayout
@@ -101,7 +101,7 @@ export function DrivingView({ entry }: { entry: RouteEntry }): ReactNode {
       }
     >
       {currentStop ? (
-        <CurrentStopCard entry={entry} stop={currentStop} buttons={!isShort && stopButtons} />
+        <CurrentStopCard entry={entry} stop={currentStop} buttons={!isShortViewport && stopButtons} />
       ) : (
         <FinishCard entry={entry} />
       )}

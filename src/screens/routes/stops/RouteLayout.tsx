@@ -6,7 +6,7 @@ import { isStopPlaced, listNumberedStops } from '../../../domain/routes/stops';
 import { useAppDispatch } from '../../../store/hooks';
 import { syncChanges } from '../../../store/sync/syncThunks';
 import { RouteMap, type RouteMapProps } from './RouteMap';
-import { useIsShort } from './useIsShort';
+import { useIsShortViewport } from './useIsShortViewport';
 
 interface RouteLayoutProps extends ComponentProps<typeof Screen> {
   map: RouteMapProps;
@@ -19,7 +19,7 @@ export function RouteLayout({ map, aboveMap, children, ...screenProps }: RouteLa
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isWide = useIsWide();
-  const isShort = useIsShort();
+  const isShortViewport = useIsShortViewport();
   const hasPlacedStops = listNumberedStops(map.stops).some(isStopPlaced);
 
   return (
@@ -30,7 +30,9 @@ export function RouteLayout({ map, aboveMap, children, ...screenProps }: RouteLa
           {!isWide && hasPlacedStops && (
             <RouteMap
               {...map}
-              className={aboveMap ? 'h-56 rounded-card' : `-mx-5 -mb-6 -mt-4 ${isShort ? 'h-40' : 'h-60'}`}
+              className={
+                aboveMap ? 'h-56 rounded-card' : `-mx-5 -mb-6 -mt-4 ${isShortViewport ? 'h-40' : 'h-60'}`
+              }
             />
           )}
           {children}
