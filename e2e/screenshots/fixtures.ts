@@ -27,6 +27,12 @@ export const test = base.extend<ScreenshotOptions & { captureScreen: (name: stri
     await use(context);
   },
 
+  page: async ({ page }, use) => {
+    await use(page);
+    // A route handler that still waits for a response would fail when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
   // The sample business, which all screenshot tests of a run share.
   api: async ({ request }, use) => use(await BusinessApi.signIn(request, getSampleCredentials('admin'))),
 
