@@ -101,6 +101,7 @@ testInOwnBusiness('template states', async ({ page, context, t, openApp, capture
   await context.setOffline(false);
   await openAfterTrial(page, 'settings/printing/label');
   await expect(page.getByTitle(t('printing.preview'))).toBeVisible();
+  await expect(page.getByText(t('errors.read_only')).filter({ visible: true })).toBeVisible();
   await captureScreen('template-read-only');
 
   await page.goto('/app/settings/printing/pair');

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
-/** Makes the server's responses say that the trial has ended. */
+const TRIAL_DURATION_MS = 14 * 24 * 60 * 60 * 1000;
+
+/** Makes the server's responses say that the trial has ended, for a screen that must keep today's date. */
 export function endTrial(page: Page): Promise<unknown> {
   return page.route(/\/(sync\/changes|business|auth\/)/, async (route) => {
     const response = await route.fetch();
@@ -9,7 +11,8 @@ export function endTrial(page: Page): Promise<unknown> {
   });
 }
 
+/** Opens `appPath` with the browser's clock past the end of the trial. */
 export async function openAfterTrial(page: Page, appPath: string): Promise<void> {
-  await endTrial(page);
+  await page.clock.setSystemTime(Date.now() + TRIAL_DURATION_MS);
   await page.goto(`/app/${appPath}`);
 }
