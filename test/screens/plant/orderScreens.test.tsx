@@ -70,7 +70,9 @@ describe('the list', () => {
 
     await pressControl('Move');
 
-    expect(listPayloads(server)).toEqual([{ orderId: orders[0].id, from: 'distribution', to: 'delivered' }]);
+    expect(listPayloads(server)).toEqual([
+      { orderId: orders[0].id, from: 'distribution', to: 'delivered', itemIds: [orders[0].items[0].id] },
+    ]);
   });
 
   test('a delivery date is set on the unfinished orders that are picked up by then', async () => {
