@@ -1,6 +1,7 @@
 import type { MutationDraft } from '../../domain/mutations/applyMutation';
 import { createId } from '../../platform/random';
 import type { AttentionAction } from '../../sync/attention';
+import { localApi } from '../baseApi';
 import { requireSession } from '../services';
 import type { AppThunk } from '../storeTypes';
 import { mutationsSaved } from './syncSlice';
@@ -11,6 +12,15 @@ export function saveMutations(drafts: MutationDraft[]): AppThunk<Promise<void>> 
     const mutations = drafts.map((draft) => ({ ...draft, id: createId(), occurredAt }));
     await requireSession(services).saveMutations(mutations);
     dispatch(mutationsSaved(mutations));
+  };
+}
+
+/** Resolves once the screens' queries show the changes that were saved before the call. */
+export function waitForLocalQueries(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await Promise.all(dispatch(localApi.util.getRunningQueriesThunk()));
+    // RTK Query delays an invalidation until the queries that were already running have ended.
+    await Promise.all(dispatch(localApi.util.getRunningQueriesThunk()));
   };
 }
 
